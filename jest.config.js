@@ -1,0 +1,31 @@
+const ignoredPaths = ['/node_modules/', '<rootDir>/build/'];
+
+/** Rules, storage, server and scripts: every `*.test.ts`, in Node. */
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ignoredPaths,
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transformIgnorePatterns: ['/node_modules/(?!make-plural)'],
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }] },
+};
+
+/** Components: every `*.test.tsx`, once with each phone preset. */
+const phoneProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  testPathIgnorePatterns: ignoredPaths,
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.js'],
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|tamagui|@tamagui|@gorhom|@reduxjs|react-redux|immer|make-plural))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+}));
+
+module.exports = { testTimeout: 60_000, projects: [nodeProject, ...phoneProjects] };

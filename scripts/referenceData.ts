@@ -1,0 +1,23 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** An optional local copy of third-party data. It is read in place and never committed. */
+export const REFERENCE_DATA_DIRECTORY = path.resolve(
+  process.env.REFERENCE_DATA_DIR ?? path.join(__dirname, '../../shared/data'),
+);
+
+export function getReferencePath(relativePath: string): string {
+  return path.join(REFERENCE_DATA_DIRECTORY, relativePath);
+}
+
+export function hasReferenceData(): boolean {
+  return existsSync(getReferencePath('calendar-ru'));
+}
+
+export function readReferenceText(relativePath: string): string {
+  return readFileSync(getReferencePath(relativePath), 'utf8');
+}
+
+export function readReferenceJson<Content>(relativePath: string): Content {
+  return JSON.parse(readReferenceText(relativePath)) as Content;
+}

@@ -1,0 +1,49 @@
+import type { z } from 'zod';
+
+import { dayEntrySchema } from './dayEntry';
+import type { DayEntry } from './dayEntry';
+import { applyOrder } from './orders';
+
+/** What a month grid needs to know of a day. */
+export const daySummarySchema = dayEntrySchema.pick({
+  date: true,
+  feastTitle: true,
+  shortTitle: true,
+  serviceRank: true,
+  feastSign: true,
+  printedSign: true,
+  colour: true,
+  fast: true,
+  hasOrders: true,
+  version: true,
+});
+
+export type DaySummary = z.infer<typeof daySummarySchema>;
+
+/** Summarizes the day's default order. */
+export function summarizeDay(day: DayEntry): DaySummary {
+  const {
+    date,
+    feastTitle,
+    shortTitle,
+    serviceRank,
+    feastSign,
+    printedSign,
+    colour,
+    fast,
+    hasOrders,
+    version,
+  } = applyOrder(day, null);
+  return {
+    date,
+    feastTitle,
+    shortTitle,
+    serviceRank,
+    feastSign,
+    printedSign,
+    colour,
+    fast,
+    hasOrders,
+    version,
+  };
+}
