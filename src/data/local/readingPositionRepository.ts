@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { readingPositionSchema } from '../../core/day/readingPosition';
+import type { ReadingPosition } from '../../core/day/readingPosition';
+import { createRecordRepository } from './recordRepository';
+import type { RecordRepository } from './recordRepository';
+import { createUserFile } from './userFile';
+import type { StorageContext } from './userFile';
+
+/** The file is read at start-up and rewritten after each scroll, so its size is bounded. */
+const MAX_POSITION_COUNT = 200;
+
+/** Keyed by `getReadingPositionKey`. */
+export type ReadingPositions = Record<string, ReadingPosition>;
+
+function dropOldestPositions(positions: ReadingPositions): ReadingPositions {
+  const newestFirst = Object.entries(positions).sort(
+    ([, first], [, second]) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+  return Object.fromEntries(newestFirst.slice(0, MAX_POSITION_COUNT));
+}
+
+export function createReadingPositionRepository(storage: StorageContext): RecordRepository<ReadingPositions> {
+  const schema = z.record(z.string(), readingPositionSchema);
+  const file = createUserFile<Partial<ReadingPositions>>(storage, 'readingPositions.json', schema);
+  return createRecordRepository<ReadingPositions>(file, {}, dropOldestPositions);
+}
