@@ -1,3 +1,5 @@
+import type { PrintedSign } from '../day/dayEntry';
+
 /** Whom a commemoration honours. It decides the vestment colour and the wording of rubrics. */
 export const SUBJECTS = [
   'lord',
@@ -53,6 +55,8 @@ export interface Commemoration {
   subject: Subject;
   /** A value of `FEAST_SIGN`. */
   feastSign: number;
+  /** Romanian edition only. */
+  printedSign?: PrintedSign | null;
   /** For grammatical agreement; a mixed group is `male`. Null when the subject is not a person. */
   gender: 'male' | 'female' | null;
   isPlural: boolean;

@@ -1,0 +1,49 @@
+import { getOldStyleDate } from '../date/isoDate';
+import type { DayEntry } from '../day/dayEntry';
+import type { DayFacts } from './dayFacts';
+
+/** The fields of a day that an edition words or decides by its own custom. */
+export type DayDescription = Pick<
+  DayEntry,
+  | 'weekTitle'
+  | 'feastTitle'
+  | 'shortTitle'
+  | 'serviceRank'
+  | 'feastSign'
+  | 'printedSign'
+  | 'colour'
+  | 'colourNote'
+  | 'fast'
+  | 'fastNote'
+>;
+
+/** A computed day: the essentials, saints and readings, without instructions. */
+export function buildDayEntry(facts: DayFacts, description: DayDescription): DayEntry {
+  return {
+    edition: facts.edition,
+    date: facts.date,
+    oldStyleDate: getOldStyleDate(facts.date),
+    sourceType: 'generated',
+    sourceUrl: null,
+    ...description,
+    tone: facts.tone,
+    resurrectionGospel: facts.resurrectionGospel,
+    liturgyType: facts.liturgyType,
+    preambleHtml: null,
+    sections: [],
+    hasOrders: false,
+    defaultOrder: null,
+    orders: null,
+    footnotes: [],
+    readings: facts.readings,
+    saints: facts.commemorations.map(({ id, title, personIds, feastSign, printedSign }) => ({
+      id,
+      name: title,
+      served: facts.servedIds.includes(id),
+      personIds,
+      feastSign,
+      printedSign: printedSign ?? null,
+    })),
+    version: 0,
+  };
+}

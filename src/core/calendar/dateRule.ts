@@ -1,0 +1,38 @@
+import { getWeekday } from '../date/dayNumber';
+import type { DayNumber } from '../date/dayNumber';
+import { computePascha } from '../paschalion/computePascha';
+import { resolveMenaionDay } from './calendarStyle';
+import type { CalendarStyle } from './calendarStyle';
+
+const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+const LEAP_DAY = '02-29';
+
+/**
+ * The `date` of a commemoration in the data files:
+ *
+ * - `12-06`: a day of the Menaion; `02-29` is the last day of February in every year
+ * - `pascha+39`, `pascha-7`: days from Pascha
+ * - `sunday:07-13`: the first such weekday on or after that day of the Menaion
+ */
+export const DATE_RULE_PATTERN = new RegExp(
+  `^(?:pascha([+-]\\d+)|(?:(${WEEKDAY_NAMES.join('|')}):)?((?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])))$`,
+);
+
+/** The first day on or after `dayNumber` that is a `weekday`. */
+export function findWeekdayOnOrAfter(dayNumber: DayNumber, weekday: number): DayNumber {
+  return dayNumber + ((weekday - getWeekday(dayNumber) + 7) % 7);
+}
+
+/** The day on which `rule` falls in `year` of the calendar `style`. */
+export function resolveDateRule(rule: string, year: number, style: CalendarStyle): DayNumber {
+  const [, paschaOffset, weekdayName, menaionDay] = DATE_RULE_PATTERN.exec(rule) ?? [];
+  if (paschaOffset !== undefined) return computePascha(year) + Number(paschaOffset);
+  if (menaionDay === undefined) {
+    throw new RangeError(`rule must be "MM-DD", "pascha±N" or "weekday:MM-DD", received "${rule}"`);
+  }
+  const dayNumber =
+    menaionDay === LEAP_DAY ? style.getDayNumber(year, 3, 1) - 1 : resolveMenaionDay(style, year, menaionDay);
+  return weekdayName === undefined
+    ? dayNumber
+    : findWeekdayOnOrAfter(dayNumber, WEEKDAY_NAMES.indexOf(weekdayName));
+}

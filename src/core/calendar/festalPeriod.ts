@@ -1,0 +1,68 @@
+import { resolveMenaionDay } from './calendarStyle';
+import type { MenaionDay } from './calendarStyle';
+import type { FestalPeriod, FixedFeastId } from './dayFacts';
+import type { LiturgicalDate } from './liturgicalDate';
+import { MOVABLE_DAY } from './movableDays';
+
+interface FestalDates<Day> {
+  forefeastStart: Day;
+  feastDay: Day;
+  leavetaking: Day;
+}
+
+const FIXED_FEASTS: (FestalDates<MenaionDay> & { feast: FixedFeastId })[] = [
+  { feast: 'theophany', forefeastStart: '01-02', feastDay: '01-06', leavetaking: '01-14' },
+  { feast: 'annunciation', forefeastStart: '03-24', feastDay: '03-25', leavetaking: '03-26' },
+  { feast: 'transfiguration', forefeastStart: '08-05', feastDay: '08-06', leavetaking: '08-13' },
+  { feast: 'dormition', forefeastStart: '08-14', feastDay: '08-15', leavetaking: '08-23' },
+  { feast: 'nativityOfTheotokos', forefeastStart: '09-07', feastDay: '09-08', leavetaking: '09-12' },
+  { feast: 'exaltation', forefeastStart: '09-13', feastDay: '09-14', leavetaking: '09-21' },
+  { feast: 'entryOfTheotokos', forefeastStart: '11-20', feastDay: '11-21', leavetaking: '11-25' },
+  { feast: 'nativity', forefeastStart: '12-20', feastDay: '12-25', leavetaking: '12-31' },
+];
+
+/** The approach of Lent shortens the afterfeast of the Meeting (Typikon, 2 February). In days from Pascha. */
+const MEETING_LEAVETAKINGS = [
+  { lastFeastDay: -61, leavetaking: -58 },
+  { lastFeastDay: -57, leavetaking: -54 },
+  { lastFeastDay: -55, leavetaking: -52 },
+  { lastFeastDay: -53, leavetaking: -50 },
+];
+const MEETING_AFTERFEAST_LENGTH = 7;
+
+function getPhase<Day>(day: Day, dates: FestalDates<Day>): FestalPeriod['phase'] | null {
+  if (day < dates.forefeastStart || day > dates.leavetaking) return null;
+  if (day === dates.feastDay) return 'feast';
+  if (day === dates.leavetaking) return 'leavetaking';
+  return day < dates.feastDay ? 'forefeast' : 'afterfeast';
+}
+
+/** In days from Pascha. On the first day of Lent the feast moves to the Sunday before. */
+function getMeetingDates({ style, year, dayNumber, paschaOffset }: LiturgicalDate): FestalDates<number> {
+  const menaionOffset = paschaOffset + resolveMenaionDay(style, year, '02-02') - dayNumber;
+  const feastDay = Math.min(menaionOffset, MOVABLE_DAY.cheesefareSunday);
+  const latestLeavetaking =
+    MEETING_LEAVETAKINGS.find(({ lastFeastDay }) => feastDay <= lastFeastDay)?.leavetaking ??
+    MOVABLE_DAY.cheesefareSunday;
+  return {
+    forefeastStart: feastDay - 1,
+    feastDay,
+    leavetaking: Math.min(feastDay + MEETING_AFTERFEAST_LENGTH, latestLeavetaking),
+  };
+}
+
+export function getFestalPeriod(date: LiturgicalDate): FestalPeriod | null {
+  if (date.menaionDay >= '01-31' && date.menaionDay <= '02-09') {
+    const phase = getPhase(date.paschaOffset, getMeetingDates(date));
+    return phase && { feast: 'meeting', phase };
+  }
+  for (const dates of FIXED_FEASTS) {
+    const phase = getPhase(date.menaionDay, dates);
+    if (phase === null) continue;
+    // From Lazarus Saturday on, the Annunciation is celebrated for one day only.
+    const isSuppressed =
+      dates.feast === 'annunciation' && phase !== 'feast' && date.paschaOffset >= MOVABLE_DAY.lazarusSaturday;
+    return isSuppressed ? null : { feast: dates.feast, phase };
+  }
+  return null;
+}
