@@ -40,6 +40,9 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Tamagui and React Navigation take the app's types through an empty interface that extends them.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       // A `require` inside a function keeps a large module out of start-up.
       '@typescript-eslint/no-require-imports': 'off',
       // tsc reports the same faults, and these rules parse every imported package again.

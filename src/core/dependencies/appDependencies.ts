@@ -30,6 +30,8 @@ export interface AppDependencies extends ServiceDependencies {
   createUuid: () => string;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;
+  /** Android's Back calls `listener` instead of navigating, until the returned function is called. */
+  interceptHardwareBack: (listener: () => void) => () => void;
   playSelectionHaptic: () => void;
   /** Matches the root view, the keyboard and system pickers to the theme. */
   applySystemAppearance: (appearance: { colorScheme: 'light' | 'dark'; backgroundColor: string }) => void;
