@@ -35,7 +35,7 @@ export function buildDayEntry(facts: DayFacts, description: DayDescription): Day
     defaultOrder: null,
     orders: null,
     footnotes: [],
-    readings: facts.readings,
+    readings: facts.readings.map(({ commemorationId, ...reading }) => reading),
     saints: facts.commemorations.map(({ id, title, personIds, feastSign, printedSign }) => ({
       id,
       name: title,

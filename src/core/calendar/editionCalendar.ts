@@ -1,9 +1,9 @@
 import type { IsoDate } from '../date/isoDate';
-import type { DayEntry } from '../day/dayEntry';
+import type { DayDescription } from './buildDayEntry';
 import type { DayFacts } from './dayFacts';
 
-/** What each edition implements. Both functions throw a RangeError when `date` is not an existing date. */
+/** What each edition implements. */
 export interface EditionCalendar {
-  computeDay: (date: IsoDate) => DayEntry;
   computeDayFacts: (date: IsoDate) => DayFacts;
+  describeDay: (facts: DayFacts) => DayDescription;
 }

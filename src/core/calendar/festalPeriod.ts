@@ -1,5 +1,7 @@
+import type { DayNumber } from '../date/dayNumber';
+import { computePascha } from '../paschalion/computePascha';
 import { resolveMenaionDay } from './calendarStyle';
-import type { MenaionDay } from './calendarStyle';
+import type { CalendarStyle, MenaionDay } from './calendarStyle';
 import type { FestalPeriod, FixedFeastId } from './dayFacts';
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
@@ -37,10 +39,17 @@ function getPhase<Day>(day: Day, dates: FestalDates<Day>): FestalPeriod['phase']
   return day < dates.feastDay ? 'forefeast' : 'afterfeast';
 }
 
-/** In days from Pascha. On the first day of Lent the feast moves to the Sunday before. */
-function getMeetingDates({ style, year, dayNumber, paschaOffset }: LiturgicalDate): FestalDates<number> {
-  const menaionOffset = paschaOffset + resolveMenaionDay(style, year, '02-02') - dayNumber;
-  const feastDay = Math.min(menaionOffset, MOVABLE_DAY.cheesefareSunday);
+/** When 2 February is the first day of Lent, the Meeting moves to the Sunday before. */
+export function getMeetingDay(style: CalendarStyle, year: number): DayNumber {
+  return Math.min(
+    resolveMenaionDay(style, year, '02-02'),
+    computePascha(year) + MOVABLE_DAY.cheesefareSunday,
+  );
+}
+
+/** In days from Pascha. */
+function getMeetingDates({ style, year }: LiturgicalDate): FestalDates<number> {
+  const feastDay = getMeetingDay(style, year) - computePascha(year);
   const latestLeavetaking =
     MEETING_LEAVETAKINGS.find(({ lastFeastDay }) => feastDay <= lastFeastDay)?.leavetaking ??
     MOVABLE_DAY.cheesefareSunday;

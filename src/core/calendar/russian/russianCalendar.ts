@@ -1,8 +1,7 @@
 import { parseIsoDate } from '../../date/isoDate';
 import type { IsoDate } from '../../date/isoDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
-import type { DayEntry } from '../../day/dayEntry';
-import { buildDayEntry } from '../buildDayEntry';
+import type { DayDescription } from '../buildDayEntry';
 import { OLD_STYLE } from '../calendarStyle';
 import type { Commemoration, Subject } from '../commemoration';
 import type { DayFacts, FixedFeastId } from '../dayFacts';
@@ -68,13 +67,12 @@ function computeDayFacts(isoDate: IsoDate): DayFacts {
   };
 }
 
-function computeDay(isoDate: IsoDate): DayEntry {
-  const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(isoDate));
-  const facts = computeDayFacts(isoDate);
+function describeDay(facts: DayFacts): DayDescription {
+  const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(facts.date));
   const [principal] = facts.commemorations;
   const feastSign = principal?.feastSign ?? FEAST_SIGN.none;
   const weekTitle = getWeekTitle(date, facts.specialDays, principal?.title ?? '');
-  return buildDayEntry(facts, {
+  return {
     weekTitle,
     feastTitle: principal?.title ?? weekTitle,
     shortTitle: principal?.shortTitle ?? null,
@@ -84,7 +82,7 @@ function computeDay(isoDate: IsoDate): DayEntry {
     colour: getRussianColour(facts, facts.commemorations),
     colourNote: getColourNote(facts),
     ...getFastRule(date, feastSign),
-  });
+  };
 }
 
-export const russianCalendar: EditionCalendar = { computeDay, computeDayFacts };
+export const russianCalendar: EditionCalendar = { computeDayFacts, describeDay };
