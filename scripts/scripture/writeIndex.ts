@@ -1,0 +1,3 @@
+import { writeAssetIndex } from './assetIndex';
+
+writeAssetIndex();
