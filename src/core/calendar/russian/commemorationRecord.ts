@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { FEAST_SIGN } from '../../day/dayEntry';
+import { COMMEMORATION_KINDS, SUBJECTS } from '../commemoration';
+import { DATE_RULE_PATTERN } from '../dateRule';
+
+export const recordIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+
+/** One line of `data/commemorations/`. Tests validate the files; the app imports the type only. */
+export const commemorationRecordSchema = z.strictObject({
+  id: recordIdSchema,
+  date: z.string().regex(DATE_RULE_PATTERN),
+  title: z.string().min(1),
+  shortTitle: z.string().min(1).nullable(),
+  kind: z.enum(COMMEMORATION_KINDS),
+  subject: z.enum(SUBJECTS),
+  feastSign: z.enum(FEAST_SIGN),
+  gender: z.enum(['male', 'female']).nullable(),
+  isPlural: z.boolean(),
+  personIds: z.array(recordIdSchema),
+  /** The Menaion has a service for it; without the field it is only listed. */
+  hasService: z.literal(true).optional(),
+  /** Commemorations of one day with the same number are served together. */
+  pair: z.int().positive().optional(),
+  /** The higher rank that the official instructions recommend. */
+  recommendedSign: z.enum(FEAST_SIGN).optional(),
+});
+
+export type CommemorationRecord = z.infer<typeof commemorationRecordSchema>;
