@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { clearTimeout, setTimeout } from 'node:timers';
 
 export interface SourceRepository {
   /** Relative to the reference data directory. */
@@ -25,17 +24,16 @@ export interface LoadOptions {
 
 async function downloadFile(url: string, idleTimeoutMs: number): Promise<Buffer> {
   const controller = new AbortController();
-  const idleTimer = setTimeout(
-    () => controller.abort(new Error(`no data for ${idleTimeoutMs} ms`)),
-    idleTimeoutMs,
-  );
+  const abortDownload = () => controller.abort(new Error(`no data for ${idleTimeoutMs} ms`));
+  let idleTimer = setTimeout(abortDownload, idleTimeoutMs);
   try {
     const response = await fetch(url, { signal: controller.signal });
     if (!response.ok || !response.body) throw new Error(`HTTP status ${response.status}`);
     const chunks: Uint8Array[] = [];
     for await (const chunk of response.body) {
       chunks.push(chunk);
-      idleTimer.refresh();
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(abortDownload, idleTimeoutMs);
     }
     return Buffer.concat(chunks);
   } catch (error) {

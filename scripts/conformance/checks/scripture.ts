@@ -20,8 +20,8 @@ interface ResolvedReading {
 }
 
 const LOAD_OPTIONS = { referenceDataDirectory: REFERENCE_DATA_DIRECTORY, isOffline: true, idleTimeoutMs: 0 };
-/** Anything but Cyrillic letters, their marks and printed punctuation. */
-const MARKUP_PATTERN = /[^\p{Script=Cyrillic}\p{M} .,:;!?()[\]«»‐—-]|꙳/u;
+/** Anything but Cyrillic letters, their marks, digits and printed punctuation. */
+const MARKUP_PATTERN = /[^\p{Script=Cyrillic}\p{M}\d .,:;!?()[\]«»‐—-]|꙳/u;
 
 function readPublishedDays() {
   return readdirSync(getReferencePath('calendar-ru'))

@@ -27,6 +27,8 @@ const SUFFIX_PATTERN = /^(?:\([^()]*\)|(?!Если|Чтения|или )[^.,;:(]
 const CONDITION_END_PATTERN = /,? то | (?=на утрене читается|на литургии . чтения)/;
 /** Longer text before a colon is a sentence. */
 const MAX_LABEL_LENGTH = 60;
+/** Bounds the backtracking of the patterns below. */
+const MAX_HEADING_LENGTH = 600;
 
 const SERVICE_HEADINGS: [pattern: RegExp, service: ServiceKind][] = [
   [/(?:Утр\.|Утреня)[-–—.: ]+/, 'matins'],
@@ -68,11 +70,14 @@ function parseLabel(text: string): string | null {
 
 /** «на литургии – чтения дня и святителя:» lists the ordinary readings too, but cites only the saint's. */
 function parseClauseLabel(clause: string): string | null {
-  return /^.*(?:чтения|паримии) (?:(?:дня|за )[^:]*? и )?([^:]+): ?$/.exec(clause)?.[1]?.trim() ?? null;
+  return (
+    /^.*(?:чтения|паримии) (?:[^:]*?(?:дня|за |Недели )[^:]*? и )?([^:]+): ?$/.exec(clause)?.[1]?.trim() ??
+    null
+  );
 }
 
 export function parseHeading(markedText: string): Heading {
-  const { markers, text } = extractMarkers(markedText);
+  const { markers, text } = extractMarkers(markedText.slice(-MAX_HEADING_LENGTH));
 
   const conditionIndex = Math.max(text.lastIndexOf('Если '), text.lastIndexOf('При '));
   const [condition, consequence] =
