@@ -1,0 +1,112 @@
+import type { Subject } from '../../../src/core/calendar/commemoration';
+import type { OrderId, Reading, ServiceKind } from '../../../src/core/day/dayEntry';
+import { normalizeWording } from '../markup/normalizeWording';
+import type { SourceSection } from '../structure/sections';
+import type { ServedCommemoration } from './findServed';
+import { listNameStems, listSubjects } from './saintNames';
+
+export interface ServedOrder {
+  id: OrderId;
+  sections: SourceSection[];
+  served: ServedCommemoration[];
+}
+
+/** What an order's own text says of its readings. */
+interface OrderEvidence {
+  id: OrderId;
+  hasMatinsGospel: boolean;
+  /** The subjects whose readings its Liturgy has; empty for «Апостол и Евангелие – дня». */
+  liturgySubjects: Subject[];
+  /** The pericopes that its Liturgy cites by number. */
+  pericopeNumbers: number[];
+  /** The first name of each commemoration that it serves. */
+  nameStems: string[];
+}
+
+const READINGS_RUBRIC = /^(?:Прокимен, )?(?:Апостол|Евангелие)[ ,]/;
+const ORDINARY_READINGS_ONLY = /^Апостол и Евангелие (?:– )?дня\.?$/;
+const PERICOPE_NUMBER = /\d+(?=(?:–\d+)? зач\.)|(?<=зач\. )\d+/g;
+const MATINS_GOSPEL = /(?:^|\. )Евангелие /;
+/** The part of a note that says whose service it concerns. */
+const CONDITION_END = /,? (?:то |чита[ею]тся|на утрене чита)/;
+const CITED_CONDITION = /^(?:Если|В день) /;
+
+function listWordings({ sections }: ServedOrder, kind: ServiceKind): string[] {
+  return sections
+    .filter(({ kinds }) => kinds.includes(kind))
+    .flatMap(({ paragraphs }) => paragraphs.flatMap(({ note, wording }) => (note ? [] : wording)));
+}
+
+function collectEvidence(order: ServedOrder): OrderEvidence {
+  const rubric = listWordings(order, 'liturgy')
+    .filter((wording) => READINGS_RUBRIC.test(wording))
+    .join(' ');
+  const names = order.served.map(({ mentionText, title }) => mentionText ?? title);
+  const rubricSubjects = listSubjects(rubric).filter((subject) => subject !== 'other');
+  const namesNoSubject = rubric !== '' && rubricSubjects.length === 0 && !ORDINARY_READINGS_ONLY.test(rubric);
+  return {
+    id: order.id,
+    hasMatinsGospel: listWordings(order, 'matins').some((wording) => MATINS_GOSPEL.test(wording)),
+    liturgySubjects: namesNoSubject ? listSubjects(names.join(' ')) : rubricSubjects,
+    pericopeNumbers: (rubric.match(PERICOPE_NUMBER) ?? []).map(Number),
+    nameStems: names.flatMap((name) => listNameStems(name).slice(0, 1)),
+  };
+}
+
+/** Evidence that fits no order is ignored. */
+function narrowOrders(orders: OrderEvidence[], fits: (order: OrderEvidence) => boolean): OrderEvidence[] {
+  const fittingOrders = orders.filter(fits);
+  return fittingOrders.length > 0 ? fittingOrders : orders;
+}
+
+/** The orders that serve the most of those whom the note names. */
+function narrowByNote(orders: OrderEvidence[], note: string | null): OrderEvidence[] {
+  const [condition = ''] = normalizeWording(note ?? '').split(CONDITION_END, 1);
+  const namedStems = listNameStems(condition);
+  const countNamed = ({ nameStems }: OrderEvidence) =>
+    nameStems.filter((stem) => namedStems.includes(stem)).length;
+  const maxCount = Math.max(...orders.map(countNamed));
+  return orders.filter((order) => countNamed(order) === maxCount);
+}
+
+function findOrders(
+  { service, label, note, pericopeNumber }: Reading,
+  allOrders: OrderEvidence[],
+): OrderEvidence[] {
+  const orders = narrowByNote(allOrders, note);
+  if (service === 'matins') return narrowOrders(orders, ({ hasMatinsGospel }) => hasMatinsGospel);
+  const subjects = listSubjects(normalizeWording(label ?? ''));
+  if (service !== 'liturgy' || subjects.length === 0) return orders;
+  return narrowOrders(
+    narrowOrders(orders, ({ liturgySubjects }) =>
+      subjects.some((subject) => liturgySubjects.includes(subject)),
+    ),
+    ({ pericopeNumbers }) => pericopeNumbers.length === 0 || pericopeNumbers.includes(pericopeNumber ?? 0),
+  );
+}
+
+/**
+ * Sets `orderIds` from each reading's label and condition and from what each order prescribes.
+ * A reading that cannot be told to belong to some of the orders is shown with all of them.
+ */
+export function assignReadings(readings: Reading[], orders: ServedOrder[]): Reading[] {
+  if (orders.length < 2) return readings;
+  const evidence = orders.map(collectEvidence);
+  const assignments = readings.map((reading) => ({ reading, orders: findOrders(reading, evidence) }));
+
+  // Matins has one Gospel, so the one that a note cites for an order replaces the listed one.
+  const isCitedAtMatins = ({ service, note }: Reading) =>
+    service === 'matins' && CITED_CONDITION.test(note ?? '');
+  const ordersWithCitedGospel = assignments.flatMap((item) =>
+    isCitedAtMatins(item.reading) ? item.orders : [],
+  );
+
+  return assignments.map(({ reading, orders: candidates }) => {
+    const isReplaceable = reading.service === 'matins' && !isCitedAtMatins(reading);
+    const owners = narrowOrders(
+      candidates,
+      (order) => !isReplaceable || !ordersWithCitedGospel.includes(order),
+    );
+    return { ...reading, orderIds: owners.length < orders.length ? owners.map(({ id }) => id) : null };
+  });
+}

@@ -1,0 +1,32 @@
+import { Parser } from 'htmlparser2';
+
+/** htmlparser2 spends time proportional to the depth on every tag, so unbounded nesting is quadratic. */
+const MAX_NESTING_DEPTH = 512;
+
+export type Attributes = Partial<Record<string, string>>;
+
+export interface HtmlVisitor {
+  openElement(tagName: string, attributes: Attributes): void;
+  closeElement(tagName: string): void;
+  /** Receives decoded text, possibly in several parts. */
+  addText(text: string): void;
+}
+
+/** Visits tolerant HTML in one pass. Every opened element is closed, also a void or unclosed one. */
+export function walkHtml(html: string, visitor: HtmlVisitor): void {
+  let depth = 0;
+  new Parser({
+    onopentag(tagName, attributes) {
+      depth += 1;
+      if (depth > MAX_NESTING_DEPTH) {
+        throw new Error(`HTML elements are nested more than ${MAX_NESTING_DEPTH} levels deep`);
+      }
+      visitor.openElement(tagName, attributes);
+    },
+    onclosetag(tagName) {
+      depth -= 1;
+      visitor.closeElement(tagName);
+    },
+    ontext: (text) => visitor.addText(text),
+  }).end(html);
+}

@@ -1,0 +1,99 @@
+import { ORDER_IDS } from '../../../src/core/day/dayEntry';
+import type { OrderId } from '../../../src/core/day/dayEntry';
+import type { Paragraph } from '../markup/paragraph';
+import { splitSections } from './sections';
+import type { SectionedText, SourceSection } from './sections';
+import { matchOpening } from './serviceOpenings';
+
+export interface SourceOrder {
+  id: OrderId;
+  sections: SourceSection[];
+}
+
+export interface OrderedText {
+  /** What precedes the first service of the first order. */
+  introduction: Paragraph[];
+  /** A day without lettered orders has the single order A. */
+  orders: [SourceOrder, ...SourceOrder[]];
+}
+
+/** The printed letters are Cyrillic: «В» is the third order, although it looks like the second id. */
+export const ORDER_LETTERS: Record<OrderId, string> = { A: 'А', B: 'Б', C: 'В', D: 'Г' };
+
+const LEADING_LETTER = /^([АБВГAB]) ?[.)] ?/;
+const LETTERS_BY_HOMOGLYPH: Record<string, string> = { A: 'А', B: 'В' };
+/** «А. В храме Господском…» is an item of a list inside the Liturgy. */
+const DEDICATION_ITEM = /^(?:Если |В )храм/;
+const SERVICE_TITLE = /^(?:Порядок |Совершается )?(?:\S+(?:ая|ой|ния) )?служб[аы]/i;
+
+function removeLetter(paragraph: Paragraph): Paragraph {
+  return { ...paragraph, wording: paragraph.wording.replace(LEADING_LETTER, '') };
+}
+
+/** How surely a paragraph starts the order: 0 if it does not. */
+function scoreOrderStart(paragraph: Paragraph, id: OrderId, isDeclared: boolean): number {
+  const letter = LEADING_LETTER.exec(paragraph.wording)?.[1] ?? '';
+  if ((LETTERS_BY_HOMOGLYPH[letter] ?? letter) !== ORDER_LETTERS[id] || paragraph.note) return 0;
+  const link = paragraph.runs[0]?.link;
+  if (link?.kind === 'anchor' && link.name === `ln-nav-${id}`) return 3;
+  const { wording } = removeLetter(paragraph);
+  if (DEDICATION_ITEM.test(wording)) return 0;
+  if (matchOpening(wording) ?? SERVICE_TITLE.test(wording)) return 2;
+  return isDeclared ? 1 : 0;
+}
+
+/** The first paragraph with the highest score from `firstIndex` on, or -1. */
+function findOrderStart(
+  paragraphs: Paragraph[],
+  id: OrderId,
+  firstIndex: number,
+  isDeclared: boolean,
+): number {
+  let best = { index: -1, score: 0 };
+  paragraphs.forEach((paragraph, index) => {
+    const score = index < firstIndex ? 0 : scoreOrderStart(paragraph, id, isDeclared);
+    if (score > best.score) best = { index, score };
+  });
+  return best.index;
+}
+
+/** The index of each order's first paragraph; empty on a day without orders. */
+function findOrderStarts(paragraphs: Paragraph[], declaredIds: OrderId[]): number[] {
+  const findStart = (id: OrderId, firstIndex: number) =>
+    findOrderStart(paragraphs, id, firstIndex, declaredIds.includes(id));
+
+  const secondIndex = findStart('B', 1);
+  if (secondIndex < 0) return [];
+  const precedingParagraphs = paragraphs.slice(0, secondIndex);
+  const letteredIndex = findOrderStart(precedingParagraphs, 'A', 0, true);
+  // Without a printed «А.», the first order starts with the first service.
+  const firstIndex =
+    letteredIndex < 0 ? splitSections(precedingParagraphs).introduction.length : letteredIndex;
+  if (firstIndex === secondIndex) return [];
+
+  const thirdIndex = findStart('C', secondIndex + 1);
+  const fourthIndex = thirdIndex < 0 ? -1 : findStart('D', thirdIndex + 1);
+  return [firstIndex, secondIndex, thirdIndex, fourthIndex].filter((index) => index >= 0);
+}
+
+/** An order's own introduction belongs to its first section. */
+function mergeIntroduction({ introduction, sections: [first, ...others] }: SectionedText): SourceSection[] {
+  return [
+    { kinds: first?.kinds ?? [], paragraphs: [...introduction, ...(first?.paragraphs ?? [])] },
+    ...others,
+  ];
+}
+
+/** Splits the text after the header. Services that precede «А.» are part of every order. */
+export function splitOrders(paragraphs: Paragraph[], declaredIds: OrderId[]): OrderedText {
+  const startIndexes = findOrderStarts(paragraphs, declaredIds);
+  const { introduction, sections: sharedSections } = splitSections(paragraphs.slice(0, startIndexes[0]));
+
+  const [firstOrder, ...otherOrders] = ORDER_IDS.slice(0, startIndexes.length).map((id, orderIndex) => {
+    const orderParagraphs = paragraphs
+      .slice(startIndexes[orderIndex], startIndexes[orderIndex + 1])
+      .map((paragraph, index) => (index === 0 ? removeLetter(paragraph) : paragraph));
+    return { id, sections: [...sharedSections, ...mergeIntroduction(splitSections(orderParagraphs))] };
+  });
+  return { introduction, orders: [firstOrder ?? { id: 'A', sections: sharedSections }, ...otherOrders] };
+}

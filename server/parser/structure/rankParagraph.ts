@@ -1,0 +1,33 @@
+import { ORDER_IDS } from '../../../src/core/day/dayEntry';
+import type { OrderId } from '../../../src/core/day/dayEntry';
+import type { Paragraph } from '../markup/paragraph';
+import { ORDER_LETTERS } from './orders';
+
+const RANK_WORDING = /^(?!На )[^:«]{0,120}(?:служб[аы]|бдение)/i;
+const DECLARED_LETTER = /\(([АБВГA])\)/;
+
+function parseOrderLetter(letter: string): OrderId {
+  return ORDER_IDS.find((id) => ORDER_LETTERS[id] === letter) ?? 'A';
+}
+
+/**
+ * The clause that precedes each order's letter in «… (А). Приводим также … (Б).», in the printed order.
+ * The first is the regular service.
+ */
+export function readDeclarations(introduction: Paragraph[]): Map<OrderId, string> {
+  const declarations = new Map<OrderId, string>();
+  for (const { wording, note } of introduction) {
+    // The parts alternate: clause, letter, clause, letter.
+    const parts = note ? [] : wording.split(DECLARED_LETTER);
+    for (let index = 1; index < parts.length; index += 2) {
+      const id = parseOrderLetter(parts[index] ?? '');
+      if (!declarations.has(id)) declarations.set(id, parts[index - 1] ?? '');
+    }
+  }
+  return declarations;
+}
+
+/** The wording of the paragraph that says whose service it is and of which rank; empty if there is none. */
+export function findRankWording(introduction: Paragraph[]): string {
+  return introduction.find(({ note, wording }) => !note && RANK_WORDING.test(wording))?.wording ?? '';
+}
