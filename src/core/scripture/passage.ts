@@ -61,12 +61,13 @@ export function resolvePassage(
   return verses.length > 0 ? { status: 'ready', verses } : { status: 'misprinted' };
 }
 
-/** «4», with the chapter where it changes («11:1») and the book where that changes («Лк. 23:39»). */
-export function formatVerseLabel(
-  { book, chapter, verse }: AlignedVerse,
-  previousVerse?: AlignedVerse,
-): string {
+function formatVerseLabel({ book, chapter, verse }: AlignedVerse, previousVerse?: AlignedVerse): string {
   if (!previousVerse) return String(verse);
   if (previousVerse.book !== book) return `${getBook(book).russianAbbreviation} ${chapter}:${verse}`;
   return previousVerse.chapter === chapter ? String(verse) : `${chapter}:${verse}`;
+}
+
+/** A label is «4», with the chapter where it changes («11:1») and the book where that changes («Лк. 23:39»). */
+export function labelVerses(verses: readonly AlignedVerse[]): (AlignedVerse & { label: string })[] {
+  return verses.map((verse, index) => ({ ...verse, label: formatVerseLabel(verse, verses[index - 1]) }));
 }

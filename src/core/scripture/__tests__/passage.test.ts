@@ -1,5 +1,5 @@
 import { parseVerseRanges } from '../parseVerseRanges';
-import { formatVerseLabel, resolvePassage } from '../passage';
+import { labelVerses, resolvePassage } from '../passage';
 import type { AlignedVerse, BookTexts } from '../passage';
 import { serializeChapters } from '../scriptureFile';
 
@@ -36,8 +36,8 @@ function resolveVerses(notation: string): AlignedVerse[] {
 }
 
 function listVerseLabels(notation: string): string {
-  return resolveVerses(notation)
-    .map((verse, index, verses) => formatVerseLabel(verse, verses[index - 1]))
+  return labelVerses(resolveVerses(notation))
+    .map(({ label }) => label)
     .join(', ');
 }
 
@@ -78,7 +78,7 @@ describe('resolvePassage', () => {
   });
 });
 
-describe('formatVerseLabel', () => {
+describe('labelVerses', () => {
   it('names the book where a composite reading changes it', () => {
     expect(listVerseLabels('HEB 1:1-2;ACT 6:8-9')).toBe('1, 2, Деян. 6:8, 9');
   });

@@ -1,5 +1,6 @@
 import type { Reading, ServiceKind } from '../../day/dayEntry';
 import { getReadingKind } from '../books';
+import type { ReadingKind } from '../books';
 import { formatReference } from '../formatReference';
 import { extractInlineFootnotes } from './extractInlineFootnotes';
 import { findReferences, hasReferenceFragment } from './findReferences';
@@ -66,6 +67,20 @@ function appendPart(reading: PublishedReading, { text, verseRanges }: PrintedRef
   reading.ref = isMisprinted ? `${reading.ref}; ${text}` : formatReference(reading.verseRanges, 'ru');
 }
 
+/** A bare «или» replaces one reading, or a whole pair when it stands between a Gospel and an Epistle. */
+function getReadingLabel(
+  kind: ReadingKind,
+  separator: string,
+  { label, readings }: ReadingGroup,
+): string | null {
+  if (readings.length === 0) return label;
+  if (COMPOSITE_LABEL_PATTERN.test(label ?? '')) return null;
+  const alternativeLabel = label ? `или ${label}` : 'или';
+  const completesAlternativePair =
+    readings.at(-1)?.label === alternativeLabel && readings.some((reading) => reading.kind === kind);
+  return /[ ,]или ?$/.test(separator) || completesAlternativePair ? alternativeLabel : label;
+}
+
 function addReference(reference: PrintedReference, separator: string, group: ReadingGroup): void {
   const { text, book, pericopeNumber, verseRanges } = reference;
   const kind = getReadingKind(book);
@@ -81,7 +96,7 @@ function addReference(reference: PrintedReference, separator: string, group: Rea
     service: group.service,
     ref: verseRanges.length > 0 ? formatReference(verseRanges, 'ru') : text,
     pericopeNumber,
-    label: isCompositeGroup && lastReading ? null : group.label,
+    label: getReadingLabel(kind, separator, group),
     note: group.condition,
     orderIds: null,
     verseRanges,

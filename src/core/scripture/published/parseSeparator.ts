@@ -54,7 +54,6 @@ function extractMarkers(markedText: string): { markers: string[]; text: string }
 function parseLabel(text: string): string | null {
   const gospelOrdinal = /(Ев\. )?(\d{1,2}-е)[.,:] ?$/.exec(text);
   if (gospelOrdinal) return gospelOrdinal[1] ? `Ев. ${gospelOrdinal[2]}` : `${gospelOrdinal[2]} Евангелие`;
-  if (/(?:^|[ ,])или ?$/.test(text)) return 'или';
 
   const labelEnd = text.search(/:(?: ?\d\.)? ?$/);
   if (labelEnd < 0) return null;

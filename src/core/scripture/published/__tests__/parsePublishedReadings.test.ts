@@ -90,6 +90,8 @@ describe('services and labels', () => {
     [`${GOSPEL}, и за субботу: ${GOSPEL}.`, [null, 'за субботу']],
     [`${EPISTLE}. ${GOSPEL} – за среду и за четверг: ${EPISTLE}.`, ['за среду', 'за среду', 'за четверг']],
     [`${GOSPEL}, или свт.: ${GOSPEL}.`, [null, 'или свт.']],
+    [`Свт.: ${EPISTLE} или ${EPISTLE}. ${GOSPEL}.`, ['Свт.', 'или Свт.', 'Свт.']],
+    [`${EPISTLE}. ${GOSPEL}, или ${EPISTLE}. ${GOSPEL}.`, [null, null, 'или', 'или']],
     [`${EPISTLE} (Недели 29-й). ${GOSPEL}.`, ['Недели 29-й', null]],
   ])('labels «%s»', (text, expectedLabels) => {
     expect(parseField(text, 'label')).toEqual(expectedLabels);
