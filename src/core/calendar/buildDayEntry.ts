@@ -1,5 +1,5 @@
 import { getOldStyleDate } from '../date/isoDate';
-import type { DayEntry } from '../day/dayEntry';
+import type { DayEntry, Reading } from '../day/dayEntry';
 import type { DayFacts } from './dayFacts';
 
 /** The fields of a day that an edition words or decides by its own custom. */
@@ -16,6 +16,25 @@ export type DayDescription = Pick<
   | 'fast'
   | 'fastNote'
 >;
+
+/** A pericope that two commemorations share is read once. */
+function listDistinctReadings({ readings }: DayFacts): Reading[] {
+  return readings
+    .filter(
+      ({ service, ref }, index) =>
+        readings.findIndex((other) => other.service === service && other.ref === ref) === index,
+    )
+    .map(({ kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges }) => ({
+      kind,
+      service,
+      ref,
+      pericopeNumber,
+      label,
+      note,
+      orderIds,
+      verseRanges,
+    }));
+}
 
 /** A computed day: the essentials, saints and readings, without instructions. */
 export function buildDayEntry(facts: DayFacts, description: DayDescription): DayEntry {
@@ -35,7 +54,7 @@ export function buildDayEntry(facts: DayFacts, description: DayDescription): Day
     defaultOrder: null,
     orders: null,
     footnotes: [],
-    readings: facts.readings.map(({ commemorationId, ...reading }) => reading),
+    readings: listDistinctReadings(facts),
     saints: facts.commemorations.map(({ id, title, personIds, feastSign, printedSign }) => ({
       id,
       name: title,

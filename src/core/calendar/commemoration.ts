@@ -1,3 +1,4 @@
+import { FEAST_SIGN } from '../day/dayEntry';
 import type { PrintedSign } from '../day/dayEntry';
 
 /** Whom a commemoration honours. It decides the vestment colour and the wording of rubrics. */
@@ -61,4 +62,8 @@ export interface Commemoration {
   gender: 'male' | 'female' | null;
   isPlural: boolean;
   personIds: string[];
+}
+
+export function getHighestFeastSign(commemorations: Pick<Commemoration, 'feastSign'>[]): number {
+  return Math.max(FEAST_SIGN.none, ...commemorations.map(({ feastSign }) => feastSign));
 }

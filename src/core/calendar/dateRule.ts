@@ -3,6 +3,7 @@ import type { DayNumber } from '../date/dayNumber';
 import { computePascha } from '../paschalion/computePascha';
 import { resolveMenaionDay } from './calendarStyle';
 import type { CalendarStyle } from './calendarStyle';
+import type { LiturgicalDate } from './liturgicalDate';
 
 const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const LEAP_DAY = '02-29';
@@ -35,4 +36,22 @@ export function resolveDateRule(rule: string, year: number, style: CalendarStyle
   return weekdayName === undefined
     ? dayNumber
     : findWeekdayOnOrAfter(dayNumber, WEEKDAY_NAMES.indexOf(weekdayName));
+}
+
+/** The rules without a weekday that fall on `date`. */
+export function listExactDateRules({
+  style,
+  year,
+  dayNumber,
+  menaionDay,
+  paschaOffset,
+}: LiturgicalDate): string[] {
+  const rules = [menaionDay, `pascha${paschaOffset < 0 ? '' : '+'}${paschaOffset}`];
+  const endsCommonFebruary = menaionDay === '02-28' && resolveDateRule(LEAP_DAY, year, style) === dayNumber;
+  return endsCommonFebruary ? [...rules, LEAP_DAY] : rules;
+}
+
+/** The weekday that `rule` names, or -1. */
+export function getRuleWeekday(rule: string): number {
+  return WEEKDAY_NAMES.findIndex((name) => rule.startsWith(name));
 }

@@ -20,6 +20,8 @@ export const commemorationRecordSchema = z.strictObject({
   personIds: z.array(recordIdSchema),
   /** The Menaion has a service for it; without the field it is only listed. */
   hasService: z.literal(true).optional(),
+  /** It belongs to the day's regular service; other services are sung at the rector's choice. */
+  isRegular: z.literal(true).optional(),
   /** Commemorations of one day with the same number are served together. */
   pair: z.int().positive().optional(),
   /** The higher rank that the official instructions recommend. */

@@ -1,9 +1,10 @@
-import { SATURDAY } from '../../date/dayNumber';
+import { SATURDAY, TUESDAY } from '../../date/dayNumber';
 import type { DayNumber } from '../../date/dayNumber';
 import { computePascha } from '../../paschalion/computePascha';
 import { OLD_STYLE, resolveMenaionDay } from '../calendarStyle';
 import type { MenaionDay } from '../calendarStyle';
 import { findWeekdayOnOrAfter } from '../dateRule';
+import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
 
 const LENTEN_SATURDAY_IDS = ['secondLentenSaturday', 'thirdLentenSaturday', 'fourthLentenSaturday'] as const;
@@ -39,4 +40,9 @@ export function listMemorialDays(year: number): { id: MemorialDayId; day: DayNum
     { id: 'trinitySaturday', day: pascha + MOVABLE_DAY.trinitySaturday },
     { id: 'demetriusSaturday', day: avoidFeast(saturdayBeforeDemetrius, KAZAN_ICON) },
   ];
+}
+
+export function findMemorialDay({ year, weekday, dayNumber }: LiturgicalDate): MemorialDayId | null {
+  if (weekday !== SATURDAY && weekday !== TUESDAY) return null;
+  return listMemorialDays(year).find(({ day }) => day === dayNumber)?.id ?? null;
 }

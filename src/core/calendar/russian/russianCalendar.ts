@@ -3,53 +3,31 @@ import type { IsoDate } from '../../date/isoDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
 import { OLD_STYLE } from '../calendarStyle';
-import type { Commemoration, Subject } from '../commemoration';
-import type { DayFacts, FixedFeastId } from '../dayFacts';
+import { getHighestFeastSign } from '../commemoration';
+import type { DayFacts } from '../dayFacts';
 import type { EditionCalendar } from '../editionCalendar';
-import { getFestalPeriod } from '../festalPeriod';
 import { getLiturgicalDate } from '../liturgicalDate';
 import { getLiturgyType } from '../liturgyType';
 import { getResurrectionGospel, getTone } from '../octoechos';
-import { listSpecialDays } from '../specialDays';
 import { getColourNote, getRussianColour } from './colour';
 import { getFastRule } from './fasting';
+import { getFeastTitles } from './feastTitle';
+import { rankCommemorations } from './precedence';
+import { listRussianReadings } from './readings';
 import { getRussianServiceRank } from './serviceRank';
-import { listTemporalCommemorations, RUSSIAN_SPECIAL_DAY_RULES } from './temporalCycle';
+import { getTemporalDay } from './temporalCycle';
 import { getWeekTitle } from './weekTitle';
 
 const PASCHAL_RESURRECTION_GOSPELS = [1, 3, 4, 7, 8, 10];
 
-const FIXED_FEASTS: Record<FixedFeastId, [string, Subject]> = {
-  nativityOfTheotokos: ['Рождество Пресвятой Богородицы', 'theotokos'],
-  exaltation: ['Воздвижение Креста Господня', 'cross'],
-  entryOfTheotokos: ['Введение во храм Пресвятой Богородицы', 'theotokos'],
-  nativity: ['Рождество Христово', 'lord'],
-  theophany: ['Богоявление. Крещение Господне', 'lord'],
-  meeting: ['Сретение Господне', 'lord'],
-  annunciation: ['Благовещение Пресвятой Богородицы', 'theotokos'],
-  transfiguration: ['Преображение Господне', 'lord'],
-  dormition: ['Успение Пресвятой Богородицы', 'theotokos'],
-};
-
 function computeDayFacts(isoDate: IsoDate): DayFacts {
   const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(isoDate));
-  const festalPeriod = getFestalPeriod(date);
-  const specialDays = listSpecialDays(date, RUSSIAN_SPECIAL_DAY_RULES);
-  const commemorations: Commemoration[] = listTemporalCommemorations(date, festalPeriod, specialDays);
-  if (festalPeriod?.phase === 'feast') {
-    const [title, subject] = FIXED_FEASTS[festalPeriod.feast];
-    commemorations.unshift({
-      id: festalPeriod.feast,
-      title,
-      shortTitle: null,
-      kind: 'feast',
-      subject,
-      feastSign: FEAST_SIGN.twelveGreat,
-      gender: null,
-      isPlural: false,
-      personIds: [],
-    });
-  }
+  const temporalDay = getTemporalDay(date);
+  const commemorations = rankCommemorations(date, temporalDay.commemorations);
+  const feastSign = getHighestFeastSign(commemorations.served);
+  const liturgyType = getLiturgyType(date, feastSign);
+  const resurrectionGospel =
+    feastSign === FEAST_SIGN.twelveGreat ? null : getResurrectionGospel(date, PASCHAL_RESURRECTION_GOSPELS);
   return {
     edition: 'ru',
     date: isoDate,
@@ -57,31 +35,37 @@ function computeDayFacts(isoDate: IsoDate): DayFacts {
     menaionDate: { month: date.month, day: date.day },
     paschaOffset: date.paschaOffset,
     tone: getTone(date),
-    resurrectionGospel: getResurrectionGospel(date, PASCHAL_RESURRECTION_GOSPELS),
-    festalPeriod,
-    specialDays,
-    commemorations,
-    servedIds: commemorations.map(({ id }) => id),
-    liturgyType: getLiturgyType(date, commemorations[0]?.feastSign ?? FEAST_SIGN.none),
-    readings: [],
+    resurrectionGospel,
+    festalPeriod: temporalDay.festalPeriod,
+    specialDays: temporalDay.specialDays,
+    commemorations: commemorations.all,
+    servedIds: commemorations.served.map(({ id }) => id),
+    liturgyType,
+    readings: listRussianReadings(date, commemorations, { liturgyType, resurrectionGospel }),
   };
 }
 
 function describeDay(facts: DayFacts): DayDescription {
+  const { commemorations, servedIds, specialDays } = facts;
   const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(facts.date));
-  const [principal] = facts.commemorations;
-  const feastSign = principal?.feastSign ?? FEAST_SIGN.none;
-  const weekTitle = getWeekTitle(date, facts.specialDays, principal?.title ?? '');
+  const served = servedIds.flatMap((servedId) => commemorations.find(({ id }) => id === servedId) ?? []);
+  const principal = served[0] ?? commemorations[0];
+  if (!principal) throw new RangeError(`facts.commemorations of ${facts.date} must not be empty`);
+
+  const { feastTitle, shortTitle } = getFeastTitles(principal, served);
+  const feastSign = getHighestFeastSign(served);
+  const { fast, fastNote } = getFastRule(date, feastSign);
   return {
-    weekTitle,
-    feastTitle: principal?.title ?? weekTitle,
-    shortTitle: principal?.shortTitle ?? null,
+    weekTitle: getWeekTitle(date, specialDays, feastTitle),
+    feastTitle,
+    shortTitle,
     serviceRank: getRussianServiceRank(facts, feastSign),
     feastSign,
     printedSign: null,
-    colour: getRussianColour(facts, facts.commemorations),
+    colour: getRussianColour(facts, served),
     colourNote: getColourNote(facts),
-    ...getFastRule(date, feastSign),
+    fast,
+    fastNote,
   };
 }
 

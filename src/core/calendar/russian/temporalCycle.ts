@@ -1,39 +1,39 @@
-import { SATURDAY, SUNDAY } from '../../date/dayNumber';
+import { SUNDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Commemoration, Subject } from '../commemoration';
+import { listExactDateRules } from '../dateRule';
 import type { FestalPeriod, FixedFeastId, SpecialDayId } from '../dayFacts';
+import { getFestalPeriod } from '../festalPeriod';
+import { groupByKey } from '../groupByKey';
 import { isInMovableRange } from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { isGreatCanonDay } from '../liturgyType';
 import { MOVABLE_DAY } from '../movableDays';
-import { COMMON_SPECIAL_DAY_RULES } from '../specialDays';
+import { COMMON_SPECIAL_DAY_RULES, listSpecialDays } from '../specialDays';
 import type { SpecialDayRule } from '../specialDays';
 import temporalRecords from './data/temporal.json';
+import { findMemorialDay } from './memorialDays';
 
-/**
- * How a day of the temporal cycle combines with the Menaion:
- *
- * - `sole`: only a vigil of the Typikon's own, or a great feast, is sung with it
- * - `exclusive`: it displaces the saints below polyeleos rank
- * - `leading`: it is sung together with the day's saint
- * - `listed`: it adds readings but no hymns
- */
-export type TemporalRole = 'sole' | 'exclusive' | 'leading' | 'listed';
-
+/** A commemoration from the Triodion, the Pentecostarion or the days around a great feast. */
 export interface TemporalCommemoration extends Commemoration {
-  role: TemporalRole;
+  /** False when it only adds readings to the day. */
+  hasService: boolean;
+  /** The lowest sign with which a saint of the Menaion is sung together with it. */
+  minMenaionSign: number;
 }
 
-/** `date` is a date rule without a weekday, or the id of a special day. */
+export interface TemporalDay {
+  festalPeriod: FestalPeriod | null;
+  specialDays: SpecialDayId[];
+  commemorations: TemporalCommemoration[];
+}
+
+/** `date` is a date rule without a weekday, the id of a special or memorial day, or `greatCanon`. */
 type TemporalRecord = Omit<TemporalCommemoration, 'gender' | 'isPlural' | 'personIds'> & { date: string };
 
-export const RUSSIAN_SPECIAL_DAY_RULES: SpecialDayRule[] = [
+const SPECIAL_DAY_RULES: SpecialDayRule[] = [
   ...COMMON_SPECIAL_DAY_RULES,
   { id: 'sundayOfSeventhCouncil', weekdays: [SUNDAY], firstDay: '10-08', lastDay: '10-14' },
-  // The Saturday before St Demetrius (26 October), or a week earlier when that is the feast of the Kazan icon.
-  { id: 'autumnMemorialSaturday', weekdays: [SATURDAY], firstDay: '10-15', lastDay: '10-15' },
-  { id: 'autumnMemorialSaturday', weekdays: [SATURDAY], firstDay: '10-19', lastDay: '10-21' },
-  { id: 'autumnMemorialSaturday', weekdays: [SATURDAY], firstDay: '10-23', lastDay: '10-25' },
 ];
 
 type FeastId = FixedFeastId | 'midPentecost' | 'ascension' | 'pentecost';
@@ -68,11 +68,15 @@ const FEASTS: Record<FeastId, { name: string; shortName: string; subject: Subjec
 
 const PHASE_NAMES = { forefeast: 'Предпразднство', afterfeast: 'Попразднство', leavetaking: 'Отдание' };
 
-const commemorationsByDate = new Map<string, TemporalCommemoration[]>();
-for (const { date, ...record } of temporalRecords as TemporalRecord[]) {
-  const commemoration = { ...record, gender: null, isPlural: false, personIds: [] };
-  commemorationsByDate.set(date, [...(commemorationsByDate.get(date) ?? []), commemoration]);
-}
+const commemorationsByDate = groupByKey(
+  (temporalRecords as TemporalRecord[]).map((record) => ({
+    ...record,
+    gender: null,
+    isPlural: false,
+    personIds: [],
+  })),
+  ({ date }) => date,
+);
 
 function createFestalCommemoration(feast: FeastId, phase: keyof typeof PHASE_NAMES): TemporalCommemoration {
   const { name, shortName, subject } = FEASTS[feast];
@@ -80,7 +84,6 @@ function createFestalCommemoration(feast: FeastId, phase: keyof typeof PHASE_NAM
   const repeatsFeast = isLeavetaking && feast !== 'annunciation';
   return {
     id: `${feast.replace(/[A-Z]/g, '-$&').toLowerCase()}-${phase}`,
-    role: repeatsFeast ? 'exclusive' : 'leading',
     title: `${PHASE_NAMES[phase]} ${isLeavetaking ? 'праздника ' : ''}${name}`,
     shortTitle: `${PHASE_NAMES[phase]} ${shortName}`,
     kind: phase,
@@ -89,6 +92,9 @@ function createFestalCommemoration(feast: FeastId, phase: keyof typeof PHASE_NAM
     gender: null,
     isPlural: false,
     personIds: [],
+    hasService: true,
+    // The leavetaking of the Entry is the only one whose service includes the saints of its day.
+    minMenaionSign: repeatsFeast && feast !== 'entryOfTheotokos' ? FEAST_SIGN.polyeleos : FEAST_SIGN.none,
   };
 }
 
@@ -102,33 +108,21 @@ function getMovableAfterfeast(date: LiturgicalDate): FeastId | null {
   return null;
 }
 
-/** The Triodion day whose service is sung on `date`, in days from Pascha; null when it has moved away. */
-function getServedPaschaOffset(date: LiturgicalDate): number | null {
-  const { paschaOffset, menaionDay } = date;
-  if (isGreatCanonDay(date)) return MOVABLE_DAY.greatCanonThursday;
-  if (paschaOffset === MOVABLE_DAY.greatCanonThursday) return null;
-  // The Meeting moves the memorial of Meatfare Saturday a week earlier (Typikon, 2 February).
-  if (paschaOffset === MOVABLE_DAY.meatfareSaturday - 7 && menaionDay === '01-26')
-    return MOVABLE_DAY.meatfareSaturday;
-  if (paschaOffset === MOVABLE_DAY.meatfareSaturday && menaionDay === '02-02') return null;
-  return paschaOffset;
-}
+export function getTemporalDay(date: LiturgicalDate): TemporalDay {
+  const festalPeriod = getFestalPeriod(date);
+  const memorialDay = findMemorialDay(date);
+  const specialDays = listSpecialDays(date, SPECIAL_DAY_RULES);
+  if (memorialDay === 'demetriusSaturday') specialDays.push('autumnMemorialSaturday');
 
-/** The commemorations that come from the Triodion, the Pentecostarion and the periods around great feasts. */
-export function listTemporalCommemorations(
-  date: LiturgicalDate,
-  festalPeriod: FestalPeriod | null,
-  specialDays: SpecialDayId[],
-): TemporalCommemoration[] {
-  const offset = getServedPaschaOffset(date);
-  const movableKeys = offset === null ? [] : [`pascha${offset < 0 ? '' : '+'}${offset}`];
-  const commemorations = [...movableKeys, ...specialDays, date.menaionDay].flatMap(
-    (key) => commemorationsByDate.get(key) ?? [],
-  );
+  const keys = [...listExactDateRules(date), ...specialDays];
+  if (memorialDay) keys.push(memorialDay);
+  if (isGreatCanonDay(date)) keys.push('greatCanon');
+  const commemorations: TemporalCommemoration[] = keys.flatMap((key) => commemorationsByDate.get(key) ?? []);
+
   if (festalPeriod && festalPeriod.phase !== 'feast') {
     commemorations.push(createFestalCommemoration(festalPeriod.feast, festalPeriod.phase));
   }
   const movableAfterfeast = getMovableAfterfeast(date);
   if (movableAfterfeast) commemorations.push(createFestalCommemoration(movableAfterfeast, 'afterfeast'));
-  return commemorations;
+  return { festalPeriod, specialDays, commemorations };
 }

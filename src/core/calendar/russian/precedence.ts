@@ -1,0 +1,105 @@
+import { SATURDAY, SUNDAY } from '../../date/dayNumber';
+import { FEAST_SIGN } from '../../day/dayEntry';
+import type { Commemoration } from '../commemoration';
+import { isInMovableRange } from '../liturgicalDate';
+import type { LiturgicalDate } from '../liturgicalDate';
+import { MOVABLE_DAY } from '../movableDays';
+import type { CommemorationRecord } from './commemorationRecord';
+import { isMovableRecord, listMenaionRecords } from './menaion';
+import type { TemporalCommemoration } from './temporalCycle';
+import { getServiceShift, listTransferredRecords } from './transfers';
+
+export interface RankedCommemorations {
+  /** Every commemoration of the day, the served ones first. */
+  all: Commemoration[];
+  /** Those of the regular service, the principal one first. */
+  served: Commemoration[];
+  /** Those whose readings are read whichever service is chosen. */
+  read: Commemoration[];
+  /** Those whose service can be chosen instead of the regular one. */
+  optional: Commemoration[];
+}
+
+// A saint's precedence is the feast sign. These values place the temporal cycle between the signs.
+const MOVABLE_FEAST_PRECEDENCE = FEAST_SIGN.twelveGreat + 0.5;
+const NAMED_DAY_PRECEDENCE = FEAST_SIGN.vigil + 0.5;
+const FESTAL_PERIOD_PRECEDENCE = FEAST_SIGN.sixStichera + 0.5;
+
+function getPrecedence(commemoration: TemporalCommemoration | CommemorationRecord): number {
+  const { kind, feastSign } = commemoration;
+  if (!('minMenaionSign' in commemoration)) {
+    return isMovableRecord(commemoration) ? Math.max(feastSign, FEAST_SIGN.doxology) : feastSign;
+  }
+  if (feastSign === FEAST_SIGN.twelveGreat) return MOVABLE_FEAST_PRECEDENCE;
+  const isFestalPeriod =
+    (kind === 'forefeast' || kind === 'afterfeast') && commemoration.minMenaionSign === FEAST_SIGN.none;
+  return isFestalPeriod ? FESTAL_PERIOD_PRECEDENCE : NAMED_DAY_PRECEDENCE;
+}
+
+function hasPolyeleos({ feastSign }: Commemoration): boolean {
+  return feastSign >= FEAST_SIGN.polyeleos;
+}
+
+/** The records whose service is not displaced by the temporal cycle, a movable saint or a transferred feast. */
+function listAdmittedRecords(
+  date: LiturgicalDate,
+  temporal: TemporalCommemoration[],
+  records: CommemorationRecord[],
+  transferred: CommemorationRecord[],
+): CommemorationRecord[] {
+  const remaining = records.filter((record) => record.hasService && getServiceShift(record, date) === 0);
+  const movableSaint = remaining.find((record) => record.isRegular && isMovableRecord(record));
+  const minFeastSign = Math.max(
+    transferred.some(hasPolyeleos) ? FEAST_SIGN.polyeleos : FEAST_SIGN.none,
+    movableSaint ? Math.max(movableSaint.feastSign, FEAST_SIGN.doxology) : FEAST_SIGN.none,
+    ...temporal.map(({ minMenaionSign }) => minMenaionSign),
+  );
+  const admitted = [...transferred, ...remaining].filter(
+    (record) => record !== movableSaint && record.feastSign >= minFeastSign,
+  );
+  if (!movableSaint) return admitted;
+
+  // The saint of a Lenten Sunday gives way to a feast of the Menaion.
+  const isDisplaced =
+    date.weekday === SUNDAY &&
+    !hasPolyeleos(movableSaint) &&
+    admitted.some((record) => record.isRegular && hasPolyeleos(record));
+  return isDisplaced ? admitted : [...admitted, movableSaint];
+}
+
+/** Decides whose service is sung and whose readings are read on `date`. */
+export function rankCommemorations(
+  date: LiturgicalDate,
+  temporal: TemporalCommemoration[],
+): RankedCommemorations {
+  const records = listMenaionRecords(date);
+  const transferred = listTransferredRecords(date);
+  const isMemorialSaturday = date.weekday === SATURDAY && temporal.some(({ kind }) => kind === 'memorial');
+  const admitted = listAdmittedRecords(date, temporal, records, transferred).filter(
+    (record) => !(isMemorialSaturday && hasPolyeleos(record)),
+  );
+
+  const served: Commemoration[] = [
+    ...temporal.filter(({ hasService }) => hasService),
+    ...admitted.filter(({ isRegular }) => isRegular),
+  ].sort((first, second) => getPrecedence(second) - getPrecedence(first));
+  const isUnserved = (commemoration: Commemoration) => !served.includes(commemoration);
+  const unservedTemporal = temporal.filter(isUnserved);
+
+  // In Lent and on a memorial Saturday a minor saint is sung without readings.
+  const isLent = isInMovableRange(date, MOVABLE_DAY.cleanMonday, MOVABLE_DAY.greatSaturday);
+  const omitsMinorReadings = isLent || isMemorialSaturday;
+  const unread: Commemoration[] = omitsMinorReadings
+    ? admitted.filter((record) => !hasPolyeleos(record) && !isMovableRecord(record))
+    : [];
+  const isNamedSunday =
+    date.weekday === SUNDAY &&
+    (served.some(({ kind }) => kind === 'sunday') ||
+      admitted.some((record) => record.isRegular && isMovableRecord(record)));
+  return {
+    all: [...served, ...unservedTemporal, ...records.filter(isUnserved)],
+    served,
+    read: [...unservedTemporal, ...served.filter((commemoration) => !unread.includes(commemoration))],
+    optional: omitsMinorReadings || isNamedSunday ? [] : admitted.filter(isUnserved),
+  };
+}
