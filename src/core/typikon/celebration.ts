@@ -1,0 +1,141 @@
+import type { MenaionDay } from '../calendar/calendarStyle';
+import type { Commemoration, CommemorationKind } from '../calendar/commemoration';
+import type { DayFacts, FestalPeriod, FixedFeastId, SpecialDayId } from '../calendar/dayFacts';
+import { formatDateParts } from '../date/isoDate';
+import { FEAST_SIGN } from '../day/dayEntry';
+import { GREAT_FEASTS } from './greatFeasts';
+import type { FixedSource, Source } from './hymn';
+import { findMenaionService } from './menaion';
+import type { MenaionService } from './menaion';
+import type { Usage } from './usage';
+
+/** One of the Menaion services that are combined on a day. */
+export interface Celebration {
+  source: Source;
+  /** A value of `FEAST_SIGN`. */
+  rank: number;
+  book: MenaionService;
+  /** Absent for a festal period and for the fathers of a special Sunday. */
+  commemorationId?: string;
+}
+
+export interface FeastCelebration extends Celebration {
+  /** `lesser` is a feast of the Lord or the Theotokos outside the periods of the great feasts. */
+  phase: FestalPeriod['phase'] | 'lesser';
+  subject: 'lord' | 'theotokos';
+  greatFeastId: FixedFeastId | null;
+}
+
+export interface Celebrations {
+  /** Its hymns take the position of the theotokia. */
+  feast: FeastCelebration | null;
+  saints: Celebration[];
+}
+
+/** The other kinds name the day itself, which `festalPeriod` and `specialDays` describe. */
+const KINDS_WITH_OWN_SERVICE: CommemorationKind[] = ['feast', 'saint', 'synaxis', 'icon', 'event'];
+
+const SPECIAL_SUNDAY_SOURCES: Partial<Record<SpecialDayId, FixedSource>> = {
+  sundayOfSixCouncils: 'fathers',
+  sundayOfSeventhCouncil: 'fathers',
+  sundayOfForefathers: 'forefathers',
+  sundayBeforeNativity: 'fathers',
+  sundayAfterNativity: 'kinsmenOfTheLord',
+};
+
+const PHASE_RANKS: Record<FestalPeriod['phase'], number> = {
+  forefeast: FEAST_SIGN.none,
+  feast: FEAST_SIGN.twelveGreat,
+  afterfeast: FEAST_SIGN.none,
+  leavetaking: FEAST_SIGN.doxology,
+};
+
+/** Stands in when the calendar names no served saint, so that the instructions point to the Menaion. */
+const SAINT_OF_THE_DAY: Celebration = {
+  source: { subject: 'other', gender: 'male', isPlural: false, label: null, position: null },
+  rank: FEAST_SIGN.none,
+  book: {},
+};
+
+export function getMenaionDay({ menaionDate }: DayFacts): MenaionDay {
+  return formatDateParts({ year: 0, ...menaionDate }).slice('0000-'.length);
+}
+
+export function hasOwnService({ kind, feastSign }: Commemoration): boolean {
+  return KINDS_WITH_OWN_SERVICE.includes(kind) && feastSign < FEAST_SIGN.twelveGreat;
+}
+
+function getBook(facts: DayFacts, usage: Usage, key: string): MenaionService {
+  return findMenaionService(usage.menaion, facts.menaionDate.month, key) ?? {};
+}
+
+function getPeriodFeast(facts: DayFacts, usage: Usage): FeastCelebration | null {
+  if (!facts.festalPeriod) return null;
+  const { feast: greatFeastId, phase } = facts.festalPeriod;
+  const { menaionDay, subject, canonCounts } = GREAT_FEASTS[greatFeastId];
+  const feastBook = getBook(facts, usage, menaionDay);
+  const dayBook = getBook(facts, usage, getMenaionDay(facts));
+  const { troparion, kontakion, prokeimenon } = feastBook;
+  const books: Record<FestalPeriod['phase'], MenaionService> = {
+    forefeast: { ...dayBook, prokeimenon: null },
+    feast: { ...feastBook, canonCounts },
+    afterfeast: { ...dayBook, troparion, kontakion, prokeimenon },
+    leavetaking: feastBook,
+  };
+  return {
+    source: phase === 'forefeast' ? 'forefeast' : 'feast',
+    rank: PHASE_RANKS[phase],
+    book: { ...books[phase], hasTwoCanons: canonCounts.length === 2 },
+    phase,
+    subject,
+    greatFeastId,
+  };
+}
+
+function listSpecialSundayFathers(facts: DayFacts, usage: Usage): Celebration[] {
+  return facts.specialDays.flatMap((id) => {
+    const source = SPECIAL_SUNDAY_SOURCES[id];
+    return source ? [{ source, rank: FEAST_SIGN.doxology, book: getBook(facts, usage, id) }] : [];
+  });
+}
+
+function isFeastOfLordOrTheotokos({ subject }: Commemoration): boolean {
+  return subject === 'lord' || subject === 'cross' || subject === 'theotokos';
+}
+
+function createCelebration(
+  commemoration: Commemoration,
+  book: MenaionService,
+  served: Commemoration[],
+): Celebration {
+  const { id, subject, gender, isPlural, feastSign } = commemoration;
+  const sameClass = served.filter(
+    (other) => other.subject === subject && other.gender === gender && other.isPlural === isPlural,
+  );
+  const isAmbiguous = sameClass.length > 1;
+  const label = book.label ?? (isAmbiguous ? book.name : undefined) ?? null;
+  const position = sameClass[0] === commemoration ? 'first' : 'second';
+  return {
+    source: { subject, gender, isPlural, label, position: isAmbiguous && label === null ? position : null },
+    rank: feastSign,
+    book,
+    commemorationId: id,
+  };
+}
+
+/** Sorts the commemorations in `served` into the feast and the saints that the table of cases speaks of. */
+export function listCelebrations(facts: DayFacts, usage: Usage, served: Commemoration[]): Celebrations {
+  const commemorations = served.filter(hasOwnService);
+  const convert = (commemoration: Commemoration) =>
+    createCelebration(commemoration, getBook(facts, usage, commemoration.id), commemorations);
+
+  const periodFeast = getPeriodFeast(facts, usage);
+  const lesserFeast = periodFeast ? undefined : commemorations.find(isFeastOfLordOrTheotokos);
+  const saints = [
+    ...listSpecialSundayFathers(facts, usage),
+    ...commemorations.filter((commemoration) => commemoration !== lesserFeast).map(convert),
+  ];
+  if (!lesserFeast) return { feast: periodFeast, saints: saints.length > 0 ? saints : [SAINT_OF_THE_DAY] };
+  const subject = lesserFeast.subject === 'theotokos' ? 'theotokos' : 'lord';
+  return { feast: { ...convert(lesserFeast), phase: 'lesser', subject, greatFeastId: null }, saints };
+}

@@ -1,0 +1,118 @@
+import type { MenaionDay } from '../calendar/calendarStyle';
+import type { Commemoration } from '../calendar/commemoration';
+import type { DayFacts } from '../calendar/dayFacts';
+import { SATURDAY, SUNDAY } from '../date/dayNumber';
+import { FEAST_SIGN } from '../day/dayEntry';
+import { countSaints, findCase } from './cases/findCase';
+import type { Role, Shares, TypikonCase } from './cases/typikonCase';
+import { getMenaionDay, hasOwnService, listCelebrations } from './celebration';
+import type { Celebration, Celebrations } from './celebration';
+import type { Source } from './hymn';
+import type { Citation } from './servicePlan';
+import type { Usage } from './usage';
+
+/** One order of one day after its case is found: what the builder of each service works from. */
+export interface ServiceDay extends Celebrations {
+  facts: DayFacts;
+  usage: Usage;
+  menaionDay: MenaionDay;
+  /** The day's commemorations whose services this order does not sing. */
+  omittedIds: string[];
+  /** With the Menaion's own counts applied. */
+  typikonCase: TypikonCase;
+  citation: Citation;
+  /** A value of `FEAST_SIGN`. */
+  rank: number;
+  /** Whether the resurrection service is sung; a great feast of the Lord displaces it. */
+  isSunday: boolean;
+  isSaturday: boolean;
+  isGreatFeast: boolean;
+  hasGreatDoxology: boolean;
+  /** Of a feast or a saint; the seasonal polyeleos of Sundays does not count. */
+  hasPolyeleos: boolean;
+  hasVigil: boolean;
+}
+
+export interface Share {
+  source: Source;
+  celebration: Celebration | null;
+  count: number;
+}
+
+function applyMenaionCounts(
+  typikonCase: TypikonCase,
+  { feast, saints }: Celebrations,
+  usage: Usage,
+): TypikonCase {
+  const celebration = feast ?? saints[0];
+  if (!typikonCase.usesMenaionCounts || !celebration) return typikonCase;
+  const role: Role = feast ? 'feast' : 'saint';
+  const usualCount = celebration.rank === FEAST_SIGN.polyeleos ? usage.polyeleosSticheronCount : undefined;
+  const { sticheronCount = usualCount, canonCounts } = celebration.book;
+  const ownCanons = canonCounts?.map((count): Shares[number] => [role, count]);
+  return {
+    ...typikonCase,
+    stichera: sticheronCount ? [[role, sticheronCount]] : typikonCase.stichera,
+    canons: ownCanons ?? typikonCase.canons,
+    canonsWithDedication: ownCanons ?? typikonCase.canonsWithDedication,
+  };
+}
+
+export function citeMenaionDay(menaionDay: MenaionDay): Citation {
+  return {
+    chapter: 48,
+    menaionDate: { month: Number(menaionDay.slice(0, 2)), day: Number(menaionDay.slice(3)) },
+  };
+}
+
+/** Saints for whom the case has no role are left out: the Typikon moves them to Compline or to another day. */
+export function createServiceDay(facts: DayFacts, usage: Usage, served: Commemoration[]): ServiceDay {
+  const candidates = listCelebrations(facts, usage, served);
+  const typikonCase = findCase(facts, candidates);
+  const { chapter, printedUnder } = typikonCase;
+  const menaionDay = getMenaionDay(facts);
+  const { feast } = candidates;
+  const saints = candidates.saints.slice(0, countSaints(typikonCase));
+  const sungIds = [feast, ...saints].map((celebration) => celebration?.commemorationId);
+  const rank = typikonCase.rank ?? Math.max(feast?.rank ?? 0, ...saints.map((saint) => saint.rank));
+  const isGreatFeast = feast?.phase === 'feast';
+  const isSunday = facts.weekday === SUNDAY && !(isGreatFeast && feast.subject === 'lord');
+  return {
+    facts,
+    usage,
+    feast,
+    saints,
+    menaionDay,
+    omittedIds: facts.commemorations
+      .filter(hasOwnService)
+      .map(({ id }) => id)
+      .filter((id) => !sungIds.includes(id)),
+    typikonCase: applyMenaionCounts(typikonCase, candidates, usage),
+    citation: chapter === 48 ? citeMenaionDay(printedUnder ?? menaionDay) : { chapter },
+    rank,
+    isSunday,
+    isSaturday: facts.weekday === SATURDAY,
+    isGreatFeast,
+    hasGreatDoxology: isSunday || rank >= FEAST_SIGN.doxology,
+    hasPolyeleos: rank >= FEAST_SIGN.polyeleos,
+    hasVigil: rank >= FEAST_SIGN.vigil || (isSunday && usage.hasSundayVigil),
+  };
+}
+
+export function resolveShares({ feast, saints }: ServiceDay, shares: Shares): Share[] {
+  return shares.flatMap(([role, count]): Share[] => {
+    if (role !== 'feast' && role !== 'saint' && role !== 'secondSaint')
+      return [{ source: role, celebration: null, count }];
+    const celebration = { feast, saint: saints[0], secondSaint: saints[1] }[role];
+    return celebration && count > 0 ? [{ source: celebration.source, celebration, count }] : [];
+  });
+}
+
+/** The feast, if there is one, and then the saints. */
+export function listAllCelebrations({ feast, saints }: ServiceDay): Celebration[] {
+  return feast ? [feast, ...saints] : saints;
+}
+
+export function listPolyeleosCelebrations(day: ServiceDay): Celebration[] {
+  return day.hasPolyeleos ? listAllCelebrations(day).filter(({ rank }) => rank >= FEAST_SIGN.polyeleos) : [];
+}
