@@ -6,7 +6,7 @@ const nodeProject = {
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ignoredPaths,
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  transformIgnorePatterns: ['/node_modules/(?!make-plural)'],
+  transformIgnorePatterns: ['/node_modules/(?!make-plural|ky/)'],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }] },
 };
 

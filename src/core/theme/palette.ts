@@ -44,6 +44,9 @@ const VESTMENT_COLOURS = {
 /** Dims the screen behind a sheet or dialog. */
 export const SCRIM_COLOUR = 'rgba(0, 0, 0, 0.5)';
 
+/** The accent of the app's own mark, used where no day is in view. */
+export const BRAND_COLOUR: Colour = 'gold';
+
 const CHURCH_ACCENT = '#C8923E';
 const TINT_OPACITY: Record<ThemeName, number> = { light: 0.12, dark: 0.14, church: 0.12 };
 

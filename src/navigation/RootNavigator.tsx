@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { getColorScheme } from '../core/theme/palette';
+import { useSetting } from '../presentation/hooks/useSetting';
+import { usePalette } from '../presentation/theme/AccentProvider';
+import { renderScreenLayout } from './renderScreenLayout';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The navigators paint these colours behind a transition. */
+function useNavigationTheme(): Theme {
+  const dark = getColorScheme(useSetting('theme')) === 'dark';
+  const { pageBackground: background, cardBackground: card } = usePalette();
+  return useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background, card } }),
+    [dark, background, card],
+  );
+}
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

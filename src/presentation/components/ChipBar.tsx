@@ -1,0 +1,61 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SIZE, SPACE } from '../../core/theme/metrics';
+import { useDependencies } from '../hooks/useDependencies';
+import { Chip } from './Chip';
+
+interface ChipBarProps {
+  /** For screen readers. */
+  label: string;
+  titles: readonly string[];
+  selectedIndex: number | null;
+  onSelect: (index: number) => void;
+}
+
+/** A full-width row of chips that scrolls sideways and keeps the selected one in view. It has its own gutters. */
+export function ChipBar({ label, titles, selectedIndex, onSelect }: ChipBarProps) {
+  const { playSelectionHaptic } = useDependencies();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const chipOffsets = useRef<number[]>([]);
+
+  useEffect(() => {
+    const chipOffset = chipOffsets.current[selectedIndex ?? 0] ?? 0;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, chipOffset - SIZE.touchTarget),
+      animated: !isMotionReduced,
+    });
+  }, [selectedIndex, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="tablist"
+      aria-label={label}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: SPACE.gutter }}
+    >
+      {titles.map((title, index) => (
+        <Chip
+          key={index}
+          role="tab"
+          title={title}
+          flexGrow={1}
+          isSelected={index === selectedIndex}
+          onLayout={(event) => {
+            chipOffsets.current[index] = event.nativeEvent.layout.x;
+          }}
+          onPress={() => {
+            playSelectionHaptic();
+            onSelect(index);
+          }}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,26 @@
+import { View } from 'tamagui';
+import type { YStackProps } from 'tamagui';
+
+import { Card } from './surfaces';
+
+const CIRCLE_SIZE = 116;
+const CIRCLE_OFFSET = -42;
+
+/** The main card of a screen, marked with the liturgical colour by a stripe and a corner circle. */
+export function HeroCard({ children, ...cardProps }: YStackProps) {
+  return (
+    <Card paddingTop="$lg" gap="$sm" {...cardProps}>
+      <View
+        position="absolute"
+        top={CIRCLE_OFFSET}
+        right={CIRCLE_OFFSET}
+        width={CIRCLE_SIZE}
+        height={CIRCLE_SIZE}
+        borderRadius="$pill"
+        backgroundColor="$swatchTint"
+      />
+      <View position="absolute" top={0} left={0} right={0} height={5} backgroundColor="$swatch" />
+      {children}
+    </Card>
+  );
+}

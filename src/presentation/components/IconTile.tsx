@@ -1,0 +1,25 @@
+import { View } from 'tamagui';
+
+import { Icon } from './Icon';
+
+const TILE_SIZES = {
+  small: { boxSize: 36, glyphSize: 14, radius: 12 },
+  medium: { boxSize: 44, glyphSize: 17, radius: 16 },
+  large: { boxSize: 56, glyphSize: 22, radius: 20 },
+};
+
+export function IconTile({ icon, size = 'medium' }: { icon: string; size?: keyof typeof TILE_SIZES }) {
+  const { boxSize, glyphSize, radius } = TILE_SIZES[size];
+  return (
+    <View
+      width={boxSize}
+      height={boxSize}
+      borderRadius={radius}
+      backgroundColor="$accentTint"
+      alignItems="center"
+      justifyContent="center"
+    >
+      <Icon name={icon} size={glyphSize} color="accent" />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { View, XStack } from 'tamagui';
+
+import { useDependencies } from '../hooks/useDependencies';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** For screen readers. */
+  label: string;
+  options: readonly { value: Value; title: string }[];
+  /** A value that no option has leaves every segment unselected. */
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Segments in a row; further ones wrap. All of them by default. */
+  columnCount?: number;
+  /** A lower growth limit for titles in a narrow control. */
+  maxTextScale?: number;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount = options.length,
+  maxTextScale,
+}: SegmentedControlProps<Value>) {
+  const { playSelectionHaptic } = useDependencies();
+  return (
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      flexWrap="wrap"
+      backgroundColor="$pageBackground"
+      borderColor="$border"
+      borderWidth={1}
+      borderRadius="$control"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.title}
+            role="radio"
+            isSelected={isSelected}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            flexBasis={`${Math.floor(100 / columnCount) - 1}%`}
+            flexGrow={1}
+            padding={3}
+          >
+            <View
+              flexGrow={1}
+              justifyContent="center"
+              paddingHorizontal="$xs"
+              paddingVertical="$xs"
+              borderRadius="$segment"
+              backgroundColor={isSelected ? '$accent' : '$pageBackground'}
+            >
+              <AppText
+                variant="control"
+                maxScale={maxTextScale}
+                textAlign="center"
+                color={isSelected ? '$onAccent' : '$secondaryText'}
+              >
+                {option.title}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </XStack>
+  );
+}

@@ -1,0 +1,148 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View as NativeView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, XStack, YStack } from 'tamagui';
+
+import { commonMessages } from '../../core/i18n/messages/commonMessages';
+import { MOTION_DURATION_MS, RADIUS, SIZE, SPACE } from '../../core/theme/metrics';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useMessages } from '../hooks/useMessages';
+import { AccentProvider, useAccentColour, usePalette } from '../theme/AccentProvider';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const MAX_HEIGHT_FRACTION = 0.85;
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** A tile before the title. */
+  leading?: ReactNode;
+  /** Buttons before the close button. */
+  actions?: ReactNode;
+  /** Must set `isOpen` to false. Called for the close button, the backdrop, a drag down and Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// The library's own backdrop, background and handle carry English labels; screen readers use the close button.
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { cardBackground, border } = usePalette();
+  return (
+    <NativeView
+      style={[
+        style,
+        {
+          backgroundColor: cardBackground,
+          borderColor: border,
+          borderWidth: 1,
+          borderBottomWidth: 0,
+          borderTopLeftRadius: RADIUS.card,
+          borderTopRightRadius: RADIUS.card,
+        },
+      ]}
+    />
+  );
+}
+
+function SheetHandle() {
+  return (
+    <View
+      alignSelf="center"
+      width={40}
+      height={4}
+      marginVertical={10}
+      borderRadius="$pill"
+      backgroundColor="$border"
+    />
+  );
+}
+
+function SheetContent({ title, leading, actions, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+  const messages = useMessages(commonMessages);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <YStack
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      gap="$md"
+      paddingHorizontal="$lg"
+      paddingBottom={bottom + SPACE.lg}
+    >
+      <XStack alignItems="center" gap="$sm">
+        {leading}
+        <AppText variant="heading" role="heading" flex={1} paddingLeft="$xxs">
+          {title}
+        </AppText>
+        {actions}
+        <IconButton icon="times" label={messages.close} onPress={onClose} />
+      </XStack>
+      {children}
+    </YStack>
+  );
+}
+
+/**
+ * A bottom sheet over the whole window; the screen beneath keeps its scroll position.
+ * Its children render at the root, where they have the store and the accent but no navigation context.
+ */
+export function Sheet({ isOpen, ...contentProps }: SheetProps) {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+  const accentColour = useAccentColour();
+  const { width, height } = useWindowDimensions();
+  useHardwareBack(isOpen, contentProps.onClose);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.present();
+    else if (isPresented.current) sheetRef.current?.dismiss();
+    isPresented.current = isOpen;
+  }, [isOpen]);
+
+  function handleDismiss() {
+    const isClosedByGesture = isPresented.current;
+    isPresented.current = false;
+    if (isClosedByGesture) contentProps.onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      style={{ marginHorizontal: Math.max(0, (width - SIZE.column) / 2) }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <AccentProvider colour={accentColour}>
+          <SheetContent {...contentProps} />
+        </AccentProvider>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
