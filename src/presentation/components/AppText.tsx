@@ -27,6 +27,7 @@ export function AppText({
   return (
     <Text
       color="$primaryText"
+      textAlign="left"
       fontFamily={`$${style.font}`}
       fontSize={fontSize}
       lineHeight={Math.round(fontSize * style.lineHeight)}
