@@ -8,6 +8,7 @@ import { useSetting } from '../presentation/hooks/useSetting';
 import { usePalette } from '../presentation/theme/AccentProvider';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
+import { loadLecternScreen } from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -28,6 +29,8 @@ export function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* The back gesture would take the swipe that turns to the previous page. */}
+        <Stack.Screen name="Lectern" getComponent={loadLecternScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -9,3 +9,8 @@ export const loadReadingsScreen = () =>
   (
     require('../presentation/screens/readings/ReadingsScreen') as typeof import('../presentation/screens/readings/ReadingsScreen')
   ).ReadingsScreen;
+
+export const loadLecternScreen = () =>
+  (
+    require('../presentation/screens/lectern/LecternScreen') as typeof import('../presentation/screens/lectern/LecternScreen')
+  ).LecternScreen;

@@ -1,0 +1,38 @@
+import { defineMessages } from '../defineMessages';
+
+export const lecternMessages = defineMessages({
+  ru: {
+    lectern: 'Аналой',
+    close: 'Закрыть аналой',
+    previousPage: 'Предыдущая страница',
+    nextPage: 'Следующая страница',
+    progress: 'Прочитано',
+    formatPageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} из ${pageCount}`,
+    jumpToSection: 'Перейти к службе',
+    beginning: 'Начало',
+    provisionalNotice: 'Предварительный порядок, не официальный текст',
+    generatedNotice: 'Составлено программой, не официальный текст',
+    loading: 'Загрузка',
+    offlineTitle: 'Указания не загружены',
+    offlineDetail: 'Подключитесь к сети, чтобы загрузить.',
+    unpublishedTitle: 'Нет указаний на этот день',
+    unavailableReading: 'Текста этого чтения нет в приложении',
+  },
+  ro: {
+    lectern: 'Analog',
+    close: 'Închide analogul',
+    previousPage: 'Pagina precedentă',
+    nextPage: 'Pagina următoare',
+    progress: 'Parcurs',
+    formatPageCounter: (pageNumber, pageCount) => `${pageNumber} din ${pageCount}`,
+    jumpToSection: 'Mergi la slujbă',
+    beginning: 'Început',
+    provisionalNotice: 'Rânduială provizorie, nu un text oficial',
+    generatedNotice: 'Rânduială generată automat, nu un text oficial',
+    loading: 'Se încarcă',
+    offlineTitle: 'Rânduiala nu este descărcată',
+    offlineDetail: 'Conectați-vă la internet pentru a o descărca.',
+    unpublishedTitle: 'Nu există rânduială pentru această zi',
+    unavailableReading: 'Textul acestei citiri nu este în aplicație',
+  },
+});

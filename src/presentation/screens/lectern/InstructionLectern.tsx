@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+
+import type { IsoDate } from '../../../core/date/isoDate';
+import { getReadingPositionKey } from '../../../core/day/readingPosition';
+import { buildInstructionContent } from '../../../core/document/buildInstructionContent';
+import { getInstructionPositionId } from '../../../core/document/positionId';
+import { formatDayAndMonth } from '../../../core/i18n/formatDate';
+import { commonMessages } from '../../../core/i18n/messages/commonMessages';
+import { lecternMessages } from '../../../core/i18n/messages/lecternMessages';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FootnoteSheet } from '../../document/FootnoteSheet';
+import { openLink } from '../../document/openLink';
+import { useDisplayedDay } from '../../hooks/useDisplayedDay';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useMessages } from '../../hooks/useMessages';
+import { useSetting } from '../../hooks/useSetting';
+import { showDate } from '../../store/dayThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { Lectern } from './Lectern';
+import type { LecternText } from './lecternText';
+import { LoadingIndicator } from './LoadingIndicator';
+
+function useInstructionText(): LecternText {
+  const { day, status } = useDisplayedDay();
+  const language = useSetting('language');
+  return useMemo(() => {
+    const messages = lecternMessages[language];
+    const hasText = status === 'ready' || status === 'provisional';
+    const notice = status === 'provisional' ? messages.provisionalNotice : messages.generatedNotice;
+    return {
+      content: hasText ? buildInstructionContent(day, language, { hasMarginFootnotes: false }) : null,
+      title: formatDayAndMonth(day.date, language),
+      notice: hasText && day.sourceType === 'generated' ? notice : null,
+      sections: day.sections,
+      positionId: getInstructionPositionId(day),
+      orderId: day.orderId,
+    };
+  }, [day, status, language]);
+}
+
+function MissingInstructions() {
+  const { status, retry } = useDisplayedDay();
+  const messages = useMessages(lecternMessages);
+  const retryTitle = useMessages(commonMessages).retry;
+  if (status === 'loading') return <LoadingIndicator />;
+  if (status === 'unpublished') return <EmptyState icon="calendar-times" title={messages.unpublishedTitle} />;
+  return (
+    <EmptyState icon="cloud-download-alt" title={messages.offlineTitle} detail={messages.offlineDetail}>
+      <Button title={retryTitle} onPress={retry} />
+    </EmptyState>
+  );
+}
+
+/** The displayed day's instructions. A link opens the other day in the lectern, and Back returns. */
+export function InstructionLectern() {
+  const dispatch = useAppDispatch();
+  const { day } = useDisplayedDay();
+  const text = useInstructionText();
+  const [footnoteId, setFootnoteId] = useState<string | null>(null);
+  const [originDates, setOriginDates] = useState<IsoDate[]>([]);
+  const originDate = originDates.at(-1);
+
+  function followDayLink(date: IsoDate) {
+    setOriginDates([...originDates, day.date]);
+    void dispatch(showDate(date));
+  }
+
+  function returnToOrigin() {
+    setOriginDates(originDates.slice(0, -1));
+    if (originDate) void dispatch(showDate(originDate));
+  }
+
+  useHardwareBack(originDate !== undefined, returnToOrigin);
+
+  return (
+    <>
+      <Lectern
+        key={`${getReadingPositionKey(text.positionId)}/${text.orderId}`}
+        text={text}
+        emptyState={<MissingInstructions />}
+        hasOpenSheet={footnoteId !== null}
+        onLinkPress={(link) =>
+          openLink(link, { onFootnotePress: setFootnoteId, onDayLinkPress: followDayLink })
+        }
+        onBack={originDate ? returnToOrigin : undefined}
+      />
+      <FootnoteSheet
+        day={day}
+        footnoteId={footnoteId}
+        onFootnoteChange={setFootnoteId}
+        onDayLinkPress={followDayLink}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import type { Reading } from '../../../core/day/dayEntry';
+import { getReadingPositionKey } from '../../../core/day/readingPosition';
+import { getReadAloudPositionId } from '../../../core/document/positionId';
+import { lecternMessages } from '../../../core/i18n/messages/lecternMessages';
+import { liturgyMessages } from '../../../core/i18n/messages/liturgyMessages';
+import { EmptyState } from '../../components/EmptyState';
+import { useDisplayedDay } from '../../hooks/useDisplayedDay';
+import { useMessages } from '../../hooks/useMessages';
+import { useReadAloudText } from '../../hooks/useReadAloudText';
+import { Lectern } from './Lectern';
+import type { LecternText } from './lecternText';
+
+export function ReadAloudLectern({ reading }: { reading: Reading }) {
+  const { day } = useDisplayedDay();
+  const messages = useMessages(lecternMessages);
+  const { readingKinds } = useMessages(liturgyMessages);
+  const result = useReadAloudText(reading);
+  const readAloudText = result.status === 'ready' ? result.text : null;
+  const content = useMemo(
+    () => readAloudText && { kind: 'reading' as const, ...readAloudText },
+    [readAloudText],
+  );
+
+  const text: LecternText = {
+    content,
+    title: `${readingKinds[reading.kind]} · ${reading.ref}`,
+    notice: null,
+    sections: [],
+    positionId: getReadAloudPositionId(day, reading),
+    orderId: null,
+  };
+  const emptyState = result.status === 'unavailable' && (
+    <EmptyState icon="book-open" title={messages.unavailableReading} detail={reading.ref} />
+  );
+  return <Lectern key={getReadingPositionKey(text.positionId)} text={text} emptyState={emptyState} />;
+}

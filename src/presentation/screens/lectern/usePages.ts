@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import type { TextAnchor } from '../../../core/day/readingPosition';
+import type { DocumentContent } from '../../../core/document/documentContent';
+import { getSectionIndex, START_ANCHOR } from '../../../core/document/documentLayout';
+import type { DocumentLayout } from '../../../core/document/documentLayout';
+import type { PageStep } from '../../../core/document/pageKeys';
+import { findPageIndex, paginateLayout } from '../../../core/document/pagination';
+import type { Page } from '../../../core/document/pagination';
+import type { LayoutReport } from '../../../core/document/protocol';
+import { useAppDispatch } from '../../store/hooks';
+import { getReadingPosition, saveReadingPosition } from '../../store/readingPositionsSlice';
+import type { LecternText } from './lecternText';
+
+interface Pagination {
+  content: DocumentContent | null;
+  layout: DocumentLayout;
+  pages: Page[];
+}
+
+const EMPTY_PAGINATION: Pagination = {
+  content: null,
+  layout: { height: 0, sections: [], paragraphs: [] },
+  pages: [],
+};
+
+/** The page is the one that contains a text anchor. Only the user moves the anchor, so a reflow cannot drift. */
+export function usePages({ content, sections, positionId, orderId }: LecternText) {
+  const dispatch = useAppDispatch();
+
+  function readSavedAnchor(): TextAnchor {
+    const position = dispatch(getReadingPosition(positionId));
+    return position?.anchor && position.orderId === orderId ? position.anchor : START_ANCHOR;
+  }
+
+  const [anchor, setAnchor] = useState(readSavedAnchor);
+  const [pagination, setPagination] = useState(EMPTY_PAGINATION);
+  const { layout, pages } = pagination.content === content ? pagination : EMPTY_PAGINATION;
+  const pageIndex = findPageIndex(pages, anchor);
+
+  function showPage(lecternPage: number) {
+    const page = pages[lecternPage];
+    if (!page) return;
+    const section = sections[getSectionIndex(layout, page.start)]?.kinds[0] ?? null;
+    setAnchor(page.start);
+    void dispatch(saveReadingPosition({ ...positionId, orderId, section, lecternPage, anchor: page.start }));
+  }
+
+  return {
+    page: pages[pageIndex],
+    pageIndex,
+    pageCount: pages.length,
+    sectionIndex: getSectionIndex(layout, anchor),
+    // The saved anchor is already current when two turns arrive before the next render.
+    turnPage: (step: PageStep) => showPage(findPageIndex(pages, readSavedAnchor()) + step),
+    /** A `sectionIndex` of -1 is the preamble. */
+    showSection: (sectionIndex: number) => {
+      const paragraphIndex = layout.sections[sectionIndex]?.paragraphIndex ?? 0;
+      showPage(findPageIndex(pages, { paragraphIndex, characterOffset: 0 }));
+    },
+    handleLayoutReport: (report: LayoutReport) => {
+      setPagination({
+        content,
+        layout: report.layout,
+        pages: paginateLayout(report.layout, report.pageHeight),
+      });
+    },
+  };
+}
