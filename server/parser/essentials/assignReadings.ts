@@ -59,30 +59,44 @@ function narrowOrders(orders: OrderEvidence[], fits: (order: OrderEvidence) => b
   return fittingOrders.length > 0 ? fittingOrders : orders;
 }
 
-/** The orders that serve the most of those whom the note names. */
-function narrowByNote(orders: OrderEvidence[], note: string | null): OrderEvidence[] {
-  const [condition = ''] = normalizeWording(note ?? '').split(CONDITION_END, 1);
-  const namedStems = listNameStems(condition);
-  const countNamed = ({ nameStems }: OrderEvidence) =>
-    nameStems.filter((stem) => namedStems.includes(stem)).length;
-  const maxCount = Math.max(...orders.map(countNamed));
-  return orders.filter((order) => countNamed(order) === maxCount);
+/** True for a reading that a note cites for another service: «Если совершается…, то читается…». */
+function isCited({ note }: Reading): boolean {
+  return CITED_CONDITION.test(note ?? '');
 }
 
-function findOrders(
-  { service, label, note, pericopeNumber }: Reading,
-  allOrders: OrderEvidence[],
-): OrderEvidence[] {
-  const orders = narrowByNote(allOrders, note);
-  if (service === 'matins') return narrowOrders(orders, ({ hasMatinsGospel }) => hasMatinsGospel);
-  const subjects = listSubjects(normalizeWording(label ?? ''));
-  if (service !== 'liturgy' || subjects.length === 0) return orders;
-  return narrowOrders(
-    narrowOrders(orders, ({ liturgySubjects }) =>
-      subjects.some((subject) => liturgySubjects.includes(subject)),
-    ),
-    ({ pericopeNumbers }) => pericopeNumbers.length === 0 || pericopeNumbers.includes(pericopeNumber ?? 0),
+function listLabelSubjects({ label }: Reading): Subject[] {
+  return listSubjects(normalizeWording(label ?? ''));
+}
+
+/** The orders that serve the most of those whom the note names. A cited reading can have none. */
+function findNamedOrders(reading: Reading, orders: OrderEvidence[]): OrderEvidence[] {
+  const [condition = ''] = normalizeWording(reading.note ?? '').split(CONDITION_END, 1);
+  const namedStems = listNameStems(condition);
+  const counts = orders.map(({ nameStems }) => nameStems.filter((stem) => namedStems.includes(stem)).length);
+  const maxCount = Math.max(Number(isCited(reading)), ...counts);
+  return orders.filter((_, index) => counts[index] === maxCount);
+}
+
+function findOrders(reading: Reading, allOrders: OrderEvidence[]): OrderEvidence[] {
+  const orders = findNamedOrders(reading, allOrders);
+  if (reading.service === 'matins') return narrowOrders(orders, ({ hasMatinsGospel }) => hasMatinsGospel);
+  const subjects = listLabelSubjects(reading);
+  if (reading.service !== 'liturgy' || subjects.length === 0) return orders;
+
+  const ordersWithSubject = narrowOrders(orders, ({ liturgySubjects }) =>
+    subjects.some((subject) => liturgySubjects.includes(subject)),
   );
+  return narrowOrders(
+    ordersWithSubject,
+    ({ pericopeNumbers }) =>
+      pericopeNumbers.length === 0 || pericopeNumbers.includes(reading.pericopeNumber ?? 0),
+  );
+}
+
+/** An order reads a passage once, one Gospel at Matins, and one pair of readings for each kind of saint. */
+function listSlotKeys(reading: Reading, { id }: OrderEvidence): string[] {
+  const roles = reading.service === 'matins' ? ['gospel'] : listLabelSubjects(reading);
+  return [reading.ref, ...roles].map((slot) => `${id} ${reading.service} ${slot}`);
 }
 
 /**
@@ -92,21 +106,19 @@ function findOrders(
 export function assignReadings(readings: Reading[], orders: ServedOrder[]): Reading[] {
   if (orders.length < 2) return readings;
   const evidence = orders.map(collectEvidence);
-  const assignments = readings.map((reading) => ({ reading, orders: findOrders(reading, evidence) }));
 
-  // Matins has one Gospel, so the one that a note cites for an order replaces the listed one.
-  const isCitedAtMatins = ({ service, note }: Reading) =>
-    service === 'matins' && CITED_CONDITION.test(note ?? '');
-  const ordersWithCitedGospel = assignments.flatMap((item) =>
-    isCitedAtMatins(item.reading) ? item.orders : [],
+  // Within an order, a cited reading replaces the listed one.
+  const citedSlotKeys = new Set(
+    readings
+      .filter(isCited)
+      .flatMap((reading) => findOrders(reading, evidence).flatMap((order) => listSlotKeys(reading, order))),
   );
-
-  return assignments.map(({ reading, orders: candidates }) => {
-    const isReplaceable = reading.service === 'matins' && !isCitedAtMatins(reading);
+  return readings.map((reading) => {
     const owners = narrowOrders(
-      candidates,
-      (order) => !isReplaceable || !ordersWithCitedGospel.includes(order),
+      findOrders(reading, evidence),
+      (order) => isCited(reading) || !listSlotKeys(reading, order).some((key) => citedSlotKeys.has(key)),
     );
-    return { ...reading, orderIds: owners.length < orders.length ? owners.map(({ id }) => id) : null };
+    const isRestricted = owners.length > 0 && owners.length < orders.length;
+    return { ...reading, orderIds: isRestricted ? owners.map(({ id }) => id) : null };
   });
 }

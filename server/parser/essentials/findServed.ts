@@ -1,8 +1,8 @@
-import type { Commemoration, CommemorationKind } from '../../../src/core/calendar/commemoration';
+import type { Commemoration, Subject } from '../../../src/core/calendar/commemoration';
 import type { DayFacts } from '../../../src/core/calendar/dayFacts';
 import { FEAST_SIGN } from '../../../src/core/day/dayEntry';
 import { normalizeWording } from '../markup/normalizeWording';
-import { createUnlinkedCommemoration } from './listCommemorations';
+import { createUnlinkedCommemoration, isCycleCommemoration } from './listCommemorations';
 import type { DayCommemorations, ListedCommemoration } from './listCommemorations';
 import { parseDeclaration } from './parseDeclaration';
 import { listNameStems, listSubjects } from './saintNames';
@@ -12,33 +12,46 @@ export interface ServedCommemoration extends Commemoration {
   mentionText: string | null;
 }
 
-/** These are sung in every order, and a rank paragraph calls them «праздника» or «Триоди», if anything. */
-const CYCLE_KINDS: CommemorationKind[] = [
-  'feast',
-  'forefeast',
-  'afterfeast',
-  'leavetaking',
-  'sunday',
-  'saturday',
-  'memorial',
-];
+const CYCLE_WORDING = /^(?:\S*праздн|отдани|Недел|суббот|Триод|Октоих|Велик(?:ого|ой) )/i;
 
-/** Of equal matches the earliest wins, so the header's saint precedes a namesake. */
-function findMentioned(text: string, candidates: ListedCommemoration[]): ListedCommemoration | null {
-  const nameStems = listNameStems(text);
-  const [subject] = listSubjects(text);
-  let best: { candidate: ListedCommemoration | null; score: number } = { candidate: null, score: 0 };
-  if (nameStems.length === 0 && !subject) return null;
+interface NameKey {
+  stems: string[];
+  subjects: Subject[];
+  isSynaxis: boolean;
+}
 
-  for (const candidate of candidates) {
-    const name = normalizeWording(candidate.printedName);
-    const candidateStems = listNameStems(name);
-    if (nameStems[0] !== undefined && !candidateStems.includes(nameStems[0])) continue;
-    const hasSubject = subject !== undefined && listSubjects(name).includes(subject);
-    const score = nameStems.filter((stem) => candidateStems.includes(stem)).length + Number(hasSubject);
-    if (score > best.score) best = { candidate, score };
-  }
-  return best.candidate;
+function createNameKey(text: string): NameKey {
+  return { stems: listNameStems(text), subjects: listSubjects(text), isSynaxis: text.startsWith('Собор') };
+}
+
+/** 0 unless the candidate has the mention's first name or, when the mention has no name, its title. */
+function scoreCandidate(mention: NameKey, candidate: NameKey): number {
+  const [firstStem] = mention.stems;
+  const hasSubject = candidate.subjects.some((subject) => subject === mention.subjects[0]);
+  if (firstStem === undefined) return Number(hasSubject);
+  if (!candidate.stems.includes(firstStem) || (mention.isSynaxis && !candidate.isSynaxis)) return 0;
+  const agreements = [
+    ...mention.stems.map((stem) => candidate.stems.includes(stem)),
+    firstStem === candidate.stems[0],
+    mention.isSynaxis === candidate.isSynaxis,
+    hasSubject,
+  ];
+  return agreements.filter(Boolean).length;
+}
+
+/** Of equal matches the earliest wins. */
+function findMentioned(text: string, candidates: ListedCommemoration[]): ListedCommemoration | undefined {
+  const mention = createNameKey(text);
+  if (mention.stems.length === 0 && mention.subjects.length === 0) return undefined;
+  const scores = candidates.map(({ printedName }) =>
+    scoreCandidate(mention, createNameKey(normalizeWording(printedName))),
+  );
+  return candidates[scores.indexOf(Math.max(1, ...scores))];
+}
+
+/** False for «Октоиха», «праздника» and the like. */
+function namesCommemoration(text: string): boolean {
+  return !CYCLE_WORDING.test(text) && listSubjects(text).length + listNameStems(text).length > 0;
 }
 
 /** A great feast's rank paragraph says only «бдение». */
@@ -60,8 +73,9 @@ export function findServed(
   const served = new Map<string, ServedCommemoration>();
   for (const [index, { text, feastSign }] of mentions.entries()) {
     const commemoration =
-      findMentioned(text, [...inHeader, ...all]) ??
-      (listSubjects(text).length > 0 ? createUnlinkedCommemoration(text, `mention-${index}`) : null);
+      findMentioned(text, inHeader) ??
+      findMentioned(text, all) ??
+      (namesCommemoration(text) ? createUnlinkedCommemoration(text, `mention-${index}`) : null);
     if (!commemoration || served.has(commemoration.id)) continue;
     served.set(commemoration.id, {
       ...commemoration,
@@ -79,7 +93,10 @@ export function findServed(
       index === 0 ? { ...item, feastSign: resolveFeastSign(declaredSign, item.feastSign) } : item,
     );
   }
-  return [...served.values(), ...computed.filter(({ kind }) => CYCLE_KINDS.includes(kind))].sort(
-    (first, second) => second.feastSign - first.feastSign,
+  // A rank paragraph calls the day's own feast «праздника» or «Триоди», if it names it at all.
+  const isLeading = (item: Commemoration) =>
+    Number(isCycleCommemoration(item) && item.id === facts.servedIds[0]);
+  return [...served.values(), ...computed.filter(isCycleCommemoration)].sort(
+    (first, second) => second.feastSign - first.feastSign || isLeading(second) - isLeading(first),
   );
 }

@@ -38,10 +38,12 @@ const GROUP_LABELS: Record<string, string> = {
 
 const RANK_LABELS = ['Без знака', 'Шестеричная', 'Славословная', 'Полиелейная'];
 const ABBREVIATION = /(?<![А-Яа-я])[а-я]+\./;
+const ICON = /(?<![а-я])иконы?(?![а-я])/i;
 const ICON_NAME = /икон[^«]*«([^»]+)»|([А-Я][а-я]+(?:-[А-Я][а-я]+)?ой) икон|икон.* ([А-Я][а-я]+[сц]кой)/;
 const SYNAXIS = /^(?:Собора|Всех) /i;
-const GROUP_NOUN = /святых|новомучеников|мучеников|преподобных|святителей|апостолов|старцев|отцов/i;
-const EVENT_NOUN = /^([А-Яа-я][а-я]+(?:ни|ти|ств))[ая](?![а-я])/;
+const GROUP_NOUN =
+  /[а-я]*(?:мучеников|мучениц|апостольных)|святых|преподобных|святителей|апостолов|старцев|отц[ое]в/i;
+const EVENT_NOUN = /^[А-Яа-я][а-я]+(?:ни|ти|ств)[ая](?![а-я])/;
 const RELICS_EVENT = /^\S+ (?:\S+ )?мощей /;
 
 function declineToDative(word: string): string {
@@ -66,17 +68,18 @@ function formatSynaxisLabel(mentionText: string): string | null {
 /** «свт. Тихона, патриарха Московского» gives «Свт. Тихону». */
 function formatSubjectLabel(fullText: string): string {
   const mentionText = fullText.replace(RELICS_EVENT, '');
-  if (/икон/i.test(mentionText)) return formatIconLabel(mentionText);
-  if (/^(?:(?:свв\.|святых) )?отцо?в.* Собор/i.test(mentionText)) return 'Отцам Собора';
+  if (ICON.test(mentionText)) return formatIconLabel(mentionText);
+  if (/^(?:(?:свв\.|святых) )?отц[ое]в.* Собор/i.test(mentionText)) return 'Отцам Собора';
   const synaxisLabel = SYNAXIS.test(mentionText) ? formatSynaxisLabel(mentionText) : null;
   if (synaxisLabel) return synaxisLabel;
 
-  const abbreviation = ABBREVIATION.exec(mentionText)?.[0] ?? '';
   const [name = ''] = listProperNames(mentionText);
-  const precedesName = abbreviation !== '' && mentionText.indexOf(abbreviation) < mentionText.indexOf(name);
-  if (precedesName) return GROUP_LABELS[abbreviation] ?? `${abbreviation} ${declineToDative(name)}`;
-  const firstWord = EVENT_NOUN.exec(mentionText)?.[0] ?? GROUP_NOUN.exec(mentionText)?.[0];
-  return declineToDative(firstWord ?? (name || mentionText.replace(/ .*/, '')));
+  const titles = name === '' ? mentionText : mentionText.slice(0, mentionText.indexOf(name));
+  const noun = EVENT_NOUN.exec(mentionText)?.[0] ?? GROUP_NOUN.exec(titles)?.[0];
+  if (noun) return declineToDative(noun);
+  const abbreviation = ABBREVIATION.exec(titles)?.[0];
+  if (abbreviation) return GROUP_LABELS[abbreviation] ?? `${abbreviation} ${declineToDative(name)}`;
+  return declineToDative(name || titles.slice(titles.lastIndexOf(' ') + 1));
 }
 
 function formatRankLabel({ feastSign }: LabelSource): string {
@@ -97,7 +100,7 @@ function formatCombinedLabel(order: LabelSource): string {
   if (!firstText) return formatRankLabel(order);
   if (!secondText) return formatSubjectLabel(firstText);
   return [firstText, secondText]
-    .map((text) => (/икон/i.test(text) ? 'иконе' : formatSubjectLabel(text).replace(/^\S+\. /, '')))
+    .map((text) => (ICON.test(text) ? 'иконе' : formatSubjectLabel(text).replace(/^\S+\. /, '')))
     .join(' и ');
 }
 

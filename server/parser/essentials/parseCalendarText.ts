@@ -3,6 +3,7 @@ import {
   parsePublishedReadings,
 } from '../../../src/core/scripture/published/parsePublishedReadings';
 import type { PublishedReading } from '../../../src/core/scripture/published/parsePublishedReadings';
+import { replaceHomoglyphs } from '../markup/normalizeWording';
 import { createPlainRun, joinRuns } from '../markup/paragraph';
 import type { Paragraph } from '../markup/paragraph';
 import { readParagraphs } from '../markup/readParagraphs';
@@ -17,17 +18,21 @@ export interface CalendarText {
 }
 
 type ParagraphKind = 'commemorations' | 'readings' | 'serviceNote' | 'footnote';
+type ParagraphGroups = Record<ParagraphKind, Paragraph[]>;
 
+/** The longest of 2025 has about 6,000 characters. */
+const MAX_HTML_LENGTH = 100_000;
 const ASTERISKS = /\*+/g;
 const LEADING_ASTERISKS = /^\*+/;
-const READINGS_WORDING = /^(?:Утр\.|Лит\.|На (?:\d-м часе|веч\.):|.{0,40}\d зач\.)/;
+const READINGS_WORDING = /^(?:Утр\.|Лит\.|На (?:\d-м часе:|веч\.)|.{0,60}\d зач\.)/;
 const SERVICE_NOTE_WORDING = /^(?:Литурги[яи] |Служба |Совершается |На (?:вечерне|утрене|литургии) )/i;
 const CONDITIONAL_SENTENCE = /(?:^|(?<=\.) )(?:Если|В день совершения) /;
 
-function classifyParagraph({ role, wording }: Paragraph, followsReadings: boolean): ParagraphKind {
+function classifyParagraph({ role, wording }: Paragraph, preceding: ParagraphGroups): ParagraphKind {
   if (LEADING_ASTERISKS.test(wording)) return 'footnote';
   if (role === 'readings' || role === 'serviceNote') return role;
-  if (followsReadings) return 'serviceNote';
+  if (preceding.footnote.length > 0) return 'footnote';
+  if (preceding.readings.length > 0) return 'serviceNote';
   if (READINGS_WORDING.test(wording)) return 'readings';
   return SERVICE_NOTE_WORDING.test(wording) ? 'serviceNote' : 'commemorations';
 }
@@ -73,14 +78,19 @@ function createServiceNote(paragraphs: Paragraph[]): Paragraph[] {
 
 /** Reads the API's `calendar_text`. Notes on the history of a commemoration are left out. */
 export function parseCalendarText(html: string): CalendarText {
-  const groups: Record<ParagraphKind, Paragraph[]> = {
+  if (html.length > MAX_HTML_LENGTH) {
+    throw new Error(
+      `malformed calendar_text: ${html.length} characters, expected at most ${MAX_HTML_LENGTH}`,
+    );
+  }
+  const groups: ParagraphGroups = {
     commemorations: [],
     readings: [],
     serviceNote: [],
     footnote: [],
   };
   for (const paragraph of readParagraphs(html)) {
-    groups[classifyParagraph(paragraph, groups.readings.length > 0)].push(paragraph);
+    groups[classifyParagraph(paragraph, groups)].push(paragraph);
   }
 
   const readingsText = groups.readings.map(({ runs }) => joinRuns(runs)).join(' ');
@@ -88,7 +98,9 @@ export function parseCalendarText(html: string): CalendarText {
     groups.serviceNote.flatMap(({ wording }) => wording.match(ASTERISKS) ?? []),
   );
   return {
-    commemorationLines: groups.commemorations.map(({ runs }) => joinRuns(runs).replace(ASTERISKS, '')),
+    commemorationLines: groups.commemorations.map(({ runs }) =>
+      replaceHomoglyphs(joinRuns(runs)).replace(ASTERISKS, '').replace(/\s+/g, ' ').replaceAll(' ,', ','),
+    ),
     readings: applyFootnotes(parsePublishedReadings(readingsText).readings, groups.footnote),
     serviceNotes: createServiceNote([
       ...groups.serviceNote,

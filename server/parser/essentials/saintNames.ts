@@ -2,9 +2,9 @@ import type { Subject } from '../../../src/core/calendar/commemoration';
 
 /** Each subject's abbreviations and word stems. A compound precedes the word that it contains. */
 const TITLE_SOURCES: [Subject, string][] = [
-  ['theotokos', 'икон|богородиц'],
+  ['theotokos', 'икон[аеы]?(?![а-я])|богородиц'],
   ['forerunner', 'предтеч'],
-  ['angel', 'архангел|архистратиг|бесплотн'],
+  ['angel', 'архангел(?!ьск)|архистратиг|бесплотн'],
   ['prophet', 'прорр?\\.|проро[кч]'],
   ['apostle', 'апп?\\.|апостол(?:а|ов)'],
   ['equalToApostles', 'равноап'],
@@ -35,7 +35,7 @@ const LEADING_TITLE = new RegExp(`^${TITLE_SOURCE}`, 'i');
 const CAPITALISED_WORD = /(?<![а-яё])[А-Я][а-яё]{2,}\.?/g;
 /** Capitalised words that do not tell one commemoration from another. */
 const COMMON_WORD =
-  /^(?:Божи|Матер|Пресвят|Свят(?:ого|ых|ой)|Служб|Чтени|Если|Октоих|Трио[д]|Мине[еияй]|Постной|Цветной|Устав|Типикон|Литурги|Евангели|Бог$|Господ|Память|Преставлени|Обретени|Перенесени|Прославлени|Собор)/;
+  /^(?:Божи|Матер|Пресвят|Свят(?:ого|ых|ой)|Служб|Чтени|Если|Октоих|Триод|Мине[еияй]|Постной|Цветной|Устав|Типикон|Литурги|Евангели|Бог$|Господ|Память|Преставлени|Обретени|Перенесени|Прославлени|Собор)/;
 const CASE_ENDING = /(?:ого|его|ому|ой|ей|ых|их|ов|[аеиоуыьюя]{1,2})$/;
 
 /** The subjects of the titles in `text`, in their order. «Св.» has the subject `other`. */

@@ -2,6 +2,7 @@ import { Parser } from 'htmlparser2';
 
 /** htmlparser2 spends time proportional to the depth on every tag, so unbounded nesting is quadratic. */
 const MAX_NESTING_DEPTH = 512;
+const SENTINEL_TAG = 'end-of-input';
 
 export type Attributes = Partial<Record<string, string>>;
 
@@ -12,15 +13,20 @@ export interface HtmlVisitor {
   addText(text: string): void;
 }
 
-/** Visits tolerant HTML in one pass. Every opened element is closed, also a void or unclosed one. */
+/**
+ * Visits tolerant HTML in one pass. Every opened element is closed, also a void or unclosed one.
+ * Throws when an unterminated tag, comment or script would hide the rest of the text.
+ */
 export function walkHtml(html: string, visitor: HtmlVisitor): void {
   let depth = 0;
+  let lastTagName = '';
   new Parser({
     onopentag(tagName, attributes) {
       depth += 1;
       if (depth > MAX_NESTING_DEPTH) {
-        throw new Error(`HTML elements are nested more than ${MAX_NESTING_DEPTH} levels deep`);
+        throw new Error(`malformed HTML: elements are nested more than ${MAX_NESTING_DEPTH} levels deep`);
       }
+      lastTagName = tagName;
       visitor.openElement(tagName, attributes);
     },
     onclosetag(tagName) {
@@ -28,5 +34,7 @@ export function walkHtml(html: string, visitor: HtmlVisitor): void {
       visitor.closeElement(tagName);
     },
     ontext: (text) => visitor.addText(text),
-  }).end(html);
+  }).end(`${html}<${SENTINEL_TAG}>`);
+  if (lastTagName !== SENTINEL_TAG)
+    throw new Error('malformed HTML: it ends inside a tag, a comment or a script');
 }

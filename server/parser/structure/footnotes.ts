@@ -94,8 +94,8 @@ export function extractFootnotes(paragraphs: Paragraph[]): {
 } {
   const bodies = findFootnoteBodies(paragraphs);
   const reachableIds = new Set<string>();
-  const linkParagraph = (paragraph: Paragraph): Paragraph => {
-    const runs = linkMarkers(paragraph.runs, (id) => bodies.has(id));
+  const linkParagraph = (paragraph: Paragraph, ownId?: string): Paragraph => {
+    const runs = linkMarkers(paragraph.runs, (id) => id !== ownId && bodies.has(id));
     for (const { link } of runs) if (link?.kind === 'footnote') reachableIds.add(link.id);
     return { ...paragraph, runs };
   };
@@ -111,7 +111,7 @@ export function extractFootnotes(paragraphs: Paragraph[]): {
     const body = bodies.get(id) ?? [];
     linkedBodies.set(
       id,
-      body.map((paragraph, index) => linkParagraph(index === 0 ? removeLabel(paragraph) : paragraph)),
+      body.map((paragraph, index) => linkParagraph(index === 0 ? removeLabel(paragraph) : paragraph, id)),
     );
   }
 

@@ -15,6 +15,7 @@ export interface Header {
 
 /** A page title can precede the header. */
 const MAX_HEADER_INDEX = 2;
+const MAX_HEADER_PARAGRAPH_COUNT = 8;
 const DAY_NUMBER = /^(\d{1,2})(?: [а-я]{2,7}[ая])? ?\. ?(?!\d)/;
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_SOURCE}`, 'i');
 const TONE = /Глас ([1-8])/;
@@ -57,7 +58,8 @@ export function readHeader(paragraphs: Paragraph[], date: IsoDate): Header {
   if (startIndex === paragraphs.length - 1) throw new Error('malformed content: no text follows the header');
 
   const bodyIndex = paragraphs.findIndex(
-    (paragraph, index) => index > startIndex && !continuesHeader(paragraph),
+    (paragraph, index) =>
+      index > startIndex && (index === MAX_HEADER_PARAGRAPH_COUNT || !continuesHeader(paragraph)),
   );
   const endIndex = bodyIndex < 0 ? startIndex + 1 : bodyIndex;
   const toneText = TONE.exec(firstLine)?.[1];

@@ -1,0 +1,92 @@
+import { listOrders } from '../../../src/core/day/orders';
+import { createOrderLines, listKinds, parseDayFixture, SERVICE_LINES } from './parserFixtures';
+
+const header = 'Мч. Вавилы. Прп. Авива.';
+const TWO_ORDERS = [...createOrderLines('А'), ...createOrderLines('Б')];
+const DEDICATION_LIST = ['А. В храме Господском – тропарь храма.', 'Б. В храме Богородицы – кондак храма.'];
+
+const parseOrderIds = (lines: string[]) => listOrders(parseDayFixture(lines)).map(({ id }) => id);
+
+describe('order boundaries', () => {
+  it('maps the Cyrillic letters to the Latin ids', () => {
+    expect(parseOrderIds(['А', 'Б', 'В', 'Г'].flatMap((letter) => createOrderLines(letter)))).toEqual([
+      'A',
+      'B',
+      'C',
+      'D',
+    ]);
+  });
+
+  it('does not take a lettered list of dedications for orders', () => {
+    expect(parseOrderIds([...SERVICE_LINES, ...DEDICATION_LIST])).toEqual([]);
+  });
+
+  it('leaves a lettered list inside a declared order', () => {
+    const day = parseDayFixture([
+      'Служба мч. Вавилы (А) или служба прп. Авива (Б).',
+      ...createOrderLines('А'),
+      'Б. Если есть диакон, он кадит.',
+      ...createOrderLines('Б'),
+    ]);
+    expect(day.orders?.A.sections.at(-1)?.html).toContain('Б. Если есть диакон');
+  });
+
+  it('starts the first order at the first service when its letter is not printed', () => {
+    expect(parseOrderIds([...SERVICE_LINES, ...createOrderLines('Б')])).toEqual(['A', 'B']);
+  });
+
+  it('gives an order without a service one section without kinds', () => {
+    const day = parseDayFixture([...createOrderLines('А'), 'Б. Порядок аллилуйной службы обычный.']);
+    expect(day.orders?.B.sections).toEqual([
+      { kinds: [], servedOn: 'day', html: '<p>Б. Порядок аллилуйной службы обычный.</p>' },
+    ]);
+  });
+
+  it('includes a service that precedes the first letter in every order', () => {
+    const day = parseDayFixture(['На вечерне стихиры.', 'А. На утрене канон.', 'Б. На утрене полиелей.']);
+    expect(listKinds(day.orders?.B.sections)).toEqual(['vespers', 'matins']);
+  });
+
+  it('leaves text after the last order in its last section', () => {
+    const day = parseDayFixture([...TWO_ORDERS, 'Завтра – заговенье.']);
+    expect(day.orders?.B.sections.at(-1)?.html).toContain('Завтра – заговенье.');
+  });
+});
+
+describe('order essentials', () => {
+  const day = parseDayFixture(
+    [
+      'Служба мч. Вавилы не имеет праздничного знака (Б). Возможна и полиелейная служба прп. Авива (А).',
+      ...TWO_ORDERS,
+    ],
+    { header },
+  );
+
+  it('makes the order that is declared first the default', () => {
+    expect(day.defaultOrder).toBe('B');
+  });
+
+  it('describes the day by its default order', () => {
+    expect(day).toMatchObject({ feastTitle: 'Мч. Вавилы', feastSign: 0, colour: 'red', sections: [] });
+  });
+
+  it('describes another order by its own clause', () => {
+    expect(day.orders?.A).toMatchObject({
+      label: 'Прп. Авиву',
+      feastTitle: 'Прп. Авива',
+      serviceRank: 'Полиелей',
+      feastSign: 3,
+      colour: 'green',
+    });
+  });
+
+  it('serves in each order the saint of its clause', () => {
+    const servedSaints = day.saints.filter(({ id }) => day.orders?.A.servedSaintIds.includes(id));
+    expect(servedSaints.map(({ name }) => name)).toEqual(['Прп. Авива']);
+  });
+
+  it('ignores a letter that a note mentions', () => {
+    const lines = ['Примечание. Вчера могла быть полиелейная служба (Б).', ...TWO_ORDERS];
+    expect(parseDayFixture(lines).defaultOrder).toBe('A');
+  });
+});
