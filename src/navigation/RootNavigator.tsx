@@ -8,7 +8,7 @@ import { useSetting } from '../presentation/hooks/useSetting';
 import { usePalette } from '../presentation/theme/AccentProvider';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
-import { loadLecternScreen } from './screenLoaders';
+import * as screens from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -25,12 +25,23 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const isWelcomeDone = useSetting('welcomeDone');
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {/* The back gesture would take the swipe that turns to the previous page. */}
-        <Stack.Screen name="Lectern" getComponent={loadLecternScreen} options={{ gestureEnabled: false }} />
+        {isWelcomeDone ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {/* The back gesture would take the swipe that turns to the previous page. */}
+            <Stack.Screen
+              name="Lectern"
+              getComponent={screens.loadLecternScreen}
+              options={{ gestureEnabled: false }}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" getComponent={screens.loadWelcomeScreen} />
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

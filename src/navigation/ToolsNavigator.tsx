@@ -1,14 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useWindowLayout } from '../presentation/hooks/useWindowLayout';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { ToolsStackParamList } from './routes';
 import * as screens from './screenLoaders';
+import { ToolsHomeScreen, ToolsPanes } from './ToolsPanes';
 
 const Stack = createNativeStackNavigator<ToolsStackParamList>();
 
 export function ToolsNavigator() {
+  const { hasDetailPane } = useWindowLayout();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      layout={(props) => <ToolsPanes {...props} />}
+      screenOptions={{ headerShown: false, animation: hasDetailPane ? 'none' : 'default' }}
+      screenLayout={renderScreenLayout}
+    >
+      <Stack.Screen name="ToolsHome" component={ToolsHomeScreen} />
+      <Stack.Screen name="Region" getComponent={screens.loadRegionScreen} />
+      <Stack.Screen name="MyChurch" getComponent={screens.loadMyChurchScreen} />
+      <Stack.Screen name="Downloads" getComponent={screens.loadDownloadsScreen} />
+      <Stack.Screen name="About" getComponent={screens.loadAboutScreen} />
       <Stack.Screen name="Appearance" getComponent={screens.loadAppearanceScreen} />
     </Stack.Navigator>
   );

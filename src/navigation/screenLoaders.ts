@@ -14,3 +14,28 @@ export const loadLecternScreen = () =>
   (
     require('../presentation/screens/lectern/LecternScreen') as typeof import('../presentation/screens/lectern/LecternScreen')
   ).LecternScreen;
+
+export const loadWelcomeScreen = () =>
+  (
+    require('../presentation/screens/welcome/WelcomeScreen') as typeof import('../presentation/screens/welcome/WelcomeScreen')
+  ).WelcomeScreen;
+
+export const loadRegionScreen = () =>
+  (
+    require('../presentation/screens/region/RegionScreen') as typeof import('../presentation/screens/region/RegionScreen')
+  ).RegionScreen;
+
+export const loadMyChurchScreen = () =>
+  (
+    require('../presentation/screens/tools/MyChurchScreen') as typeof import('../presentation/screens/tools/MyChurchScreen')
+  ).MyChurchScreen;
+
+export const loadDownloadsScreen = () =>
+  (
+    require('../presentation/screens/tools/DownloadsScreen') as typeof import('../presentation/screens/tools/DownloadsScreen')
+  ).DownloadsScreen;
+
+export const loadAboutScreen = () =>
+  (
+    require('../presentation/screens/tools/AboutScreen') as typeof import('../presentation/screens/tools/AboutScreen')
+  ).AboutScreen;

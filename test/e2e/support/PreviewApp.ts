@@ -65,6 +65,12 @@ export class PreviewApp {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  /** Opens the Tools row whose title is `title`, in the Russian interface. */
+  async openTool(title: string): Promise<void> {
+    await this.openTab('Инструменты');
+    await this.page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  }
+
   /** Confirms `date` in the open date picker. */
   async pickDate(date: IsoDate): Promise<void> {
     await this.page.locator('input[type=date]').fill(date);

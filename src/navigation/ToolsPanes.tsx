@@ -1,0 +1,54 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { NavigationAction, NavigationState } from '@react-navigation/native';
+import { createElement } from 'react';
+import type { ReactNode } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { FirstBackIndexContext } from '../presentation/components/Screen';
+import { useWindowLayout } from '../presentation/hooks/useWindowLayout';
+import { ToolList } from '../presentation/screens/tools/ToolList';
+import { ConsumedInset } from './ConsumedInset';
+import { loadRegionScreen } from './screenLoaders';
+
+const LIST_PANE_WIDTH = 330;
+
+/** What the detail pane shows until a tool is selected. */
+const DEFAULT_DETAIL = { name: 'Region', loadScreen: loadRegionScreen };
+
+/** The root of the Tools stack: the list in a narrow window, the default detail beside the list in a wide one. */
+export function ToolsHomeScreen() {
+  const navigation = useNavigation();
+  const { hasDetailPane } = useWindowLayout();
+  if (hasDetailPane) return createElement(DEFAULT_DETAIL.loadScreen());
+  return <ToolList selectedTool={null} onOpen={(toolName) => navigation.navigate(toolName)} />;
+}
+
+interface ToolsPanesProps {
+  state: NavigationState;
+  navigation: { dispatch: (action: NavigationAction) => void };
+  children: ReactNode;
+}
+
+/** The layout of the Tools stack. The stack stays mounted when the list pane appears or disappears. */
+export function ToolsPanes({ state, navigation, children }: ToolsPanesProps) {
+  const { hasDetailPane } = useWindowLayout();
+
+  function replaceDetail(name: string) {
+    navigation.dispatch(CommonActions.reset({ index: 1, routes: [{ name: 'ToolsHome' }, { name }] }));
+  }
+
+  return (
+    <XStack flex={1}>
+      {hasDetailPane && (
+        <View width={LIST_PANE_WIDTH} borderRightWidth={1} borderColor="$border">
+          <ConsumedInset edge="right">
+            <ToolList selectedTool={state.routes[1]?.name ?? DEFAULT_DETAIL.name} onOpen={replaceDetail} />
+          </ConsumedInset>
+        </View>
+      )}
+      <View flex={1}>
+        <FirstBackIndexContext value={hasDetailPane ? 2 : 1}>{children}</FirstBackIndexContext>
+      </View>
+    </XStack>
+  );
+}
