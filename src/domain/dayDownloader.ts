@@ -52,9 +52,9 @@ export function createDayDownloader(servers: ServerPool, dayCache: DayCache, lis
         return { outcome: cachedDay.version >= publishedVersion ? 'current' : 'failed', day: cachedDay };
       }
       if (!day) return { outcome: 'unpublished', day };
+      if (generation !== cacheGeneration) return { outcome: 'failed', day };
 
-      const result: DayResult =
-        generation === cacheGeneration ? await saveDay(day) : { outcome: 'failed', day };
+      const result = await saveDay(day);
       listeners.onDayDownloaded?.(day);
       return result;
     });

@@ -69,12 +69,10 @@ export function createDaySync(manifests: ManifestService, downloader: DayDownloa
   /** Reads the day file rather than its summary, so that a corrupt day is replaced before it is needed. */
   async function syncDate(manifest: Manifest, date: IsoDate, canRequest: () => boolean): Promise<DayResult> {
     const dayId = { edition: manifest.edition, date };
-    if (!isInEditionRange(dayId) || isDateUnpublished(manifest, date))
-      return { outcome: 'unpublished', day: null };
-
     const day = await downloader.readCachedDay(dayId);
     const publishedVersion = manifest.dayVersions[date] ?? 0;
     if (day && day.version >= publishedVersion) return { outcome: 'current', day };
+    if (!isInEditionRange(dayId) || isDateUnpublished(manifest, date)) return { outcome: 'unpublished', day };
     return canRequest()
       ? downloader.downloadDay(dayId, day, publishedVersion)
       : { outcome: 'unreachable', day };

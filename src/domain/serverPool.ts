@@ -42,7 +42,8 @@ export function createServerPool(
 
   async function checkServers(): Promise<void> {
     const choice = serverChoice;
-    recordActiveServer(choice, await pingServers(choice === 'auto' ? SERVER_IDS : [choice]));
+    preferredServer = pingServers(choice === 'auto' ? SERVER_IDS : [choice]);
+    recordActiveServer(choice, await preferredServer);
   }
 
   /**

@@ -21,6 +21,16 @@ export class FakeDayApi implements DayApi {
     for (const day of days) this.days.set(getDayKey(day), day);
   }
 
+  /** Delays the replies to the matching paths until the returned function is called. */
+  suspendRequests(pathPattern: RegExp): () => void {
+    let resumeRequests: () => void;
+    const suspension = new Promise<void>((resolve) => {
+      resumeRequests = resolve;
+    });
+    this.interceptRequest = (path) => (pathPattern.test(path) ? suspension : undefined);
+    return () => resumeRequests();
+  }
+
   ping(): Promise<void> {
     return this.receiveRequest('ping');
   }

@@ -24,6 +24,8 @@ export interface FakeServiceDependencies extends ServiceDependencies {
   publishDays: (days: DayEntry[]) => void;
   setCurrentTime: (time: string) => void;
   setOffline: (isOffline: boolean) => void;
+  /** The requests to both servers since the previous call, without pings. */
+  takeRequests: () => string[];
 }
 
 async function routeRequest(api: FakeDayApi, url: string): Promise<object | null> {
@@ -60,6 +62,10 @@ export function createFakeServiceDependencies(options: FakeServiceOptions = {}):
     setOffline: (isOffline) => {
       for (const server of Object.values(servers)) server.isFailing = isOffline;
     },
+    takeRequests: () =>
+      Object.values(servers)
+        .flatMap(({ requests }) => requests.splice(0))
+        .filter((path) => path !== 'ping'),
     fetch: async (url) => {
       if (typeof url !== 'string') throw new TypeError(`url must be a string, received ${typeof url}`);
       const body = await routeRequest(

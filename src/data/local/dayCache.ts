@@ -11,6 +11,7 @@ import type { DaySummary } from '../../core/day/daySummary';
 import type { FileStore } from '../../core/dependencies/fileStore';
 import { CACHE_DIRECTORY, createCacheFile } from './cacheFile';
 import { runWithFileLock } from './fileLock';
+import { NewerSchemaError } from './jsonFile';
 
 const DAY_DIRECTORY = `${CACHE_DIRECTORY}/days`;
 const SUMMARY_DIRECTORY = `${CACHE_DIRECTORY}/summaries`;
@@ -29,6 +30,11 @@ export interface CacheStatistics {
   byteCount: number;
   /** The earliest and latest cached dates, with possible gaps between them; null when `dayCount` is 0. */
   range: { firstDate: IsoDate; lastDate: IsoDate } | null;
+}
+
+function ignoreNewerSchema(error: unknown): null {
+  if (error instanceof NewerSchemaError) return null;
+  throw error;
 }
 
 export type DayCache = ReturnType<typeof createDayCache>;
@@ -58,7 +64,7 @@ export function createDayCache(fileStore: FileStore, getCurrentTime: () => Date)
 
     const repairedIndex = { ...index };
     for (const date of listMonthDates(month).filter((monthDate) => !index || index[monthDate] === null)) {
-      const day = await getDayFile({ edition, date }).read();
+      const day = await getDayFile({ edition, date }).read().catch(ignoreNewerSchema);
       if (day) repairedIndex[date] = summarizeDay(day);
       else delete repairedIndex[date];
     }

@@ -5,7 +5,6 @@ import { listMonthDates } from '../../core/date/isoMonth';
 import type { IsoMonth } from '../../core/date/isoMonth';
 import { summarizeDay } from '../../core/day/daySummary';
 import type { DaySummary } from '../../core/day/daySummary';
-import { selectCacheRevision } from '../store/downloadsSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectEdition } from '../store/settingsSlice';
 import { loadMonthSummaries } from '../store/summariesSlice';
@@ -14,12 +13,12 @@ import { loadMonthSummaries } from '../store/summariesSlice';
 export function useMonthSummaries(month: IsoMonth): DaySummary[] {
   const dispatch = useAppDispatch();
   const edition = useAppSelector(selectEdition);
-  const cacheRevision = useAppSelector(selectCacheRevision);
+  const resumeCount = useAppSelector((state) => state.downloads.resumeCount);
   const cachedSummaries = useAppSelector((state) => state.summaries[edition][month]);
 
   useEffect(() => {
     void dispatch(loadMonthSummaries(edition, month));
-  }, [dispatch, edition, month, cacheRevision]);
+  }, [dispatch, edition, month, resumeCount]);
 
   const computedSummaries = useMemo(
     () => listMonthDates(month).map((date) => summarizeDay(computeDay(edition, date))),

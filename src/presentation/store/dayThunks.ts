@@ -7,7 +7,14 @@ import { getDayKey } from '../../core/day/dayKey';
 import type { DayId } from '../../core/day/dayKey';
 import { dateSelected, selectToday, todayChanged } from './dateSlice';
 import { getDisplayedDayId } from './daySelectors';
-import { dayLoaded, dayLoadFailed, dayLoadStarted, daysRetained, selectDayRecord } from './daysSlice';
+import {
+  dayLoaded,
+  dayLoadFailed,
+  dayLoadStarted,
+  daysRetained,
+  provisionalDayGenerated,
+  selectDayRecord,
+} from './daysSlice';
 import { selectSettings } from './settingsSlice';
 import type { AppThunk } from './storeTypes';
 
@@ -63,5 +70,16 @@ export function showDate(date: IsoDate): AppThunk {
     dispatch(refreshToday());
     dispatch(dateSelected(date));
     await dispatch(loadDisplayedDay());
+  };
+}
+
+/** Shows a generated order for the displayed day until its published one arrives. Needs `hasServicePlan`. */
+export function showProvisionalOrder(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { generateDay } =
+      require('../../core/typikon/generateDay') as typeof import('../../core/typikon/generateDay');
+    const { edition, date } = getDisplayedDayId(getState());
+    const day = generateDay(edition, date);
+    if (day) dispatch(provisionalDayGenerated(day));
   };
 }

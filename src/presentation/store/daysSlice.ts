@@ -33,8 +33,9 @@ const EMPTY_RECORD: DayRecord = {
 const initialState: DaysState = { records: {}, recentKeys: [] };
 
 function setRetainedKeys(state: DaysState, keys: string[]): void {
+  for (const key of state.recentKeys) if (!keys.includes(key)) delete state.records[key];
+  for (const key of keys) if (!(key in state.records)) state.records[key] = EMPTY_RECORD;
   state.recentKeys = keys;
-  state.records = Object.fromEntries(keys.map((key) => [key, state.records[key] ?? EMPTY_RECORD]));
 }
 
 function storePublishedDay(state: DaysState, { payload: day }: PayloadAction<DayEntry>): void {

@@ -16,9 +16,16 @@ interface DownloadsState {
   lastSyncTimeMs: number | null;
   /** Incremented whenever the content of the cache may have changed. */
   cacheRevision: number;
+  /** Returns to the foreground. Before each, the background task may have written to the cache. */
+  resumeCount: number;
 }
 
-const initialState: DownloadsState = { download: { status: 'idle' }, lastSyncTimeMs: null, cacheRevision: 0 };
+const initialState: DownloadsState = {
+  download: { status: 'idle' },
+  lastSyncTimeMs: null,
+  cacheRevision: 0,
+  resumeCount: 0,
+};
 
 function incrementCacheRevision(state: DownloadsState): void {
   state.cacheRevision += 1;
@@ -34,7 +41,10 @@ export const downloadsSlice = createSlice({
     lastSyncTimeChanged: (state, { payload }: PayloadAction<number | null>) => {
       state.lastSyncTimeMs = payload;
     },
-    cacheInvalidated: incrementCacheRevision,
+    appResumed: (state) => {
+      state.resumeCount += 1;
+      incrementCacheRevision(state);
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(dayDownloaded, incrementCacheRevision).addCase(cacheCleared, incrementCacheRevision);
@@ -45,5 +55,5 @@ export const downloadsSlice = createSlice({
   },
 });
 
-export const { downloadChanged, lastSyncTimeChanged, cacheInvalidated } = downloadsSlice.actions;
+export const { downloadChanged, lastSyncTimeChanged, appResumed } = downloadsSlice.actions;
 export const { selectDownload, selectCacheRevision } = downloadsSlice.selectors;

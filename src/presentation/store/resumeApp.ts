@@ -1,7 +1,7 @@
 import { HOUR_MS, isWithinInterval, MINUTE_MS } from '../../core/date/isWithinInterval';
 import { displayedDateExpired } from './dateSlice';
 import { loadDisplayedDay, refreshToday } from './dayThunks';
-import { cacheInvalidated } from './downloadsSlice';
+import { appResumed } from './downloadsSlice';
 import type { AppThunk } from './storeTypes';
 import { syncDays } from './syncThunks';
 
@@ -16,8 +16,7 @@ export function resumeApp(backgroundTimeMs: number): AppThunk {
     dispatch(refreshToday());
     if (!isWithinInterval(currentTime, backgroundTimeMs, DATE_EXPIRY_INTERVAL_MS))
       dispatch(displayedDateExpired());
-    // The background task writes to the cache without the store.
-    dispatch(cacheInvalidated());
+    dispatch(appResumed());
 
     const { lastSyncTimeMs } = getState().downloads;
     const isSyncRecent =

@@ -26,8 +26,8 @@ export function updateSettings(changes: Partial<Settings>): AppThunk {
 
     if (server !== previous.server) {
       services.setServerChoice(server);
-      services.expireManifests();
       dispatch(serverStatusChanged('unknown'));
+      if (welcomeDone) void dispatch(checkServers());
     }
     if (edition !== previous.edition) dispatch(resetDownloads());
     if (edition !== previous.edition || server !== previous.server || welcomeDone !== previous.welcomeDone) {
