@@ -43,10 +43,10 @@ const OLD_TESTAMENT_ROWS: BookRow[] = [
 ];
 
 const GOSPEL_ROWS: BookRow[] = [
-  ['MAT', 'Мф.', 'Евангелие от Матфея', 'Matei'],
-  ['MRK', 'Мк.', 'Евангелие от Марка', 'Marcu'],
-  ['LUK', 'Лк.', 'Евангелие от Луки', 'Luca'],
-  ['JHN', 'Ин.', 'Евангелие от Иоанна', 'Ioan'],
+  ['MAT', 'Мф.', 'От Матфея', 'Matei'],
+  ['MRK', 'Мк.', 'От Марка', 'Marcu'],
+  ['LUK', 'Лк.', 'От Луки', 'Luca'],
+  ['JHN', 'Ин.', 'От Иоанна', 'Ioan'],
 ];
 
 const APOSTLE_ROWS: BookRow[] = [

@@ -11,7 +11,7 @@ export function formatReadingTitle({ ref, verseRanges }: Reading): string {
 /** Capitalizes a printed label and expands the two abbreviations that are unclear outside the calendar. */
 export function formatReadingLabel(label: string): string {
   const expandedLabel = label
-    .replace(/^Ряд\.?(?= |$)/, 'Рядовое чтение')
+    .replace(/^Ряд(?:\.|овое(?: чтение)?)?(?![а-я])/, 'Рядовое чтение')
     .replace(/^Ев\. (?=\d)/, 'Воскресное Евангелие ');
   return expandedLabel.charAt(0).toUpperCase() + expandedLabel.slice(1);
 }

@@ -1,0 +1,61 @@
+import { defineMessages } from '../defineMessages';
+
+export const readingsMessages = defineMessages({
+  ru: {
+    formatOrder: (letter: string) => `порядок ${letter}`,
+    formatPericope: (pericopeNumber: number) => `зач. ${pericopeNumber}`,
+    chooseGroup: 'Чтения дня',
+    chooseText: 'Язык чтений',
+    texts: { slavonic: 'Славянский', russian: 'Русский' },
+    textSources: { slavonic: 'Елизаветинская Библия', russian: 'Синодальный перевод' },
+    textOptions: 'Шрифт и размер',
+    script: 'Славянский текст',
+    scripts: {
+      church: { title: 'Церковный шрифт', summary: 'С титлами, как в богослужебных книгах' },
+      civil: { title: 'Гражданский шрифт', summary: 'С ударениями, титла раскрыты' },
+    },
+    readAloud: 'Читать вслух',
+    readAloudText: 'Для чтения вслух',
+    readAloudRubric:
+      'Текст приведён по Библии. В богослужебных книгах начальные слова чтения бывают изменены («Братие», «Во время оно»): сверьте начало с книгой.',
+    missingVerse: 'В этом тексте такого стиха нет',
+    computedNotice: 'Чтения рассчитаны приложением, возможны отличия.',
+    misprinted: 'В ссылке опечатка, поэтому текст не показан. Найдите чтение в книге по номеру зачала.',
+    notBundled: 'Текста этого чтения нет в приложении. Найдите его в книге по ссылке.',
+    referencesOnlyTitle: 'Показаны только ссылки',
+    referencesOnlyDetail: 'В этой версии приложения нет текстов этих чтений.',
+    romanianNotice: 'Для Румынской Церкви приводятся только ссылки на чтения.',
+    loadFailed: 'Не удалось открыть текст',
+    emptyTitle: 'На этот день чтений не указано',
+    emptyDetail: 'Выберите другой день стрелками или в календаре.',
+  },
+  ro: {
+    formatOrder: (letter) => `rânduiala ${letter}`,
+    formatPericope: (pericopeNumber) => `pericopa ${pericopeNumber}`,
+    chooseGroup: 'Citirile zilei',
+    chooseText: 'Limba citirilor',
+    texts: { slavonic: 'Slavonă', russian: 'Rusă' },
+    textSources: { slavonic: 'Biblia Elisabetană', russian: 'Traducerea sinodală rusă' },
+    textOptions: 'Scriere și mărime',
+    script: 'Textul slavon',
+    scripts: {
+      church: { title: 'Scriere bisericească', summary: 'Cu prescurtări, ca în cărțile de cult' },
+      civil: { title: 'Scriere civilă', summary: 'Cu accente, fără prescurtări' },
+    },
+    readAloud: 'Citește cu voce tare',
+    readAloudText: 'Pentru citirea cu voce tare',
+    readAloudRubric:
+      'Textul este cel din Biblie. Cărțile de cult pot schimba primele cuvinte ale pericopei („Fraților”, „În vremea aceea”): verificați începutul în carte.',
+    missingVerse: 'Acest text nu are versetul',
+    computedNotice: 'Citiri calculate de aplicație; pot diferi de calendar.',
+    misprinted:
+      'Trimiterea are o greșeală de tipar, de aceea textul lipsește. Căutați pericopa în carte după număr.',
+    notBundled: 'Aplicația nu conține textul acestei citiri. Căutați-l în carte după trimitere.',
+    referencesOnlyTitle: 'Sunt afișate doar trimiterile',
+    referencesOnlyDetail: 'Această versiune a aplicației nu conține textele acestor citiri.',
+    romanianNotice: 'Sunt afișate doar trimiterile. Textul se citește din Apostol și din Evanghelie.',
+    loadFailed: 'Textul nu s-a putut deschide',
+    emptyTitle: 'Nu sunt indicate citiri pentru această zi',
+    emptyDetail: 'Alegeți altă zi cu săgețile sau din calendar.',
+  },
+});

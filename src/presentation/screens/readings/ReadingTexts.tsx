@@ -1,0 +1,97 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
+import { View, YStack } from 'tamagui';
+
+import type { OrderedDay } from '../../../core/day/orders';
+import { liturgyMessages } from '../../../core/i18n/messages/liturgyMessages';
+import { readingsMessages } from '../../../core/i18n/messages/readingsMessages';
+import { ChipBar } from '../../components/ChipBar';
+import { DayStepper } from '../../components/DayStepper';
+import { Screen } from '../../components/Screen';
+import { useMessages } from '../../hooks/useMessages';
+import type { LoadedPassages } from '../../hooks/usePassages';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { ComputedNotice } from './ComputedNotice';
+import { ReadAloudButton } from './ReadAloudButton';
+import { ReadingCard } from './ReadingCard';
+import { ScriptureTextControl } from './ScriptureTextControl';
+import { TextOptionsButton } from './TextOptionsButton';
+import { useParallelTexts } from './useParallelTexts';
+import { useReadingSelection } from './useReadingSelection';
+import type { ReadingRequest } from './useReadingSelection';
+import { useReadingsHeader } from './useReadingsHeader';
+
+/** Keeps each of two columns under 75 characters a line. */
+const MAX_PARALLEL_WIDTH = 1200;
+const CHIP_BAR_CHILD_INDEX = 1;
+
+interface ReadingTextsProps {
+  day: OrderedDay;
+  passages: LoadedPassages;
+  request: ReadingRequest;
+}
+
+/** The Readings tab with Scripture texts. It renders one group of readings at a time. */
+export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
+  const { chooseGroup } = useMessages(readingsMessages);
+  const { services, readingKinds } = useMessages(liturgyMessages);
+  const hasParallelTexts = useParallelTexts();
+  const { groupIds, groupIndex, readings, contentKey, expandedIndexes, selectGroup, toggleReading } =
+    useReadingSelection(day.readings, request);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useWakeLock();
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey, request]);
+
+  const groupTitles = { ...services, ...readingKinds };
+  const readAloudReadings = readings.filter((reading, index) => {
+    const status = passages.resultsByReading.get(reading)?.status ?? 'ready';
+    return status === 'ready' && (expandedIndexes.length === 0 || expandedIndexes.includes(index));
+  });
+  const readAloudButton = <ReadAloudButton readings={readAloudReadings} />;
+
+  return (
+    <Screen
+      {...useReadingsHeader(day)}
+      isScrollable={false}
+      maxWidth={hasParallelTexts ? MAX_PARALLEL_WIDTH : undefined}
+      actions={
+        <>
+          <TextOptionsButton />
+          {hasParallelTexts && readAloudButton}
+        </>
+      }
+      footer={hasParallelTexts ? undefined : readAloudButton}
+    >
+      <ScrollView ref={scrollViewRef} stickyHeaderIndices={[CHIP_BAR_CHILD_INDEX]}>
+        <YStack gap="$sm" paddingHorizontal="$gutter">
+          <DayStepper />
+          {!hasParallelTexts && <ScriptureTextControl />}
+        </YStack>
+        <View paddingVertical="$sm" backgroundColor="$pageBackground">
+          <ChipBar
+            label={chooseGroup}
+            titles={groupIds.map((id) => groupTitles[id])}
+            selectedIndex={groupIndex}
+            onSelect={selectGroup}
+          />
+        </View>
+        <YStack gap="$md" paddingHorizontal="$gutter" paddingTop="$xxs" paddingBottom="$gutter">
+          <ComputedNotice />
+          {readings.map((reading, index) => (
+            <ReadingCard
+              key={index}
+              reading={reading}
+              passages={passages}
+              isExpanded={expandedIndexes.includes(index)}
+              onToggle={() => toggleReading(index)}
+            />
+          ))}
+        </YStack>
+      </ScrollView>
+    </Screen>
+  );
+}

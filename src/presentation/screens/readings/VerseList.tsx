@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { readingsMessages } from '../../../core/i18n/messages/readingsMessages';
+import { labelVerses } from '../../../core/scripture/passage';
+import type { AlignedVerse } from '../../../core/scripture/passage';
+import { SCRIPTURE_TEXTS } from '../../../core/settings/settings';
+import type { Settings } from '../../../core/settings/settings';
+import { AppText } from '../../components/AppText';
+import { useMessages } from '../../hooks/useMessages';
+import { useSetting } from '../../hooks/useSetting';
+import { useParallelTexts } from './useParallelTexts';
+
+interface VerseProps {
+  label: string;
+  text: string | null;
+  variant: 'slavonic' | 'reading';
+}
+
+function Verse({ label, text, variant }: VerseProps) {
+  const { missingVerse } = useMessages(readingsMessages);
+  // Nested text inherits the line height: a smaller one of its own would clip the marks of that line.
+  return (
+    <AppText variant={variant} flex={1} testID="verse">
+      <AppText variant="badge" color="$rubricText" lineHeight={undefined}>{`${label}\u00a0\u00a0`}</AppText>
+      {text ?? (
+        <AppText variant="summary" color="$secondaryText" lineHeight={undefined}>
+          {missingVerse}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+interface VerseListProps {
+  verses: readonly AlignedVerse[];
+  script: Settings['slavonicScript'];
+}
+
+/** One row a verse, with a column for each displayed text, so the texts stay aligned. */
+export const VerseList = memo(function VerseList({ verses, script }: VerseListProps) {
+  const { textSources } = useMessages(readingsMessages);
+  const selectedText = useSetting('scriptureText');
+  const columns = useParallelTexts() ? SCRIPTURE_TEXTS : [selectedText];
+  return (
+    <YStack gap="$sm">
+      {labelVerses(verses).map((verse, index) => (
+        <XStack key={index} gap="$xl">
+          {columns.map((column) => (
+            <Verse
+              key={column}
+              label={verse.label}
+              text={verse[column]}
+              variant={column === 'slavonic' && script === 'church' ? 'slavonic' : 'reading'}
+            />
+          ))}
+        </XStack>
+      ))}
+      <XStack gap="$xl" marginTop="$xs">
+        {columns.map((column) => (
+          <AppText key={column} variant="caption" color="$secondaryText" flex={1}>
+            {textSources[column]}
+          </AppText>
+        ))}
+      </XStack>
+    </YStack>
+  );
+});
