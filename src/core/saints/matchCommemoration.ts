@@ -2,6 +2,8 @@ import { normalizeSpelling, splitWords } from './normalizeText';
 
 /** Titles of different categories never match, although they can share every proper name. */
 const CATEGORY_PATTERNS = [
+  // A service note, which mentions saints without commemorating them.
+  /служб|литурги|утрен|вечерн|припев/,
   /^предпразднств/,
   /^попразднств/,
   /^отдание/,
@@ -9,7 +11,7 @@ const CATEGORY_PATTERNS = [
   /^суббота/,
   /^неделя/,
   /^седмица/,
-  /икон[ыеа]?(?![а-я]).*(божией матери|богородицы)/,
+  /икон[ыеа]?(?![а-я]).*(божией матери|богородицы|премудрости)/,
 ];
 
 /** Kinds of sanctity, abbreviated or in full, in the groups within which calendars disagree. */
@@ -49,7 +51,7 @@ function getStem(word: string): string {
 }
 
 function createTitleKey(title: string): TitleKey {
-  const text = removeAnnotations(normalizeSpelling(title)).trim();
+  const text = removeAnnotations(normalizeSpelling(title)).replace('от 70', '').trim();
   const lowerCaseText = text.toLowerCase();
   const names = text.replace(/^[А-Я][а-я]*\./, '').match(/«[^»]*»|[А-Я][а-я]+|\d+|[IVX]+/g) ?? [];
   const words = splitWords(names.join(' ')).filter((word) => !GENERIC_WORD.test(word));
