@@ -1,5 +1,6 @@
 import type { ServiceDependencies } from '../core/dependencies/appDependencies';
 import { createDayCache } from '../data/local/dayCache';
+import { createMySaintRepository } from '../data/local/mySaintRepository';
 import { createOrderChoiceRepository } from '../data/local/orderChoiceRepository';
 import { createReadingPositionRepository } from '../data/local/readingPositionRepository';
 import { createSettingsRepository } from '../data/local/settingsRepository';
@@ -36,6 +37,7 @@ export function createServices(dependencies: ServiceDependencies, listeners: Ser
   return {
     getCurrentTime,
     settings: createSettingsRepository(storage, deviceLocale),
+    mySaints: createMySaintRepository(storage),
     orderChoices: createOrderChoiceRepository(storage),
     readingPositions: createReadingPositionRepository(storage),
     setServerChoice: servers.setServerChoice,

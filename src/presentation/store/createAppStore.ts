@@ -10,6 +10,7 @@ import { createDateState } from './dateSlice';
 import { getDisplayedDayId } from './daySelectors';
 import { daysRetained } from './daysSlice';
 import { loadCachedDay } from './dayThunks';
+import { loadMySaints } from './mySaintsSlice';
 import { loadOrderChoices } from './orderChoicesSlice';
 import { loadReadingPositions } from './readingPositionsSlice';
 import { rootReducer } from './rootReducer';
@@ -40,6 +41,7 @@ export async function createAppStore(dependencies: ServiceDependencies): Promise
 
   await Promise.all([
     store.dispatch(loadSettings()),
+    store.dispatch(loadMySaints()),
     store.dispatch(loadOrderChoices()),
     store.dispatch(loadReadingPositions()),
   ]);

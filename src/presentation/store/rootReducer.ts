@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { dateSlice } from './dateSlice';
 import { daysSlice } from './daysSlice';
 import { downloadsSlice } from './downloadsSlice';
+import { mySaintsSlice } from './mySaintsSlice';
 import { orderChoicesSlice } from './orderChoicesSlice';
 import { readingPositionsSlice } from './readingPositionsSlice';
 import { serverSlice } from './serverSlice';
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   dateSlice,
   daysSlice,
   downloadsSlice,
+  mySaintsSlice,
   orderChoicesSlice,
   readingPositionsSlice,
   serverSlice,
