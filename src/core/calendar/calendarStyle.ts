@@ -21,3 +21,11 @@ export const NEW_STYLE: CalendarStyle = { getDate: getCivilDate, getDayNumber: c
 export function resolveMenaionDay(style: CalendarStyle, year: number, menaionDay: MenaionDay): DayNumber {
   return style.getDayNumber(year, Number(menaionDay.slice(0, 2)), Number(menaionDay.slice(3)));
 }
+
+/** Rules use a Menaion day as a key many times, and a lookup is fastest with the same string instance. */
+const menaionDays: MenaionDay[] = [];
+
+export function formatMenaionDay(month: number, day: number): MenaionDay {
+  return (menaionDays[month * 32 + day] ??=
+    `${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`);
+}

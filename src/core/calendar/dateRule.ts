@@ -1,7 +1,6 @@
 import { getWeekday } from '../date/dayNumber';
 import type { DayNumber } from '../date/dayNumber';
 import { computePascha } from '../paschalion/computePascha';
-import { resolveMenaionDay } from './calendarStyle';
 import type { CalendarStyle } from './calendarStyle';
 import type { LiturgicalDate } from './liturgicalDate';
 
@@ -16,7 +15,7 @@ const LEAP_DAY = '02-29';
  * - `sunday:07-13`: the first such weekday on or after that day of the Menaion
  */
 export const DATE_RULE_PATTERN = new RegExp(
-  `^(?:pascha([+-]\\d+)|(?:(${WEEKDAY_NAMES.join('|')}):)?((?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])))$`,
+  `^(?:pascha([+-]\\d+)|(?:(${WEEKDAY_NAMES.join('|')}):)?(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01]))$`,
 );
 
 /** The first day on or after `dayNumber` that is a `weekday`. */
@@ -24,18 +23,27 @@ export function findWeekdayOnOrAfter(dayNumber: DayNumber, weekday: number): Day
   return dayNumber + ((weekday - getWeekday(dayNumber) + 7) % 7);
 }
 
-/** The day on which `rule` falls in `year` of the calendar `style`. */
-export function resolveDateRule(rule: string, year: number, style: CalendarStyle): DayNumber {
-  const [, paschaOffset, weekdayName, menaionDay] = DATE_RULE_PATTERN.exec(rule) ?? [];
-  if (paschaOffset !== undefined) return computePascha(year) + Number(paschaOffset);
-  if (menaionDay === undefined) {
+type DateResolver = (year: number, style: CalendarStyle) => DayNumber;
+
+function compileDateRule(rule: string): DateResolver {
+  const [, paschaOffset, weekdayName, monthText, dayText] = DATE_RULE_PATTERN.exec(rule) ?? [];
+  if (paschaOffset !== undefined) return (year) => computePascha(year) + Number(paschaOffset);
+  if (monthText === undefined) {
     throw new RangeError(`rule must be "MM-DD", "pascha±N" or "weekday:MM-DD", received "${rule}"`);
   }
-  const dayNumber =
-    menaionDay === LEAP_DAY ? style.getDayNumber(year, 3, 1) - 1 : resolveMenaionDay(style, year, menaionDay);
+  if (rule === LEAP_DAY) return (year, style) => style.getDayNumber(year, 3, 1) - 1;
+
+  const [month, day, weekday] = [Number(monthText), Number(dayText), getRuleWeekday(rule)];
   return weekdayName === undefined
-    ? dayNumber
-    : findWeekdayOnOrAfter(dayNumber, WEEKDAY_NAMES.indexOf(weekdayName));
+    ? (year, style) => style.getDayNumber(year, month, day)
+    : (year, style) => findWeekdayOnOrAfter(style.getDayNumber(year, month, day), weekday);
+}
+
+const compiledRules: Partial<Record<string, DateResolver>> = {};
+
+/** The day on which `rule` falls in `year` of the calendar `style`. */
+export function resolveDateRule(rule: string, year: number, style: CalendarStyle): DayNumber {
+  return (compiledRules[rule] ??= compileDateRule(rule))(year, style);
 }
 
 /** The rules without a weekday that fall on `date`. */

@@ -55,3 +55,10 @@ export interface DayFacts {
   liturgyType: LiturgyType;
   readings: AppointedReading[];
 }
+
+/** In the order of `facts.servedIds`, which is the order of singing. */
+export function listServedCommemorations({ servedIds, commemorations }: DayFacts): Commemoration[] {
+  return servedIds
+    .map((servedId) => commemorations.find(({ id }) => id === servedId))
+    .filter((commemoration) => commemoration !== undefined);
+}

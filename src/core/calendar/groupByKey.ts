@@ -9,3 +9,10 @@ export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Ite
   }
   return groups;
 }
+
+/** The items of the groups with these `keys`, in the order of the keys. */
+export function listGroupItems<Item, Key>(groups: Map<Key, Item[]>, keys: Key[]): Item[] {
+  const items: Item[] = [];
+  for (const key of keys) items.push(...(groups.get(key) ?? []));
+  return items;
+}

@@ -1,6 +1,7 @@
 import { getCivilDate, getWeekday, SATURDAY, SUNDAY } from '../date/dayNumber';
 import type { DateParts, DayNumber, Weekday } from '../date/dayNumber';
 import { computePascha } from '../paschalion/computePascha';
+import { formatMenaionDay } from './calendarStyle';
 import type { CalendarStyle, MenaionDay } from './calendarStyle';
 import { MOVABLE_DAY } from './movableDays';
 
@@ -27,7 +28,7 @@ export function getLiturgicalDate(style: CalendarStyle, dayNumber: DayNumber): L
     month,
     day,
     weekday: getWeekday(dayNumber),
-    menaionDay: `${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`,
+    menaionDay: formatMenaionDay(month, day),
     paschaOffset,
     daysSincePascha: paschaOffset >= 0 ? paschaOffset : dayNumber - computePascha(civilYear - 1),
   };

@@ -59,20 +59,26 @@ export function mergeReadings(
   const readings: AppointedReading[] = [];
   for (const slot of READING_SLOTS) {
     for (const source of sources) {
-      source.readings[slot]?.forEach((citation) => {
-        const pericope = (parsedCitations[edition][citation] ??= parseCitation(citation, edition));
+      const citations = source.readings[slot];
+      if (!citations) continue;
+      const slotLabel = slotLabels[slot];
+      const label = slotLabel && source.label ? `${slotLabel}. ${source.label}` : (slotLabel ?? source.label);
+      for (const citation of citations) {
+        const { kind, ref, pericopeNumber, verseRanges } = (parsedCitations[edition][citation] ??=
+          parseCitation(citation, edition));
+        const { note, commemorationId } = source;
         readings.push({
-          kind: pericope.kind,
+          kind,
           service: SLOT_SERVICES[slot],
-          ref: pericope.ref,
-          pericopeNumber: pericope.pericopeNumber,
-          label: [slotLabels[slot], source.label].filter(Boolean).join('. ') || null,
-          note: source.note,
+          ref,
+          pericopeNumber,
+          label,
+          note,
           orderIds: null,
-          verseRanges: pericope.verseRanges,
-          commemorationId: source.commemorationId,
+          verseRanges,
+          commemorationId,
         });
-      });
+      }
     }
   }
   return readings;

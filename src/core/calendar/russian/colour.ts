@@ -77,7 +77,7 @@ function getMovableCycleColour({ paschaOffset, weekday }: DayFacts, served: Colo
 
 /** A forefeast has no colour of its own, but white is worn from the Eve of the Nativity until Theophany. */
 function getFestalColour({ festalPeriod, menaionDate }: DayFacts): Colour | null {
-  if (!festalPeriod) return null;
+  if (!festalPeriod) return menaionDate.month === 1 && menaionDate.day === 1 ? 'white' : null;
   const { feast, phase } = festalPeriod;
   const hasColour =
     phase !== 'forefeast' || feast === 'theophany' || (feast === 'nativity' && menaionDate.day === 24);

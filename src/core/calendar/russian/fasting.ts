@@ -93,18 +93,28 @@ function getOrdinaryDiet(date: LiturgicalDate, feastSign: number): Diet {
   return allowsFish ? 'fish' : 'oil';
 }
 
-function getDiet(date: LiturgicalDate, season: FastSeasonId | null, feastSign: number): Diet {
+/** The highest feast sign among the served commemorations of a day, and among all of them. */
+interface DaySigns {
+  servedSign: number;
+  listedSign: number;
+}
+
+function getDiet(
+  date: LiturgicalDate,
+  season: FastSeasonId | null,
+  { servedSign, listedSign }: DaySigns,
+): Diet {
   switch (season) {
     case null:
-      return getOrdinaryDiet(date, feastSign);
+      return getOrdinaryDiet(date, servedSign);
     case 'greatLent':
-      return getLentenDiet(date, feastSign);
+      return getLentenDiet(date, servedSign);
     case 'apostlesFast':
-      return getApostlesFastDiet(date, feastSign);
+      return getApostlesFastDiet(date, listedSign);
     case 'dormitionFast':
-      return feastSign === FEAST_SIGN.twelveGreat ? 'fish' : getFishlessFastDiet(date);
+      return servedSign === FEAST_SIGN.twelveGreat ? 'fish' : getFishlessFastDiet(date);
     case 'nativityFast':
-      return getNativityFastDiet(date, feastSign);
+      return getNativityFastDiet(date, listedSign);
     case 'cheesefareWeek':
       return 'dairy';
     default:
@@ -112,10 +122,9 @@ function getDiet(date: LiturgicalDate, season: FastSeasonId | null, feastSign: n
   }
 }
 
-/** `feastSign` is the highest sign among the commemorations that are served on `date`. */
-export function getFastRule(date: LiturgicalDate, feastSign: number): Pick<DayEntry, 'fast' | 'fastNote'> {
+export function getFastRule(date: LiturgicalDate, signs: DaySigns): Pick<DayEntry, 'fast' | 'fastNote'> {
   const season = getFastSeason(date);
-  const { fast, note } = DIETS[getDiet(date, season, feastSign)];
+  const { fast, note } = DIETS[getDiet(date, season, signs)];
   const fastNote = [season && SEASON_NOTES[season], note].filter(Boolean).join(' ');
   return { fast, fastNote: fastNote || null };
 }

@@ -1,9 +1,9 @@
-import { getWeekday, MONDAY } from '../../date/dayNumber';
+import { getWeekday, MONDAY, SUNDAY } from '../../date/dayNumber';
 import type { DayNumber } from '../../date/dayNumber';
 import { OLD_STYLE, resolveMenaionDay } from '../calendarStyle';
 import { getRuleWeekday, listExactDateRules, resolveDateRule } from '../dateRule';
 import { getMeetingDay } from '../festalPeriod';
-import { groupByKey } from '../groupByKey';
+import { groupByKey, listGroupItems } from '../groupByKey';
 import type { LiturgicalDate } from '../liturgicalDate';
 import type { CommemorationRecord } from './commemorationRecord';
 import { loadMonthCommemorations, loadMovableCommemorations } from './loadCommemorations';
@@ -12,6 +12,7 @@ const MEETING_ID = '02-02-meeting';
 const KINSMEN_OF_THE_LORD_ID = 'iosif-david';
 
 const movableRecords = loadMovableCommemorations();
+const movableRecordSet = new Set(movableRecords);
 const movableRecordsByWeekday = groupByKey(movableRecords, ({ date }) => getRuleWeekday(date));
 /** By month: the records of that month and the movable ones, by date rule. */
 const recordIndexes: Partial<Record<number, Map<string, CommemorationRecord[]>>> = {};
@@ -28,22 +29,26 @@ export function resolveCommemorationDay({ id, date }: CommemorationRecord, year:
 }
 
 export function isMovableRecord(record: CommemorationRecord): boolean {
-  return !/^\d/.test(record.date);
+  return movableRecordSet.has(record);
+}
+
+function selectRecordsOfDay(records: CommemorationRecord[], date: LiturgicalDate): CommemorationRecord[] {
+  return records.filter((record) => resolveCommemorationDay(record, date.year) === date.dayNumber);
 }
 
 /** The saints, icons and feasts that the calendar lists on `date`, before any service is transferred. */
 export function listMenaionRecords(date: LiturgicalDate): CommemorationRecord[] {
-  const index = (recordIndexes[date.month] ??= groupByKey(
-    [...loadMonthCommemorations(date.month), ...movableRecords],
+  const { month, menaionDay, weekday } = date;
+  const index = (recordIndexes[month] ??= groupByKey(
+    [...loadMonthCommemorations(month), ...movableRecords],
     (record) => record.date,
   ));
-  const fallsOnDate = (record: CommemorationRecord) =>
-    resolveCommemorationDay(record, date.year) === date.dayNumber;
-  const records = [
-    ...listExactDateRules(date).flatMap((rule) => index.get(rule) ?? []),
-    ...(movableRecordsByWeekday.get(date.weekday) ?? []).filter(fallsOnDate),
-  ];
-  // The Meeting can move to the day before its date.
-  if (date.menaionDay === '02-01') return [...(index.get('02-02') ?? []).filter(fallsOnDate), ...records];
-  return date.menaionDay === '02-02' ? records.filter(fallsOnDate) : records;
+  const exactRules = listExactDateRules(date);
+  // The two exceptions of `resolveCommemorationDay` can fall on a day that their rule does not name.
+  const exactRecords =
+    menaionDay === '02-01' || menaionDay === '02-02'
+      ? selectRecordsOfDay(listGroupItems(index, [...new Set(['02-02', ...exactRules])]), date)
+      : listGroupItems(index, exactRules);
+  const ruleWeekday = menaionDay === '12-26' ? SUNDAY : weekday;
+  return exactRecords.concat(selectRecordsOfDay(movableRecordsByWeekday.get(ruleWeekday) ?? [], date));
 }

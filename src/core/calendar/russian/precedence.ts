@@ -14,8 +14,10 @@ export interface RankedCommemorations {
   all: Commemoration[];
   /** Those of the regular service, the principal one first. */
   served: Commemoration[];
-  /** Those whose readings are read whichever service is chosen. */
+  /** The served ones whose readings are read. */
   read: Commemoration[];
+  /** Those that add readings to the day but no hymns, such as a Saturday before a feast. */
+  readOnly: Commemoration[];
   /** Those whose service can be chosen instead of the regular one. */
   optional: Commemoration[];
 }
@@ -40,6 +42,16 @@ function hasPolyeleos({ feastSign }: Commemoration): boolean {
   return feastSign >= FEAST_SIGN.polyeleos;
 }
 
+function isRegularMovableRecord(record: CommemorationRecord): boolean {
+  return record.isRegular === true && isMovableRecord(record);
+}
+
+function isMinorMenaionSaint(commemoration: TemporalCommemoration | CommemorationRecord): boolean {
+  return (
+    !('minMenaionSign' in commemoration) && !isMovableRecord(commemoration) && !hasPolyeleos(commemoration)
+  );
+}
+
 /** The records whose service is not displaced by the temporal cycle, a movable saint or a transferred feast. */
 function listAdmittedRecords(
   date: LiturgicalDate,
@@ -48,13 +60,13 @@ function listAdmittedRecords(
   transferred: CommemorationRecord[],
 ): CommemorationRecord[] {
   const remaining = records.filter((record) => record.hasService && getServiceShift(record, date) === 0);
-  const movableSaint = remaining.find((record) => record.isRegular && isMovableRecord(record));
+  const movableSaint = remaining.find(isRegularMovableRecord);
   const minFeastSign = Math.max(
     transferred.some(hasPolyeleos) ? FEAST_SIGN.polyeleos : FEAST_SIGN.none,
     movableSaint ? Math.max(movableSaint.feastSign, FEAST_SIGN.doxology) : FEAST_SIGN.none,
     ...temporal.map(({ minMenaionSign }) => minMenaionSign),
   );
-  const admitted = [...transferred, ...remaining].filter(
+  const admitted = [...remaining, ...transferred].filter(
     (record) => record !== movableSaint && record.feastSign >= minFeastSign,
   );
   if (!movableSaint) return admitted;
@@ -79,27 +91,23 @@ export function rankCommemorations(
     (record) => !(isMemorialSaturday && hasPolyeleos(record)),
   );
 
-  const served: Commemoration[] = [
+  const served = [
     ...temporal.filter(({ hasService }) => hasService),
     ...admitted.filter(({ isRegular }) => isRegular),
   ].sort((first, second) => getPrecedence(second) - getPrecedence(first));
-  const isUnserved = (commemoration: Commemoration) => !served.includes(commemoration);
-  const unservedTemporal = temporal.filter(isUnserved);
+  const readOnly = temporal.filter(({ hasService }) => !hasService);
 
   // In Lent and on a memorial Saturday a minor saint is sung without readings.
-  const isLent = isInMovableRange(date, MOVABLE_DAY.cleanMonday, MOVABLE_DAY.greatSaturday);
-  const omitsMinorReadings = isLent || isMemorialSaturday;
-  const unread: Commemoration[] = omitsMinorReadings
-    ? admitted.filter((record) => !hasPolyeleos(record) && !isMovableRecord(record))
-    : [];
+  const omitsMinorReadings =
+    isMemorialSaturday || isInMovableRange(date, MOVABLE_DAY.cleanMonday, MOVABLE_DAY.greatSaturday);
   const isNamedSunday =
     date.weekday === SUNDAY &&
-    (served.some(({ kind }) => kind === 'sunday') ||
-      admitted.some((record) => record.isRegular && isMovableRecord(record)));
+    (served.some(({ kind }) => kind === 'sunday') || admitted.some(isRegularMovableRecord));
   return {
-    all: [...served, ...unservedTemporal, ...records.filter(isUnserved)],
+    all: [...served, ...readOnly, ...records.filter((record) => !served.includes(record))],
     served,
-    read: [...unservedTemporal, ...served.filter((commemoration) => !unread.includes(commemoration))],
-    optional: omitsMinorReadings || isNamedSunday ? [] : admitted.filter(isUnserved),
+    read: omitsMinorReadings ? served.filter((commemoration) => !isMinorMenaionSaint(commemoration)) : served,
+    readOnly,
+    optional: omitsMinorReadings || isNamedSunday ? [] : admitted.filter(({ isRegular }) => !isRegular),
   };
 }

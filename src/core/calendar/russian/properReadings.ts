@@ -1,4 +1,5 @@
-import { FRIDAY, MONDAY, TUESDAY } from '../../date/dayNumber';
+import { FRIDAY, MONDAY, THURSDAY, TUESDAY } from '../../date/dayNumber';
+import type { MenaionDay } from '../calendarStyle';
 import type { Commemoration } from '../commemoration';
 import { groupByKey } from '../groupByKey';
 import type { ReadingSet, ReadingSource } from '../lectionary/readingSet';
@@ -21,6 +22,19 @@ export interface ProperReadingsRecord {
 
 export const PROPER_READINGS: ProperReadingsRecord[] = [...fixedReadings, ...movableReadings];
 
+/** These days have Saturday readings of their own, instead of those of the Saturday before a feast. */
+const DISPLACED_SATURDAYS: Partial<Record<MenaionDay, string>> = {
+  '09-08': 'saturday-before-exaltation',
+  '12-24': 'saturday-before-nativity',
+};
+
+/** Where a Saturday or Sunday around a feast is read when it is a great feast itself, or does not occur. */
+const MOVED_WEEKEND_DAYS: Partial<Record<MenaionDay, { id: string; weekdays: number[] }>> = {
+  '01-01': { id: 'sunday-before-theophany', weekdays: [MONDAY, TUESDAY] },
+  '09-13': { id: 'saturday-before-exaltation', weekdays: [THURSDAY] },
+  '12-31': { id: 'saturday-after-nativity', weekdays: [FRIDAY] },
+};
+
 const recordsById = groupByKey(PROPER_READINGS, ({ id }) => id);
 
 export function listProperSources(
@@ -28,8 +42,7 @@ export function listProperSources(
   date: LiturgicalDate,
   note: string | null = null,
 ): ReadingSource[] {
-  // The Eve of the Nativity has Saturday readings of its own.
-  if (id === 'saturday-before-nativity' && date.menaionDay === '12-24') return [];
+  if (DISPLACED_SATURDAYS[date.menaionDay] === id) return [];
   return (recordsById.get(id) ?? [])
     .filter(
       ({ weekdays, firstYear = 0 }) => date.year >= firstYear && (weekdays?.includes(date.weekday) ?? true),
@@ -42,13 +55,8 @@ export function listProperSources(
     }));
 }
 
-/** The readings of a Saturday or Sunday that the year lacks after the Nativity (Typikon, 26 December). */
-export function listMissingWeekendSources(date: LiturgicalDate): ReadingSource[] {
-  const { menaionDay, weekday } = date;
-  const listSources = (id: string) =>
-    listProperSources({ id }, date).map((source) => ({ ...source, commemorationId: null }));
-  if (menaionDay === '12-31' && weekday === FRIDAY) return listSources('saturday-after-nativity');
-  if (menaionDay === '01-01' && (weekday === MONDAY || weekday === TUESDAY))
-    return listSources('sunday-before-theophany');
-  return [];
+export function listMovedWeekendSources(date: LiturgicalDate): ReadingSource[] {
+  const movedDay = MOVED_WEEKEND_DAYS[date.menaionDay];
+  if (!movedDay?.weekdays.includes(date.weekday)) return [];
+  return listProperSources(movedDay, date).map((source) => ({ ...source, commemorationId: null }));
 }

@@ -10,7 +10,7 @@ import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
 import { listOrdinarySources } from './ordinaryReadings';
 import type { RankedCommemorations } from './precedence';
-import { listMissingWeekendSources, listProperSources } from './properReadings';
+import { listMovedWeekendSources, listProperSources } from './properReadings';
 
 const SLOT_LABELS: Partial<Record<ReadingSlot, string>> = {
   vespersOnEve: 'Накануне',
@@ -46,20 +46,17 @@ function omitSlot(source: ReadingSource, slot: ReadingSlot): ReadingSource {
   return source.readings[slot] ? { ...source, readings: { ...source.readings, [slot]: undefined } } : source;
 }
 
-/** A great feast and a Saturday or Sunday around it are read first; so is a saint on an ordinary Saturday. */
+/** One of the Twelve Feasts is read first, except on an ordinary Sunday; so is a saint on an ordinary Saturday. */
 function precedesOrdinaryReadings(
-  commemoration: Commemoration,
+  { feastSign, kind }: Commemoration,
   date: LiturgicalDate,
-  { served, read }: RankedCommemorations,
+  { readOnly }: RankedCommemorations,
 ): boolean {
-  const isReadOnly = (candidate: Commemoration) => read.includes(candidate) && !served.includes(candidate);
-  if (isReadOnly(commemoration)) return true;
-  if (commemoration.feastSign === FEAST_SIGN.twelveGreat)
-    return date.weekday !== SUNDAY || date.menaionDay === '03-25';
+  if (feastSign === FEAST_SIGN.twelveGreat) return date.weekday !== SUNDAY || date.menaionDay === '03-25';
   return (
     date.weekday === SATURDAY &&
-    commemoration.kind !== 'memorial' &&
-    !read.some(isReadOnly) &&
+    kind !== 'memorial' &&
+    readOnly.length === 0 &&
     !isInMovableRange(date, MOVABLE_DAY.publicanSunday, MOVABLE_DAY.allSaintsSunday)
   );
 }
@@ -69,20 +66,18 @@ function listSources(
   commemorations: RankedCommemorations,
   facts: ServiceFacts,
 ): ReadingSource[] {
-  const { read, optional } = commemorations;
-  const leadingSources = listMissingWeekendSources(date);
+  const { read, readOnly, optional } = commemorations;
+  const leadingSources = listMovedWeekendSources(date);
   const trailingSources: ReadingSource[] = [];
-  for (const commemoration of [...read, ...optional]) {
-    const sources = listProperSources(
-      commemoration,
-      date,
-      optional.includes(commemoration) ? OPTIONAL_SERVICE_NOTE : null,
-    );
-    (precedesOrdinaryReadings(commemoration, date, commemorations) ? leadingSources : trailingSources).push(
-      ...sources,
-    );
+  for (const commemoration of readOnly) leadingSources.push(...listProperSources(commemoration, date));
+  for (const commemoration of read.concat(optional)) {
+    const note = optional.includes(commemoration) ? OPTIONAL_SERVICE_NOTE : null;
+    const sources = precedesOrdinaryReadings(commemoration, date, commemorations)
+      ? leadingSources
+      : trailingSources;
+    sources.push(...listProperSources(commemoration, date, note));
   }
-  return [...leadingSources, ...listOrdinarySources(date, getOrdinaryLabel(date, facts)), ...trailingSources];
+  return leadingSources.concat(listOrdinarySources(date, getOrdinaryLabel(date, facts)), trailingSources);
 }
 
 /** Matins has one Gospel: on a Sunday or one of the Twelve Feasts, the saints' Gospels are not read. */

@@ -4,6 +4,7 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
 import { OLD_STYLE } from '../calendarStyle';
 import { getHighestFeastSign } from '../commemoration';
+import { listServedCommemorations } from '../dayFacts';
 import type { DayFacts } from '../dayFacts';
 import type { EditionCalendar } from '../editionCalendar';
 import { getLiturgicalDate } from '../liturgicalDate';
@@ -46,15 +47,18 @@ function computeDayFacts(isoDate: IsoDate): DayFacts {
 }
 
 function describeDay(facts: DayFacts): DayDescription {
-  const { commemorations, servedIds, specialDays } = facts;
+  const { commemorations, specialDays } = facts;
   const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(facts.date));
-  const served = servedIds.flatMap((servedId) => commemorations.find(({ id }) => id === servedId) ?? []);
+  const served = listServedCommemorations(facts);
   const principal = served[0] ?? commemorations[0];
   if (!principal) throw new RangeError(`facts.commemorations of ${facts.date} must not be empty`);
 
   const { feastTitle, shortTitle } = getFeastTitles(principal, served);
   const feastSign = getHighestFeastSign(served);
-  const { fast, fastNote } = getFastRule(date, feastSign);
+  const { fast, fastNote } = getFastRule(date, {
+    servedSign: feastSign,
+    listedSign: getHighestFeastSign(commemorations),
+  });
   return {
     weekTitle: getWeekTitle(date, specialDays, feastTitle),
     feastTitle,

@@ -4,7 +4,7 @@ import type { Commemoration, Subject } from '../commemoration';
 import { listExactDateRules } from '../dateRule';
 import type { FestalPeriod, FixedFeastId, SpecialDayId } from '../dayFacts';
 import { getFestalPeriod } from '../festalPeriod';
-import { groupByKey } from '../groupByKey';
+import { groupByKey, listGroupItems } from '../groupByKey';
 import { isInMovableRange } from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { isGreatCanonDay } from '../liturgyType';
@@ -117,7 +117,7 @@ export function getTemporalDay(date: LiturgicalDate): TemporalDay {
   const keys = [...listExactDateRules(date), ...specialDays];
   if (memorialDay) keys.push(memorialDay);
   if (isGreatCanonDay(date)) keys.push('greatCanon');
-  const commemorations: TemporalCommemoration[] = keys.flatMap((key) => commemorationsByDate.get(key) ?? []);
+  const commemorations: TemporalCommemoration[] = listGroupItems(commemorationsByDate, keys);
 
   if (festalPeriod && festalPeriod.phase !== 'feast') {
     commemorations.push(createFestalCommemoration(festalPeriod.feast, festalPeriod.phase));

@@ -77,11 +77,11 @@ export function getServiceShift(record: CommemorationRecord, date: LiturgicalDat
 export function listTransferredRecords(date: LiturgicalDate): CommemorationRecord[] {
   const sourceDays =
     MOVABLE_TRANSFERS.find(({ targetDay }) => targetDay === date.paschaOffset)?.sourceDays ?? [];
-  const shifts = new Set([
-    ...MENAION_TRANSFERS.filter(({ targetDay }) => targetDay === date.menaionDay).map(({ shift }) => shift),
-    ...sourceDays.map((sourceDay) => date.paschaOffset - sourceDay),
-  ]);
-  return [...shifts].flatMap((shift) => {
+  const shifts = sourceDays.map((sourceDay) => date.paschaOffset - sourceDay);
+  for (const { targetDay, shift } of MENAION_TRANSFERS) {
+    if (targetDay === date.menaionDay && !shifts.includes(shift)) shifts.push(shift);
+  }
+  return shifts.flatMap((shift) => {
     const sourceDate = shiftLiturgicalDate(date, -shift);
     return listMenaionRecords(sourceDate).filter((record) => getServiceShift(record, sourceDate) === shift);
   });
