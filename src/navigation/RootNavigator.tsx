@@ -25,6 +25,7 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const edition = useSetting('edition');
   const isWelcomeDone = useSetting('welcomeDone');
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
@@ -38,6 +39,13 @@ export function RootNavigator() {
               getComponent={screens.loadLecternScreen}
               options={{ gestureEnabled: false }}
             />
+            {edition === 'ru' && (
+              <>
+                <Stack.Screen name="SaintGroup" getComponent={screens.loadSaintGroupScreen} />
+                <Stack.Screen name="SaintDetail" getComponent={screens.loadSaintDetailScreen} />
+                <Stack.Screen name="MySaintForm" getComponent={screens.loadMySaintFormScreen} />
+              </>
+            )}
           </>
         ) : (
           <Stack.Screen name="Welcome" getComponent={screens.loadWelcomeScreen} />

@@ -39,3 +39,38 @@ export const loadAboutScreen = () =>
   (
     require('../presentation/screens/tools/AboutScreen') as typeof import('../presentation/screens/tools/AboutScreen')
   ).AboutScreen;
+
+export const loadSaintsScreen = () =>
+  (
+    require('../presentation/screens/saints/SaintsScreen') as typeof import('../presentation/screens/saints/SaintsScreen')
+  ).SaintsScreen;
+
+export const loadSaintDetailScreen = () =>
+  (
+    require('../presentation/screens/saints/SaintDetailScreen') as typeof import('../presentation/screens/saints/SaintDetailScreen')
+  ).SaintDetailScreen;
+
+export const loadSaintGroupScreen = () =>
+  (
+    require('../presentation/screens/saints/SaintGroupScreen') as typeof import('../presentation/screens/saints/SaintGroupScreen')
+  ).SaintGroupScreen;
+
+export const loadNameDaysScreen = () =>
+  (
+    require('../presentation/screens/saints/NameDaysScreen') as typeof import('../presentation/screens/saints/NameDaysScreen')
+  ).NameDaysScreen;
+
+export const loadMySaintsScreen = () =>
+  (
+    require('../presentation/screens/saints/MySaintsScreen') as typeof import('../presentation/screens/saints/MySaintsScreen')
+  ).MySaintsScreen;
+
+export const loadMySaintFormScreen = () =>
+  (
+    require('../presentation/screens/saints/MySaintFormScreen') as typeof import('../presentation/screens/saints/MySaintFormScreen')
+  ).MySaintFormScreen;
+
+export const loadBaptismalNameScreen = () =>
+  (
+    require('../presentation/screens/saints/BaptismalNameScreen') as typeof import('../presentation/screens/saints/BaptismalNameScreen')
+  ).BaptismalNameScreen;

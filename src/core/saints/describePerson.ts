@@ -1,3 +1,4 @@
+import type { Commemoration } from '../calendar/commemoration';
 import type { OtherName, Person } from './person';
 import { SANCTITY_TITLES } from './sanctity';
 
@@ -8,6 +9,9 @@ const OTHER_NAME_LABELS: Record<OtherName['kind'], string> = {
   monastic: 'В иночестве',
   schema: 'В схиме',
 };
+
+const OCCASION_PATTERN =
+  /^(.* мощей|Преставление|Прославление|Рождество|Убиение|Колесование|Воспоминание чуда)/;
 
 /** «Преподобный». */
 export function getSanctityTitle({ sanctity, gender }: Person): string {
@@ -47,4 +51,10 @@ export function describePerson(person: Person): string {
     ...otherNames.map((otherName) => `${OTHER_NAME_LABELS[otherName.kind]} – ${otherName.name}.`),
     ...(year ? [`${isCentury(year) ? 'Время жизни' : 'Время кончины'} – ${formatYear(year)}`] : []),
   ].join(' ');
+}
+
+/** What tells a memorial from the person's others: «Обретение мощей», a feast or a group. Undefined for a plain one. */
+export function describeOccasion({ kind, title, shortTitle, isPlural }: Commemoration): string | undefined {
+  if (kind !== 'saint') return shortTitle ?? title;
+  return OCCASION_PATTERN.exec(title)?.[0] ?? (isPlural ? (shortTitle ?? title) : undefined);
 }

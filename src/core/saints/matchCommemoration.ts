@@ -62,6 +62,15 @@ function createTitleKey(title: string): TitleKey {
   };
 }
 
+const candidateKeys = new WeakMap<object, TitleKey>();
+
+/** Callers match every title of a day against the same candidates. */
+function getCandidateKey(candidate: { title: string }): TitleKey {
+  const key = candidateKeys.get(candidate) ?? createTitleKey(candidate.title);
+  candidateKeys.set(candidate, key);
+  return key;
+}
+
 /** From 0 (different commemorations) upwards. */
 function scoreSimilarity(first: TitleKey, second: TitleKey): number {
   if (first.category !== second.category) return 0;
@@ -85,7 +94,7 @@ export function matchCommemoration<Candidate extends { title: string }>(
   candidates: readonly Candidate[],
 ): Candidate | null {
   const textKey = createTitleKey(text);
-  const scores = candidates.map(({ title }) => scoreSimilarity(textKey, createTitleKey(title)));
+  const scores = candidates.map((candidate) => scoreSimilarity(textKey, getCandidateKey(candidate)));
   const bestScore = Math.max(0, ...scores);
   return bestScore > 0 ? (candidates[scores.indexOf(bestScore)] ?? null) : null;
 }

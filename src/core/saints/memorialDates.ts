@@ -14,7 +14,7 @@ export interface Memorial {
 }
 
 /** The first day on or after `firstDate` on which the calendar lists `commemoration`. */
-export function findNextDate(commemoration: CommemorationRecord, firstDate: IsoDate): IsoDate {
+function findNextDate(commemoration: CommemorationRecord, firstDate: IsoDate): IsoDate {
   const firstDay = parseIsoDate(firstDate);
   // A weekday rule of late December can fall in the following year.
   for (let year = getJulianDate(firstDay).year - 1; ; year += 1) {
@@ -36,4 +36,9 @@ export function listNextMemorials(person: Person, firstDate: IsoDate): Memorial[
       date: findNextDate(commemoration, firstDate),
     }))
     .sort(compareByDate);
+}
+
+export function findPrincipalMemorialDate(person: Person, firstDate: IsoDate): IsoDate | undefined {
+  const [commemoration] = listCommemorations(person);
+  return commemoration && findNextDate(commemoration, firstDate);
 }

@@ -12,7 +12,7 @@ import type { ScreenHeaderProps } from './ScreenHeader';
 /** The lowest stack index that shows a back button. It is 2 in a detail pane, whose list stays in view. */
 export const FirstBackIndexContext = createContext(1);
 
-interface ScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
+interface ScreenProps extends ScreenHeaderProps {
   /** False when the children scroll by themselves, as a virtualised list does; they then set their own gutters. */
   isScrollable?: boolean;
   maxWidth?: number;
@@ -54,7 +54,7 @@ export function Screen({
         paddingTop={insets.top}
         paddingBottom={insets.bottom}
       >
-        <ScreenHeader {...headerProps} onBack={goBack} />
+        <ScreenHeader {...headerProps} onBack={headerProps.onBack ?? goBack} />
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { describePerson, summarizePerson } from '../describePerson';
+import { describeOccasion, describePerson, summarizePerson } from '../describePerson';
+import { listCommemorations } from '../loadPersons';
 import { getPerson } from './getPerson';
 
 describe('describePerson', () => {
@@ -23,5 +24,16 @@ describe('summarizePerson', () => {
     expect(summarizePerson(getPerson('agafon-pecherskiy'))).toBe(
       'Преподобный · в Дальних пещерах · XIII–XIV\u00a0вв.',
     );
+  });
+});
+
+describe('describeOccasion', () => {
+  it('names every occasion but the plain memorial', () => {
+    expect(listCommemorations(getPerson('ioann-zlatoust')).map(describeOccasion)).toEqual([
+      undefined,
+      'Преставление',
+      'Перенесение мощей',
+      'Собор трех святителей',
+    ]);
   });
 });

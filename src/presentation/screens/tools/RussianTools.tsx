@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSetting';
 import { selectToday } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
+import { useMySaintsSummary } from '../saints/useMySaintsSummary';
 import { getToolLink } from './toolListProps';
 import type { ToolListProps } from './toolListProps';
 
@@ -49,6 +50,7 @@ export function RussianTools(props: ToolListProps) {
   const language = useSetting('language');
   const today = useAppSelector(selectToday);
   const messages = toolsMessages[language];
+  const mySaintsSummary = useMySaintsSummary() ?? messages.mySaints.summary;
   const paschaSummary = messages.formatNextPascha(formatDayAndMonth(getNextPascha(today), language));
   return (
     <>
@@ -62,7 +64,12 @@ export function RussianTools(props: ToolListProps) {
         />
       </XStack>
       <RowGroup>
-        <ListRow icon="heart" {...messages.mySaints} {...getToolLink(props, 'MySaints')} />
+        <ListRow
+          icon="heart"
+          title={messages.mySaints.title}
+          summary={mySaintsSummary}
+          {...getToolLink(props, 'MySaints')}
+        />
         <ListRow icon="calendar-check" {...messages.nameDays} {...getToolLink(props, 'NameDays')} />
         <ListRow icon="water" {...messages.baptismalName} {...getToolLink(props, 'BaptismalName')} />
       </RowGroup>
