@@ -1,8 +1,9 @@
+import type { Commemoration } from '../calendar/commemoration';
 import type { DayFacts } from '../calendar/dayFacts';
+import { findAlternativeFacts } from './alternativeOrder';
 import { MEMORIAL_CASE_ID } from './cases/saturdayCases';
-import { hasOwnService } from './celebration';
+import { hasOwnService, listServedCommemorations } from './celebration';
 import { isInTriodionOrPentecostarion } from './hasServicePlan';
-import { listAlternativeCommemorations, listServedCommemorations } from './orderChoices';
 import { citeMenaionDay, createServiceDay } from './serviceDay';
 import type { ServiceDay } from './serviceDay';
 import type { PlannedOrder, PlannedService, ServicePlan } from './servicePlan';
@@ -44,18 +45,20 @@ function listServices(day: ServiceDay, previousDay: ServiceDay | null): PlannedS
   ];
 }
 
+/** The served commemorations, less the saints for whom the day's case has no role. */
+function listSungCommemorations(day: ServiceDay): Commemoration[] {
+  const sungIds = listAllCelebrations(day).map(({ commemorationId }) => commemorationId);
+  return listServedCommemorations(day.facts).filter(
+    (served) => !hasOwnService(served) || sungIds.includes(served.id),
+  );
+}
+
 function buildOrder(day: ServiceDay, previousDay: ServiceDay | null): PlannedOrder {
-  const { commemorations, servedIds } = day.facts;
   return {
     caseId: day.typikonCase.id,
-    citation: day.citation,
     rank: day.rank,
     hasResurrectionService: day.isSunday,
-    servedCommemorations: commemorations.filter((commemoration) =>
-      hasOwnService(commemoration)
-        ? !day.omittedIds.includes(commemoration.id)
-        : servedIds.includes(commemoration.id),
-    ),
+    servedCommemorations: listSungCommemorations(day),
     services: listServices(day, previousDay).map(({ id, paragraphs }) => ({
       id,
       paragraphs: paragraphs.filter(({ steps }) => steps.length > 0),
@@ -75,17 +78,18 @@ export function buildServicePlan(
   if (isInTriodionOrPentecostarion(facts.paschaOffset)) return null;
   const previousDay =
     previousFacts && !isInTriodionOrPentecostarion(previousFacts.paschaOffset)
-      ? createServiceDay(previousFacts, usage, listServedCommemorations(previousFacts))
+      ? createServiceDay(previousFacts, usage)
       : null;
-  const day = createServiceDay(facts, usage, listServedCommemorations(facts));
+  const day = createServiceDay(facts, usage);
   const defaultOrder = buildOrder(day, previousDay);
 
-  const alternatives = listAlternativeCommemorations(day);
-  const alternativeDay = alternatives.length > 0 ? createServiceDay(facts, usage, alternatives) : null;
-  const hasAlternative =
-    alternativeDay && alternatives.some(({ id }) => !alternativeDay.omittedIds.includes(id));
+  const alternativeFacts = findAlternativeFacts(day);
+  const alternativeOrder =
+    alternativeFacts && buildOrder(createServiceDay(alternativeFacts, usage), previousDay);
   return {
     weekday: facts.weekday,
-    orders: hasAlternative ? [defaultOrder, buildOrder(alternativeDay, previousDay)] : [defaultOrder],
+    orders: alternativeOrder?.servedCommemorations.some(hasOwnService)
+      ? [defaultOrder, alternativeOrder]
+      : [defaultOrder],
   };
 }

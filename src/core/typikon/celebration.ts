@@ -43,6 +43,13 @@ const SPECIAL_SUNDAY_SOURCES: Partial<Record<SpecialDayId, FixedSource>> = {
   sundayAfterNativity: 'kinsmenOfTheLord',
 };
 
+/** The one-day forefeasts and afterfeasts of lesser feasts. Their hymns precede the saint's like another saint's. */
+const ONE_DAY_PERIOD_SOURCES: Record<MenaionDay, FixedSource> = {
+  '06-25': 'forerunner',
+  '06-30': 'peterAndPaul',
+  '07-31': 'cross',
+};
+
 const PHASE_RANKS: Record<FestalPeriod['phase'], number> = {
   forefeast: FEAST_SIGN.none,
   feast: FEAST_SIGN.twelveGreat,
@@ -61,8 +68,18 @@ export function getMenaionDay({ menaionDate }: DayFacts): MenaionDay {
   return formatDateParts({ year: 0, ...menaionDate }).slice('0000-'.length);
 }
 
-export function hasOwnService({ kind, feastSign }: Commemoration): boolean {
-  return KINDS_WITH_OWN_SERVICE.includes(kind) && feastSign < FEAST_SIGN.twelveGreat;
+export function hasOwnService({ kind, subject, feastSign }: Commemoration): boolean {
+  // A commemoration of the Lord without a sign, such as the eve of a feast, only names the day.
+  if (subject === 'lord' && feastSign === FEAST_SIGN.none) return false;
+  const isSundayOfLocalSaints = kind === 'sunday' && feastSign >= FEAST_SIGN.polyeleos;
+  return (
+    (isSundayOfLocalSaints || KINDS_WITH_OWN_SERVICE.includes(kind)) && feastSign < FEAST_SIGN.twelveGreat
+  );
+}
+
+/** In the order of `facts.servedIds`, which is the order of singing. */
+export function listServedCommemorations({ servedIds, commemorations }: DayFacts): Commemoration[] {
+  return servedIds.flatMap((servedId) => commemorations.filter(({ id }) => id === servedId));
 }
 
 function getBook(facts: DayFacts, usage: Usage, key: string): MenaionService {
@@ -99,6 +116,13 @@ function listSpecialSundayFathers(facts: DayFacts, usage: Usage): Celebration[] 
   });
 }
 
+function listOneDayPeriods(facts: DayFacts, usage: Usage, served: Commemoration[]): Celebration[] {
+  const menaionDay = getMenaionDay(facts);
+  const source = ONE_DAY_PERIOD_SOURCES[menaionDay];
+  if (!source || served.some(({ feastSign }) => feastSign >= FEAST_SIGN.polyeleos)) return [];
+  return [{ source, rank: FEAST_SIGN.none, book: getBook(facts, usage, menaionDay) }];
+}
+
 function isFeastOfLordOrTheotokos({ subject }: Commemoration): boolean {
   return subject === 'lord' || subject === 'cross' || subject === 'theotokos';
 }
@@ -113,7 +137,7 @@ function createCelebration(
     (other) => other.subject === subject && other.gender === gender && other.isPlural === isPlural,
   );
   const isAmbiguous = sameClass.length > 1;
-  const label = book.label ?? (isAmbiguous ? book.name : undefined) ?? null;
+  const label = (served.length > 1 ? book.name : undefined) ?? book.label ?? null;
   const position = sameClass[0] === commemoration ? 'first' : 'second';
   return {
     source: { subject, gender, isPlural, label, position: isAmbiguous && label === null ? position : null },
@@ -123,9 +147,9 @@ function createCelebration(
   };
 }
 
-/** Sorts the commemorations in `served` into the feast and the saints that the table of cases speaks of. */
-export function listCelebrations(facts: DayFacts, usage: Usage, served: Commemoration[]): Celebrations {
-  const commemorations = served.filter(hasOwnService);
+/** Sorts the served commemorations into the feast and the saints that the table of cases speaks of. */
+export function listCelebrations(facts: DayFacts, usage: Usage): Celebrations {
+  const commemorations = listServedCommemorations(facts).filter(hasOwnService);
   const convert = (commemoration: Commemoration) =>
     createCelebration(commemoration, getBook(facts, usage, commemoration.id), commemorations);
 
@@ -133,6 +157,7 @@ export function listCelebrations(facts: DayFacts, usage: Usage, served: Commemor
   const lesserFeast = periodFeast ? undefined : commemorations.find(isFeastOfLordOrTheotokos);
   const saints = [
     ...listSpecialSundayFathers(facts, usage),
+    ...listOneDayPeriods(facts, usage, commemorations),
     ...commemorations.filter((commemoration) => commemoration !== lesserFeast).map(convert),
   ];
   if (!lesserFeast) return { feast: periodFeast, saints: saints.length > 0 ? saints : [SAINT_OF_THE_DAY] };

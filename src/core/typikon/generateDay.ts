@@ -14,8 +14,10 @@ const FIRST_DATE = '0001-01-01';
 
 function createOrder(facts: DayFacts, { servedCommemorations }: PlannedOrder, sections: Section[]): Order {
   const servedSaintIds = servedCommemorations.map(({ id }) => id);
+  const unserved = facts.commemorations.filter(({ id }) => !servedSaintIds.includes(id));
   const { feastTitle, shortTitle, serviceRank, feastSign, colour } = describeDay({
     ...facts,
+    commemorations: [...servedCommemorations, ...unserved],
     servedIds: servedSaintIds,
   });
   const principal = servedCommemorations.find(hasOwnService);

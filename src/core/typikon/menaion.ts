@@ -5,8 +5,10 @@
 export interface MenaionService {
   /** The genitive by which rubrics cite the service, where the class of the saint does not describe it. */
   label?: string;
-  /** The genitive with the name, used when two saints of one class are sung together. */
+  /** The genitive with the name, used when two saints are sung together. */
   name?: string;
+  /** The `FEAST_SIGN` with which the service is sung when the rector chooses it, if above its calendar sign. */
+  optionalRank?: number;
   /** Stichera at "Lord, I have cried" when the service is sung alone on a weekday, if not the usual count. */
   sticheronCount?: number;
   /** Troparia of each of its own canons, when it is sung alone on a weekday with no other canon. */
@@ -25,7 +27,7 @@ export interface MenaionService {
   sessionalHymn?: HymnFacts;
   /** Whether that hymn is a hypakoe, which is sung once and has no theotokion. */
   hasHypakoe?: boolean;
-  exapostilarion?: HymnFacts | null;
+  hasExapostilarion?: boolean;
   matinsProkeimenon?: HymnFacts;
   /** After Psalm 50. */
   gospelSticheron?: HymnFacts;
@@ -47,6 +49,10 @@ export interface HymnFacts {
 export interface SticheraFacts {
   /** The tones of the service's own stichera, in order. */
   tones?: number[];
+  /** Praises only: their count on a weekday, if not 4. */
+  count?: number;
+  /** One sticheron, with its verse, that follows the aposticha of the Octoechos. */
+  addedSticheron?: HymnFacts;
   glory?: HymnFacts | null;
   /** Feasts only. Without `glory` it is sung at "Glory, both now". */
   bothNow?: HymnFacts;

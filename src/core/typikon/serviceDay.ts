@@ -1,11 +1,10 @@
 import type { MenaionDay } from '../calendar/calendarStyle';
-import type { Commemoration } from '../calendar/commemoration';
 import type { DayFacts } from '../calendar/dayFacts';
 import { SATURDAY, SUNDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import { countSaints, findCase } from './cases/findCase';
 import type { Role, Shares, TypikonCase } from './cases/typikonCase';
-import { getMenaionDay, hasOwnService, listCelebrations } from './celebration';
+import { getMenaionDay, listCelebrations } from './celebration';
 import type { Celebration, Celebrations } from './celebration';
 import type { Source } from './hymn';
 import type { Citation } from './servicePlan';
@@ -16,8 +15,6 @@ export interface ServiceDay extends Celebrations {
   facts: DayFacts;
   usage: Usage;
   menaionDay: MenaionDay;
-  /** The day's commemorations whose services this order does not sing. */
-  omittedIds: string[];
   /** With the Menaion's own counts applied. */
   typikonCase: TypikonCase;
   citation: Citation;
@@ -66,14 +63,13 @@ export function citeMenaionDay(menaionDay: MenaionDay): Citation {
 }
 
 /** Saints for whom the case has no role are left out: the Typikon moves them to Compline or to another day. */
-export function createServiceDay(facts: DayFacts, usage: Usage, served: Commemoration[]): ServiceDay {
-  const candidates = listCelebrations(facts, usage, served);
+export function createServiceDay(facts: DayFacts, usage: Usage): ServiceDay {
+  const candidates = listCelebrations(facts, usage);
   const typikonCase = findCase(facts, candidates);
   const { chapter, printedUnder } = typikonCase;
   const menaionDay = getMenaionDay(facts);
   const { feast } = candidates;
   const saints = candidates.saints.slice(0, countSaints(typikonCase));
-  const sungIds = [feast, ...saints].map((celebration) => celebration?.commemorationId);
   const rank = typikonCase.rank ?? Math.max(feast?.rank ?? 0, ...saints.map((saint) => saint.rank));
   const isGreatFeast = feast?.phase === 'feast';
   const isSunday = facts.weekday === SUNDAY && !(isGreatFeast && feast.subject === 'lord');
@@ -83,10 +79,6 @@ export function createServiceDay(facts: DayFacts, usage: Usage, served: Commemor
     feast,
     saints,
     menaionDay,
-    omittedIds: facts.commemorations
-      .filter(hasOwnService)
-      .map(({ id }) => id)
-      .filter((id) => !sungIds.includes(id)),
     typikonCase: applyMenaionCounts(typikonCase, candidates, usage),
     citation: chapter === 48 ? citeMenaionDay(printedUnder ?? menaionDay) : { chapter },
     rank,
@@ -95,7 +87,7 @@ export function createServiceDay(facts: DayFacts, usage: Usage, served: Commemor
     isGreatFeast,
     hasGreatDoxology: isSunday || rank >= FEAST_SIGN.doxology,
     hasPolyeleos: rank >= FEAST_SIGN.polyeleos,
-    hasVigil: rank >= FEAST_SIGN.vigil || (isSunday && usage.hasSundayVigil),
+    hasVigil: rank >= FEAST_SIGN.vigil || (isSunday && usage.servesVigil),
   };
 }
 

@@ -7,7 +7,7 @@ import type { Ending, HymnSequence, Source } from './hymn';
 import type { SticheraSlot } from './menaion';
 
 /** Chapters of the Slavonic Typikon that the rules cite, apart from chapter 48, which is cited by date. */
-export type Chapter = 2 | 3 | 4 | 5 | 7 | 9 | 11 | 12 | 13 | 15 | 16 | 17 | 19 | 20 | 21 | 47 | 52;
+export type Chapter = 2 | 3 | 4 | 5 | 7 | 9 | 11 | 12 | 13 | 15 | 17 | 19 | 20 | 21 | 52;
 
 export type Citation = { chapter: Chapter } | { chapter: 48; menaionDate: MonthDay };
 
@@ -98,6 +98,8 @@ export interface SticheraGroup {
   count?: number;
   /** True when the Menaion prints these stichera at the Matins aposticha. */
   isFromAposticha?: boolean;
+  /** True for one sticheron that is added to the others. */
+  isSingle?: boolean;
 }
 
 export interface Canon {
@@ -147,6 +149,7 @@ export type ServiceId =
   | 'anticipatedVespers'
   | 'greatCompline'
   | 'matins'
+  | 'matinsAtVigil'
   | 'hours'
   | 'royalHours'
   | 'liturgyOfChrysostom'
@@ -163,7 +166,6 @@ export interface PlannedService {
 export interface PlannedOrder {
   /** The id of the row in the table of cases. */
   caseId: string;
-  citation: Citation;
   /** A value of `FEAST_SIGN`. */
   rank: number;
   hasResurrectionService: boolean;

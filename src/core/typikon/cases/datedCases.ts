@@ -1,14 +1,16 @@
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { TypikonCase } from './typikonCase';
 
+export const SYNAXIS_OF_THEOTOKOS_CASE_ID = 'synaxisOfTheotokos';
+
 /** Monday to Saturday: the dates for which chapter 48 prints an arrangement of their own. */
 // prettier-ignore
 export const DATED_CASES: TypikonCase[] = [
   {
     id: 'indiction', chapter: 48,
     when: { menaionDays: ['09-01'] },
-    stichera: [['feast', 3], ['saint', 3]],
-    canons: [['feast', 6], ['secondSaint', 4], ['saint', 4]],
+    stichera: [['feast', 3], ['saint', 7]],
+    canons: [['feast', 6], ['fortyWomenMartyrs', 4], ['saint', 4]],
     rank: FEAST_SIGN.doxology, hasParemias: true,
   },
   {
@@ -17,6 +19,12 @@ export const DATED_CASES: TypikonCase[] = [
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['saint', 6], ['feast', 4], ['secondSaint', 4]],
     rank: FEAST_SIGN.doxology, principal: 'saint', hasParemias: true,
+  },
+  {
+    id: 'demetriusAndTheEarthquake', chapter: 48,
+    when: { menaionDays: ['10-26'] },
+    stichera: [['saint', 8]],
+    canons: [['secondSaint', 6], ['saint', 8]],
   },
   {
     id: 'forefeastOfEntry', chapter: 48,
@@ -31,8 +39,14 @@ export const DATED_CASES: TypikonCase[] = [
     canons: [['feast', 6], ['saint', 4], ['secondSaint', 4]],
   },
   {
+    id: 'anastasiaInForefeast', chapter: 48,
+    when: { menaionDays: ['12-22'] },
+    stichera: [['feast', 3], ['saint', 3]],
+    canons: [['feast', 8], ['saint', 6]],
+  },
+  {
     // The Synaxis has only its kontakion; everything else is of the Nativity.
-    id: 'synaxisOfTheotokos', chapter: 48,
+    id: SYNAXIS_OF_THEOTOKOS_CASE_ID, chapter: 48,
     when: { menaionDays: ['12-26'] },
     stichera: [['feast', 6], ['saint', 0]],
     canons: [['feast', 8], ['feast', 8]],
@@ -57,6 +71,18 @@ export const DATED_CASES: TypikonCase[] = [
     when: { menaionDays: ['01-11'], saintRank: FEAST_SIGN.polyeleos },
     stichera: [['saint', 6]],
     canons: [['feast', 8], ['saint', 6]],
+  },
+  {
+    id: 'bartholomewAndBarnabas', chapter: 48,
+    when: { menaionDays: ['06-11'], saintRank: FEAST_SIGN.polyeleos },
+    stichera: [['saint', 5], ['secondSaint', 3]],
+    canons: [['theotokos', 6], ['saint', 4], ['secondSaint', 4]],
+  },
+  {
+    id: 'synaxisOfApostles', chapter: 48,
+    when: { menaionDays: ['06-30'], secondSaintRank: FEAST_SIGN.doxology },
+    stichera: [['saint', 3], ['secondSaint', 3]],
+    canons: [['saint', 8], ['secondSaint', 6]],
   },
   {
     id: 'processionOfTheCross', chapter: 48,

@@ -5,6 +5,18 @@ import type { TypikonCase } from './typikonCase';
 // prettier-ignore
 export const FESTAL_CASES: TypikonCase[] = [
   {
+    id: 'lesserFeastOfTwoCanonsWithRankedSaint', chapter: 48,
+    when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, saintRank: FEAST_SIGN.sixStichera, hasTwoCanons: true },
+    stichera: [['feast', 4], ['saint', 4]],
+    canons: [['feast', 4], ['feast', 4], ['saint', 6]],
+  },
+  {
+    id: 'lesserFeastOfTwoCanonsWithSaint', chapter: 48,
+    when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, hasTwoCanons: true },
+    stichera: [['feast', 5], ['saint', 3]],
+    canons: [['feast', 6], ['feast', 4], ['saint', 4]],
+  },
+  {
     id: 'lesserFeastWithRankedSaint', chapter: 48,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, saintRank: FEAST_SIGN.sixStichera },
     stichera: [['feast', 4], ['saint', 4]],
@@ -60,8 +72,8 @@ export const FESTAL_CASES: TypikonCase[] = [
     canons: [['feast', 6], ['saint', 8]],
   },
   {
-    id: 'festalPeriodWithSixSticheraAndSecondSaint', chapter: 48,
-    when: { saintRank: FEAST_SIGN.sixStichera },
+    id: 'festalPeriodWithDoxologyAndSecondSaint', chapter: 48,
+    when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['feast', 4], ['saint', 6], ['secondSaint', 4]],
   },

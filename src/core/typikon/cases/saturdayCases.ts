@@ -14,6 +14,13 @@ export const SATURDAY_CASES: TypikonCase[] = [
     usesMenaionCounts: true,
   },
   {
+    id: 'saturdayWithDoxologyAndSecondSaint', chapter: 12,
+    when: { saintRank: FEAST_SIGN.doxology },
+    stichera: [['saint', 3], ['secondSaint', 3]],
+    canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
+    canonsWithDedication: [['dedication', 4], ['saint', 6], ['secondSaint', 4]],
+  },
+  {
     id: 'saturdayWithDoxologySaint', chapter: 12,
     when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 6]],

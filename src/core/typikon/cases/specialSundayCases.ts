@@ -34,7 +34,7 @@ export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
     principal: 'saint', hasParemias: true,
   },
   {
-    id: 'forefathersWithPolyeleosSaint', chapter: 48, printedUnder: '12-11',
+    id: 'forefathersWithPolyeleosSaint', chapter: 48, printedUnder: '12-17',
     when: { specialDays: ['sundayOfForefathers'], secondSaintRank: FEAST_SIGN.polyeleos },
     stichera: [['resurrection', 3], ['saint', 3], ['secondSaint', 4]],
     canons: [['resurrection', 4], ['secondSaint', 6], ['saint', 4]],
@@ -56,7 +56,7 @@ export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
   },
   {
     // The canon of the fathers has resurrection troparia of its own, so the Octoechos is not used.
-    id: 'fathersOnEveOfNativity', chapter: 48, printedUnder: '12-24',
+    id: 'fathersOnEveOfNativity', chapter: 48,
     when: { specialDays: ['sundayBeforeNativity'], menaionDays: ['12-24'] },
     stichera: [['saint', 6], ['feast', 4]],
     canons: [['saint', 8], ['feast', 6]],
@@ -91,7 +91,7 @@ export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
     principal: 'saint',
   },
   {
-    id: 'sundayAfterNativityOnLeavetaking', chapter: 48, printedUnder: '12-26',
+    id: 'sundayAfterNativityOnLeavetaking', chapter: 48,
     when: { specialDays: ['sundayAfterNativity'], phases: ['leavetaking'] },
     stichera: [['resurrection', 3], ['feast', 4], ['saint', 3]],
     canons: [['resurrection', 4], ['saint', 4], ['feast', 6]],

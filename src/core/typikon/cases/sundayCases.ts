@@ -4,11 +4,17 @@ import type { TypikonCase } from './typikonCase';
 // prettier-ignore
 export const SUNDAY_CASES: TypikonCase[] = [
   {
-    id: 'sundayOnDedicationOfTheAnastasis', chapter: 48, printedUnder: '09-13',
+    id: 'sundayOnDedicationOfTheAnastasis', chapter: 48,
     when: { menaionDays: ['09-13'] },
     stichera: [['resurrection', 4], ['saint', 3], ['feast', 3]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['saint', 4], ['feast', 4]],
     hasParemias: true,
+  },
+  {
+    id: 'sundayWithDemetriusAndTheEarthquake', chapter: 48,
+    when: { menaionDays: ['10-26'] },
+    stichera: [['resurrection', 3], ['secondSaint', 3], ['saint', 4]],
+    canons: [['resurrection', 4], ['secondSaint', 4], ['saint', 6]],
   },
   {
     id: 'sundayOnCircumcision', chapter: 48,
@@ -42,13 +48,13 @@ export const SUNDAY_CASES: TypikonCase[] = [
     canons: [['resurrection', 4], ['feast', 4], ['saint', 6]],
   },
   {
-    id: 'sundayOnTranslationOfTheImage', chapter: 48, printedUnder: '08-16',
+    id: 'sundayOnTranslationOfTheImage', chapter: 48,
     when: { menaionDays: ['08-16'] },
     stichera: [['resurrection', 3], ['feast', 3], ['saint', 4]],
     canons: [['resurrection', 4], ['feast', 4], ['saint', 6]],
   },
   {
-    id: 'sundayOnLeavetakingOfEntry', chapter: 48, printedUnder: '11-25',
+    id: 'sundayOnLeavetakingOfEntry', chapter: 48,
     when: { menaionDays: ['11-25'] },
     stichera: [['resurrection', 4], ['feast', 3], ['saint', 3]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],

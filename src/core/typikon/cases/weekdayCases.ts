@@ -25,8 +25,8 @@ export const WEEKDAY_CASES: TypikonCase[] = [
     usesMenaionCounts: true,
   },
   {
-    id: 'weekdayWithSixSticheraAndSecondSaint', chapter: 9,
-    when: { saintRank: FEAST_SIGN.sixStichera },
+    id: 'weekdayWithDoxologyAndSecondSaint', chapter: 9,
+    when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
   },

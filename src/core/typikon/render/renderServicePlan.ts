@@ -39,6 +39,7 @@ const SECTION_PROPERTIES: Record<ServiceId, Omit<Section, 'html'>> = {
   anticipatedVespers: { kinds: ['vespers'], servedOn: 'eve' },
   greatCompline: { kinds: ['compline'], servedOn: 'eve' },
   matins: { kinds: ['matins'], servedOn: 'day' },
+  matinsAtVigil: { kinds: ['matins'], servedOn: 'eve' },
   hours: { kinds: ['hours'], servedOn: 'day' },
   royalHours: { kinds: ['hours', 'typika'], servedOn: 'day' },
   liturgyOfChrysostom: { kinds: ['liturgy'], servedOn: 'day' },

@@ -89,11 +89,11 @@ function hasMagnificat({ isSunday, feast, menaionDay }: ServiceDay): boolean {
 /** Typikon, chapter 16. */
 function buildExapostilaria(day: ServiceDay): HymnSequence {
   const saintHymns = day.saints
-    .filter(({ book }) => book.exapostilarion !== null)
+    .filter(({ book }) => book.hasExapostilarion !== false)
     .map(({ source, book, rank }): Hymn => ({
       kind: 'exapostilarion',
       source,
-      isUncertain: !book.exapostilarion && rank === FEAST_SIGN.none,
+      isUncertain: !book.hasExapostilarion && rank === FEAST_SIGN.none,
     }));
   const festalHymn: Hymn | null = day.feast && { kind: 'exapostilarion', source: day.feast.source };
   if (day.isSunday) {

@@ -1,6 +1,7 @@
 import { THURSDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Dedication } from '../../settings/settings';
+import { SYNAXIS_OF_THEOTOKOS_CASE_ID } from '../cases/datedCases';
 import type { Hymn } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
 import type { Paragraph, Step } from '../servicePlan';
@@ -62,14 +63,21 @@ const COUNCIL_FATHERS: Arrangement = {
   kontakia: ['resurrection', 'saints', 'protectionOfChristians'],
 };
 
+const SYNAXIS_OF_THEOTOKOS: Arrangement = { troparia: ['feast'], kontakia: ['saints'] };
+
 function getFestalArrangement(
   { feast, isSunday, typikonCase }: ServiceDay,
   dedication: Dedication,
 ): Arrangement {
+  if (typikonCase.id === SYNAXIS_OF_THEOTOKOS_CASE_ID) return SYNAXIS_OF_THEOTOKOS;
   const { feastOfLord, feastOfTheotokos } = ARRANGEMENTS;
   const withoutDedication = feastOfLord.lord;
-  if (typikonCase.principal || feast?.phase === 'feast' || feast?.phase === 'leavetaking')
-    return withoutDedication;
+  const fillsTheService =
+    feast &&
+    (feast.rank >= FEAST_SIGN.great ||
+      feast.phase === 'leavetaking' ||
+      (isSunday && feast.phase === 'lesser'));
+  if (typikonCase.principal || fillsTheService) return withoutDedication;
   // On Sunday the resurrection stands for a church of the Lord, and the feast always closes the kontakia.
   if (isSunday)
     return dedication === 'lord' || dedication === feast?.subject ? withoutDedication : feastOfLord.saint;

@@ -13,7 +13,13 @@ import type { ServiceDay } from '../serviceDay';
 import type { Paragraph, PlannedReading, PlannedService, Step } from '../servicePlan';
 import { createKontakion } from './kontakia';
 import { listReadingSteps } from './liturgy';
-import { createFixedHymn, createHymnStep, createMenaionHymn, createRubrics, listReadings } from './steps';
+import {
+  createFixedHymn,
+  createHymnStep,
+  createMenaionHymn,
+  createParemiasStep,
+  createRubrics,
+} from './steps';
 import { createFestalEnding, createMenaionGroup } from './stichera';
 import { createTroparion } from './troparia';
 import { buildAposticha, buildClosingTroparia, buildLitia, createVespersProkeimenon } from './vespers';
@@ -102,7 +108,6 @@ export function buildVespersOfFeast(day: ServiceDay, eve: Eve): PlannedService {
     feastWeekday,
     feastWeekday === SATURDAY ? eve.feastId : null,
   );
-  const paremias = listReadings(day, 'vespers').filter(({ kind }) => kind === 'oldTestament');
   const liturgySteps = [
     ...createRubrics('liturgyAfterVespers'),
     createHymnStep('insteadOfItIsTrulyMeet', createFixedHymn('allCreationRejoices')),
@@ -123,7 +128,7 @@ export function buildVespersOfFeast(day: ServiceDay, eve: Eve): PlannedService {
         steps: [
           ...createRubrics('entranceWithGospel'),
           createHymnStep(undefined, eveningProkeimenon),
-          { type: 'paremias', source: 'feast', count: eve.paremiaCount, readings: paremias },
+          createParemiasStep(day, 'feast', eve.paremiaCount),
         ],
       },
       {

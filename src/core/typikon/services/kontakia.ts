@@ -28,7 +28,9 @@ function findPrincipal(day: ServiceDay): Celebration | undefined {
   const { feast, saints, typikonCase } = day;
   if (typikonCase.principal === 'saint') return saints[0];
   if (day.isSunday && !typikonCase.principal) return undefined;
-  const yieldsToSaint = day.hasPolyeleos && feast?.rank === FEAST_SIGN.none;
+  const yieldsToSaint =
+    feast?.rank === FEAST_SIGN.none &&
+    saints.some((saint) => saint.rank > FEAST_SIGN.none && hasKontakion(saint));
   return feast && !yieldsToSaint ? feast : (saints.find(hasKontakion) ?? saints[0]);
 }
 

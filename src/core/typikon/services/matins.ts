@@ -14,8 +14,8 @@ import {
   createDailyEnding,
   createFestalEnding,
   createMenaionGroup,
-  createOctoechosGroup,
   findSaintGlory,
+  listDailyApostichaGroups,
 } from './stichera';
 import { buildDismissalTroparia, buildGodIsTheLordTroparia } from './troparia';
 
@@ -70,22 +70,20 @@ function buildFestiveEnding(day: ServiceDay): Paragraph[] {
 function buildDailyEnding(day: ServiceDay): Paragraph[] {
   const slot = 'matinsAposticha';
   const glory = findSaintGlory(day, slot);
-  const group = day.feast
-    ? createMenaionGroup(day.feast, slot)
-    : createOctoechosGroup(day, day.isSaturday ? 'octoechosMartyrs' : 'octoechos');
+  const groups = day.feast ? [createMenaionGroup(day.feast, slot)] : listDailyApostichaGroups(day, slot);
   const ending = day.feast
     ? createFestalEnding(day.feast, slot, glory)
     : createDailyEnding(day, glory, 'octoechos');
   return [
     { steps: createRubrics('dailyDoxology') },
-    { steps: [{ type: 'stichera', slot, groups: [group], ...ending }] },
+    { steps: [{ type: 'stichera', slot, groups, ...ending }] },
     { steps: [{ type: 'hymns', slot: 'afterTrisagion', ...buildDismissalTroparia(day, 'endOfMatins') }] },
   ];
 }
 
 export function buildMatins(day: ServiceDay): PlannedService {
   return {
-    id: 'matins',
+    id: day.hasVigil && day.usage.servesVigil ? 'matinsAtVigil' : 'matins',
     paragraphs: [
       { steps: [{ type: 'hymns', slot: 'godIsTheLord', ...buildGodIsTheLordTroparia(day) }] },
       buildKathismata(day),

@@ -51,12 +51,17 @@ function buildSundayPraises(day: ServiceDay): Step[] {
 function buildWeekdayPraises(day: ServiceDay): Step[] {
   const { feast } = day;
   const saints = day.saints.filter((saint) => hasOwnStichera(saint, 'praises'));
-  const hasFestalPraises = feast && (day.hasGreatDoxology || hasOwnStichera(feast, 'praises'));
-  const owners = (hasFestalPraises ? [feast, ...saints] : saints).slice(0, 2);
+  const hasFestalPraises =
+    feast &&
+    (day.hasPolyeleos || hasOwnStichera(feast, 'praises') || (day.hasGreatDoxology && saints.length === 0));
+  const owners = (hasFestalPraises ? [feast, ...saints] : saints).slice(0, day.hasGreatDoxology ? 2 : 1);
   if (owners.length === 0)
     return createRubrics(mayHavePraises(day) ? 'weekdayPraisesIfPrinted' : 'psalmsOfPraise');
 
-  const groups = owners.map((owner) => createPraisesGroup(day, owner, owners.length === 1 ? 4 : 3));
+  const sharedCount = feast?.phase === 'forefeast' && hasOwnStichera(feast, 'praises') ? 4 : 3;
+  const groups = owners.map((owner) =>
+    createPraisesGroup(day, owner, owners.length === 1 ? (owner.book.praises?.count ?? 4) : sharedCount),
+  );
   const glory = findSaintGlory({ ...day, saints }, 'praises');
   const ending = feast
     ? createFestalEnding(feast, 'praises', glory)

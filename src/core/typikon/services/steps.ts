@@ -1,8 +1,9 @@
 import type { Reading } from '../../day/dayEntry';
 import { DEDICATIONS } from '../../settings/settings';
 import type { Dedication } from '../../settings/settings';
+import { hasOwnService } from '../celebration';
 import type { Celebration } from '../celebration';
-import type { FixedTextId, Hymn, HymnKind, HymnSequence, ToneTextId } from '../hymn';
+import type { FixedTextId, Hymn, HymnKind, HymnSequence, Source, ToneTextId } from '../hymn';
 import type { HymnFacts } from '../menaion';
 import type { ServiceDay } from '../serviceDay';
 import type { HymnSlot, Paragraph, RubricId, Step } from '../servicePlan';
@@ -58,8 +59,19 @@ export function branchByDedication(createStep: (dedication: Dedication) => Step)
 }
 
 /** The calendar's readings at `service`, without those of commemorations that this order does not serve. */
-export function listReadings({ facts, omittedIds }: ServiceDay, service: Reading['service']): Reading[] {
-  return facts.readings.filter(
-    (reading) => reading.service === service && !omittedIds.some((id) => id === reading.commemorationId),
+export function listReadings({ facts }: ServiceDay, service: Reading['service']): Reading[] {
+  const unserved = facts.commemorations.filter(
+    (commemoration) => hasOwnService(commemoration) && !facts.servedIds.includes(commemoration.id),
   );
+  return facts.readings.filter(
+    (reading) => reading.service === service && !unserved.some(({ id }) => id === reading.commemorationId),
+  );
+}
+
+/** The references are given only when the calendar has exactly the `count` that the Typikon appoints. */
+export function createParemiasStep(day: ServiceDay, source: Source, count: number): Step {
+  const readings = listReadings(day, 'vespers').filter(({ kind }) => kind !== 'gospel');
+  const paremias =
+    readings.length > count ? readings.filter(({ kind }) => kind === 'oldTestament') : readings;
+  return { type: 'paremias', source, count, readings: paremias.length === count ? paremias : [] };
 }

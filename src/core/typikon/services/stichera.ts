@@ -20,6 +20,17 @@ export function createMenaionGroup(
   return { source, tones: tones?.length ? tones : 'unknown', count };
 }
 
+/** The weekday aposticha, followed by the stichera that some saints add to them. */
+export function listDailyApostichaGroups(day: ServiceDay, slot: SticheraSlot): SticheraGroup[] {
+  const additions = day.saints.flatMap(({ source, book }): SticheraGroup[] => {
+    const sticheron = book[slot]?.addedSticheron;
+    return sticheron
+      ? [{ source, tones: sticheron.tone ? [sticheron.tone] : 'unknown', isSingle: true }]
+      : [];
+  });
+  return [createOctoechosGroup(day, day.isSaturday ? 'octoechosMartyrs' : 'octoechos'), ...additions];
+}
+
 /** Undefined when it is not known. A service with the Great Doxology has its own aposticha and Praises. */
 export function hasOwnStichera({ book, rank }: Celebration, slot: SticheraSlot): boolean | undefined {
   const tones = book[slot]?.tones;

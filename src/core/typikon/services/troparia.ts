@@ -54,7 +54,8 @@ export function buildGodIsTheLordTroparia(day: ServiceDay): HymnSequence {
   const troparia = listOpeningTroparia(day).map((troparion, index, { length }): Hymn =>
     index === 0 && length <= 2 ? { ...troparion, repeatCount: 2 } : troparion,
   );
-  return closeSequence(troparia, createClosingHymn(day, 'godIsTheLord', troparia));
+  const closingHymn = createClosingHymn(day, 'godIsTheLord', troparia);
+  return closeSequence(troparia, day.feast && !day.isSunday ? abbreviateHymn(closingHymn) : closingHymn);
 }
 
 /** The three troparia at the blessing of loaves: Typikon, chapters 2, 3 and 15. */

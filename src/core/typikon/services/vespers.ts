@@ -12,9 +12,9 @@ import { buildVespersPsalter } from './psalter';
 import {
   createFixedHymn,
   createHymnStep,
+  createParemiasStep,
   createRubrics,
   getWeekTone,
-  listReadings,
   selectByTone,
 } from './steps';
 import {
@@ -24,6 +24,7 @@ import {
   createOctoechosGroup,
   findSaintGlory,
   hasOwnStichera,
+  listDailyApostichaGroups,
 } from './stichera';
 import { buildDismissalTroparia, buildVigilTroparia } from './troparia';
 
@@ -75,10 +76,13 @@ function buildLordIHaveCriedEnding(day: ServiceDay): Ending {
 }
 
 export function buildLordIHaveCried(day: ServiceDay): Paragraph {
-  const groups = resolveShares(day, day.typikonCase.stichera).map(({ source, celebration, count }) =>
-    celebration
-      ? createMenaionGroup(celebration, 'lordIHaveCried', count)
-      : createOctoechosGroup(day, source, count),
+  const groups = resolveShares(day, day.typikonCase.stichera).map(
+    ({ source, celebration, count }): SticheraGroup => {
+      if (celebration) return createMenaionGroup(celebration, 'lordIHaveCried', count);
+      return source === 'threeYouths'
+        ? { source, tones: 'unknown', count }
+        : createOctoechosGroup(day, source, count);
+    },
   );
   return {
     steps: [{ type: 'stichera', slot: 'lordIHaveCried', groups, ...buildLordIHaveCriedEnding(day) }],
@@ -90,7 +94,7 @@ function listParemias(day: ServiceDay): Step[] {
   if (!day.hasPolyeleos && !day.typikonCase.hasParemias) return [];
   const [celebration, ...others] = listPolyeleosCelebrations(day);
   const source = celebration && others.length === 0 ? celebration.source : 'menaion';
-  return [{ type: 'paremias', source, count: 3, readings: listReadings(day, 'vespers') }];
+  return [createParemiasStep(day, source, 3)];
 }
 
 function buildFestiveEnding(day: ServiceDay, slot: 'litia' | 'aposticha', glory: Hymn | undefined): Ending {
@@ -119,21 +123,20 @@ export function buildLitia(day: ServiceDay): Step {
   return {
     type: 'stichera',
     slot: 'litia',
-    groups: hasDedicationSticheron ? [{ source: 'dedication' }, ...groups] : groups,
+    groups: hasDedicationSticheron ? [{ source: 'dedication', isSingle: true }, ...groups] : groups,
     ...ending,
   };
 }
 
-function createApostichaGroup(day: ServiceDay): SticheraGroup {
-  if (hasRole(day.typikonCase, 'resurrection')) return createOctoechosGroup(day, 'resurrection');
+function listApostichaGroups(day: ServiceDay): SticheraGroup[] {
+  if (hasRole(day.typikonCase, 'resurrection')) return [createOctoechosGroup(day, 'resurrection')];
   const festiveSaint = day.saints.find(
     (saint) => saint.rank >= FEAST_SIGN.doxology && hasOwnStichera(saint, 'aposticha'),
   );
   // In a festal period only a saint with a vigil displaces the aposticha of the feast.
   const owner =
     festiveSaint && festiveSaint.rank >= FEAST_SIGN.vigil ? festiveSaint : (day.feast ?? festiveSaint);
-  if (owner) return createMenaionGroup(owner, 'aposticha');
-  return createOctoechosGroup(day, day.isSaturday ? 'octoechosMartyrs' : 'octoechos');
+  return owner ? [createMenaionGroup(owner, 'aposticha')] : listDailyApostichaGroups(day, 'aposticha');
 }
 
 export function buildAposticha(day: ServiceDay): Step {
@@ -142,7 +145,7 @@ export function buildAposticha(day: ServiceDay): Step {
     day.feast || day.hasGreatDoxology
       ? buildFestiveEnding(day, 'aposticha', glory)
       : createDailyEnding(day, glory, 'octoechos');
-  return { type: 'stichera', slot: 'aposticha', groups: [createApostichaGroup(day)], ...ending };
+  return { type: 'stichera', slot: 'aposticha', groups: listApostichaGroups(day), ...ending };
 }
 
 export function buildClosingTroparia(day: ServiceDay): Paragraph {

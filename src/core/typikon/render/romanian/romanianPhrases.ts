@@ -39,6 +39,7 @@ const SERVICE_OPENINGS: Record<ServiceId, (evening: string) => string> = {
   anticipatedVespers: () => '<b>Vecernia mare</b>',
   greatCompline: (evening) => `<b>La Pavecernița mare</b> (${evening} seara),`,
   matins: () => '<b>La Utrenie</b>,',
+  matinsAtVigil: () => '<b>La Utrenie</b>,',
   hours: () => '<b>La Ceasuri</b>,',
   royalHours: () => '<b>La Ceasurile împărătești</b>,',
   liturgyOfChrysostom: () => '<b>La Liturghie</b> (a Sfântului Ioan Gură de Aur),',
@@ -110,8 +111,8 @@ export const ROMANIAN_PHRASES: PhraseBook = {
     return tones === 'preceding' ? ', pe același glas' : `, ${joinList(tones.map(formatTone), ' și ')}`;
   },
   nameHymn: nameRomanianHymn,
-  formatSticheraGroup({ source, count, isFromAposticha }, tones, isAlone) {
-    if (source === 'dedication') return 'stihira hramului';
+  formatSticheraGroup({ source, count, isFromAposticha, isSingle }, tones, isAlone) {
+    if (isSingle) return `stihira ${nameRomanianSource(source)}${tones}`;
     if (count === undefined) return `stihirile ${nameRomanianSource(source)}${tones}`;
     const origin = isFromAposticha ? ' (de la Stihoavna Utreniei)' : '';
     return `${count} ${isAlone ? 'stihiri ' : ''}${nameWithArticle('ale', source)}${origin}${tones}`;

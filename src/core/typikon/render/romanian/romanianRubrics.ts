@@ -100,12 +100,10 @@ export const ROMANIAN_RUBRICS: Rubrics = {
     12: 'slujba de sâmbătă cu <i>Dumnezeu este Domnul</i>',
     13: 'slujba de sâmbătă cu <i>Aliluia</i>',
     15: 'sfânt cu polieleu sau cu priveghere, sâmbăta',
-    16: 'luminândele la Utrenie',
     17: 'citirea Psaltirii peste an',
     19: 'catavasiile de peste an',
     20: 'când se cântă și când nu se cântă <i>Ceea ce ești mai cinstită</i>',
     21: 'Fericirile și antifoanele la Liturghie',
-    47: 'semnele sărbătorilor',
     52: 'troparele și condacele după Vohod',
   },
   notice:

@@ -21,6 +21,7 @@ const SERVICE_OPENINGS: Record<ServiceId, string> = {
   anticipatedVespers: '<b>Великая вечерня</b>',
   greatCompline: '<b>На великом повечерии</b>',
   matins: '<b>На утрене</b>',
+  matinsAtVigil: '<b>На утрене</b>',
   hours: '<b>На часах</b> –',
   royalHours: '<b>На царских часах</b>',
   liturgyOfChrysostom: '<b>На Литургии</b> свт. Иоанна Златоуста',
@@ -91,8 +92,8 @@ export const RUSSIAN_PHRASES: PhraseBook = {
   quoteIncipit: (incipit, hasName) => `${hasName ? ': ' : ''}«${incipit}...»`,
   formatTones,
   nameHymn: nameRussianHymn,
-  formatSticheraGroup({ source, count, isFromAposticha }, tones, isAlone) {
-    if (source === 'dedication') return 'стихира храма';
+  formatSticheraGroup({ source, count, isFromAposticha, isSingle }, tones, isAlone) {
+    if (isSingle) return `стихира ${nameRussianSource(source, 'feminine')}${tones}`;
     const owner = nameRussianSource(source, 'plural') + tones;
     if (count === undefined) return `стихиры ${owner}`;
     return `${isAlone ? 'стихиры ' : ''}${owner} – ${count}${isFromAposticha ? ' (см. на стиховне утрени)' : ''}`;
