@@ -1,5 +1,7 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 
-export type ScreenProps<RouteName extends keyof ReactNavigation.RootParamList> = StaticScreenProps<
-  ReactNavigation.RootParamList[RouteName]
->;
+type ParamList = ReactNavigation.RootParamList;
+
+export interface ScreenProps<RouteName extends keyof ParamList> {
+  route: RouteProp<Pick<ParamList, RouteName>, RouteName>;
+}
