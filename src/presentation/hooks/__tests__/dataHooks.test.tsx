@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { Provider } from 'react-redux';
 
-import type { AppDependencies, ServiceDependencies } from '../../../core/dependencies/appDependencies';
+import { createFakeAppDependencies } from '../../../../test/fakes/createFakeAppDependencies';
 import { createDevice } from '../../store/__tests__/launchStore';
 import { createAppStore } from '../../store/createAppStore';
 import { clearCache, syncDays } from '../../store/syncThunks';
@@ -28,12 +28,12 @@ async function emitAppState(appState: AppStateStatus): Promise<void> {
 }
 
 async function renderDataHook<Result>(useHook: () => Result) {
-  const device = createDevice({ currentTime: '2026-11-22T23:59' });
+  const device = { ...createFakeAppDependencies(), ...createDevice({ currentTime: '2026-11-22T23:59' }) };
   const store = await createAppStore(device);
 
   function Providers({ children }: PropsWithChildren) {
     return (
-      <DependenciesContext value={device as ServiceDependencies as AppDependencies}>
+      <DependenciesContext value={device}>
         <Provider store={store}>{children}</Provider>
       </DependenciesContext>
     );
