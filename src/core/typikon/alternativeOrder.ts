@@ -1,7 +1,8 @@
 import type { Commemoration } from '../calendar/commemoration';
+import { listServedCommemorations } from '../calendar/dayFacts';
 import type { DayFacts } from '../calendar/dayFacts';
 import { FEAST_SIGN } from '../day/dayEntry';
-import { hasOwnService, listServedCommemorations } from './celebration';
+import { hasOwnService } from './celebration';
 import { findMenaionService } from './menaion';
 import type { ServiceDay } from './serviceDay';
 
@@ -18,12 +19,10 @@ function isServiceFixed({ facts, rank, typikonCase }: ServiceDay): boolean {
 function listAlternatives({ facts, usage, rank }: ServiceDay): Commemoration[] {
   const findBook = ({ id }: Commemoration) => findMenaionService(usage.menaion, facts.menaionDate.month, id);
   const isServed = ({ id }: Commemoration) => facts.servedIds.includes(id);
-  const candidates = facts.commemorations
-    .filter(hasOwnService)
-    .map((candidate) => ({
-      ...candidate,
-      feastSign: findBook(candidate)?.optionalRank ?? candidate.feastSign,
-    }));
+  const candidates = facts.commemorations.filter(hasOwnService).map((candidate) => ({
+    ...candidate,
+    feastSign: findBook(candidate)?.optionalRank ?? candidate.feastSign,
+  }));
   const unserved = candidates.filter((candidate) => !isServed(candidate));
 
   const ranked =

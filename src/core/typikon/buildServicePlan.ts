@@ -1,10 +1,11 @@
 import type { Commemoration } from '../calendar/commemoration';
+import { listServedCommemorations } from '../calendar/dayFacts';
 import type { DayFacts } from '../calendar/dayFacts';
 import { findAlternativeFacts } from './alternativeOrder';
 import { MEMORIAL_CASE_ID } from './cases/saturdayCases';
-import { hasOwnService, listServedCommemorations } from './celebration';
+import { hasOwnService } from './celebration';
 import { isInTriodionOrPentecostarion } from './hasServicePlan';
-import { citeMenaionDay, createServiceDay } from './serviceDay';
+import { citeMenaionDay, createServiceDay, listAllCelebrations } from './serviceDay';
 import type { ServiceDay } from './serviceDay';
 import type { PlannedOrder, PlannedService, ServicePlan } from './servicePlan';
 import { buildEveningOfFeast, buildRoyalHours, buildVespersOfFeast, findEve } from './services/eves';

@@ -1,5 +1,6 @@
 import type { MenaionDay } from '../calendar/calendarStyle';
 import type { Commemoration, CommemorationKind } from '../calendar/commemoration';
+import { listServedCommemorations } from '../calendar/dayFacts';
 import type { DayFacts, FestalPeriod, FixedFeastId, SpecialDayId } from '../calendar/dayFacts';
 import { formatDateParts } from '../date/isoDate';
 import { FEAST_SIGN } from '../day/dayEntry';
@@ -75,11 +76,6 @@ export function hasOwnService({ kind, subject, feastSign }: Commemoration): bool
   return (
     (isSundayOfLocalSaints || KINDS_WITH_OWN_SERVICE.includes(kind)) && feastSign < FEAST_SIGN.twelveGreat
   );
-}
-
-/** In the order of `facts.servedIds`, which is the order of singing. */
-export function listServedCommemorations({ servedIds, commemorations }: DayFacts): Commemoration[] {
-  return servedIds.flatMap((servedId) => commemorations.filter(({ id }) => id === servedId));
 }
 
 function getBook(facts: DayFacts, usage: Usage, key: string): MenaionService {

@@ -2,7 +2,14 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
 import type { Hymn, HymnSequence } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
-import { closeSequence, createFixedHymn, createMenaionHymn, getWeekTone, selectByTone } from './steps';
+import {
+  abbreviateHymn,
+  closeSequence,
+  createFixedHymn,
+  createMenaionHymn,
+  getWeekTone,
+  selectByTone,
+} from './steps';
 import { isDayOfTheCross } from './stichera';
 
 type Position = 'vespers' | 'godIsTheLord' | 'endOfMatins';
