@@ -14,6 +14,7 @@ import type { DayCommemorations } from './essentials/listCommemorations';
 import { findStatedLiturgyType } from './essentials/liturgyType';
 import { createOrderLabels } from './essentials/orderLabels';
 import { parseCalendarText } from './essentials/parseCalendarText';
+import { declaresAlleluia } from './essentials/parseDeclaration';
 import { renderParagraphs } from './markup/renderParagraphs';
 import { parseInstructions } from './structure/parseInstructions';
 import type { DeclaredOrder } from './structure/parseInstructions';
@@ -31,6 +32,7 @@ interface DescribedOrder extends DeclaredOrder, ServedOrder {
 }
 
 const SOURCE_PAGE_URL = 'https://patriarchia.ru/bu/';
+const ALLELUIA_RANK = 'Аллилуйная служба';
 
 function describeOrder(
   order: DeclaredOrder,
@@ -38,8 +40,11 @@ function describeOrder(
   facts: DayFacts,
 ): DescribedOrder {
   const served = findServed(order.declaration, commemorations, facts);
-  const servedFacts = { ...facts, commemorations: served, servedIds: served.map(({ id }) => id) };
-  return { ...order, served, description: describeDay(served.length > 0 ? servedFacts : facts) };
+  const servedIds = served.map(({ id }) => id);
+  const unserved = facts.commemorations.filter(({ id }) => !servedIds.includes(id));
+  const description = describeDay({ ...facts, commemorations: [...served, ...unserved], servedIds });
+  const serviceRank = declaresAlleluia(order.declaration) ? ALLELUIA_RANK : description.serviceRank;
+  return { ...order, served, description: { ...description, serviceRank } };
 }
 
 function buildOrders(orders: DescribedOrder[], saints: DaySaint[], facts: DayFacts): DayEntry['orders'] {
@@ -98,14 +103,15 @@ function parseDay({ date, content, calendarText }: OfficialDaySource): DayEntry 
   const readings = calendar.readings.length > 0 ? calendar.readings : facts.readings;
   const preamble = [...instructions.preamble, ...calendar.serviceNotes];
   const { description, sections } = defaultOrder;
-  const sharedParagraphs = [...preamble, ...(orders ? [] : sections.flatMap(({ paragraphs }) => paragraphs))];
+  // An earlier Liturgy is the eve's, and the orders of a day can differ in theirs.
+  const liturgy = orders ? undefined : sections.findLast(({ kinds }) => kinds.includes('liturgy'));
 
   return {
     ...buildDayEntry(facts, description),
     sourceType: 'official',
     sourceUrl: SOURCE_PAGE_URL + date,
     tone: instructions.header.tone ?? facts.tone,
-    liturgyType: findStatedLiturgyType(sharedParagraphs) ?? facts.liturgyType,
+    liturgyType: findStatedLiturgyType([...preamble, ...(liturgy?.paragraphs ?? [])]) ?? facts.liturgyType,
     preambleHtml: renderParagraphs(preamble),
     sections: orders ? [] : buildSections(sections, facts, description.feastSign),
     hasOrders: orders !== null,
@@ -115,7 +121,7 @@ function parseDay({ date, content, calendarText }: OfficialDaySource): DayEntry 
       id,
       html: renderParagraphs(paragraphs),
     })),
-    readings: assignReadings(readings.map(pickReadingFields), describedOrders),
+    readings: assignReadings(readings, describedOrders).map(pickReadingFields),
     saints,
   };
 }

@@ -35,11 +35,10 @@ describe('order boundaries', () => {
     expect(parseOrderIds([...SERVICE_LINES, ...createOrderLines('Б')])).toEqual(['A', 'B']);
   });
 
-  it('gives an order without a service one section without kinds', () => {
-    const day = parseDayFixture([...createOrderLines('А'), 'Б. Порядок аллилуйной службы обычный.']);
-    expect(day.orders?.B.sections).toEqual([
-      { kinds: [], servedOn: 'day', html: '<p>Б. Порядок аллилуйной службы обычный.</p>' },
-    ]);
+  it("gives an order's text before its first service a section without kinds", () => {
+    const lines = ['Б. Порядок аллилуйной службы обычный.', 'Кондаки на изобразительных обычные.'];
+    const day = parseDayFixture([...createOrderLines('А'), ...lines]);
+    expect(listKinds(day.orders?.B.sections)).toEqual(['', 'typika']);
   });
 
   it('includes a service that precedes the first letter in every order', () => {
@@ -83,6 +82,19 @@ describe('order essentials', () => {
   it('serves in each order the saint of its clause', () => {
     const servedSaints = day.saints.filter(({ id }) => day.orders?.A.servedSaintIds.includes(id));
     expect(servedSaints.map(({ name }) => name)).toEqual(['Прп. Авива']);
+  });
+
+  it('names the rank of an Alleluia order', () => {
+    const lines = ['Аллилуйная служба (мч. Вавилы) (Б) или служба с «Бог Господь» (А).', ...TWO_ORDERS];
+    expect(parseDayFixture(lines, { header }).orders?.B.serviceRank).toBe('Аллилуйная служба');
+  });
+
+  it('ignores a letter that a rubric mentions', () => {
+    const lines = [
+      'Служба прп. Авива шестеричная.',
+      'На вечерне кафизма, если вчера была бденная служба (А).',
+    ];
+    expect(parseDayFixture(lines).feastSign).toBe(1);
   });
 
   it('ignores a letter that a note mentions', () => {

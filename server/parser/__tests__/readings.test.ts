@@ -79,6 +79,11 @@ describe('the orders of a reading', () => {
     expect(findPericope(day, pericopeNumber)?.orderIds).toEqual(expectedOrderIds);
   });
 
+  it('assigns a computed reading to the order that serves its commemoration', () => {
+    const lines = ['Служба мч. Вавилы (А) или служба свт. Николая (Б).', 'А. На вечерне.', 'Б. На вечерне.'];
+    expect(findPericope(parseDayFixture(lines, { date: '2026-12-19' }), 335)?.orderIds).toEqual(['B']);
+  });
+
   it('excludes an order that cites other pericopes', () => {
     const lines = ORDER_LINES.with(3, 'Апостол и Евангелие – дня и святителя (Евр., 9 зач.).');
     expect(findPericope(parseDayFixture(lines, { calendarText }), 3)?.orderIds).toEqual(['B']);

@@ -18,6 +18,11 @@ describe('the list of saints', () => {
     ]);
   });
 
+  it("does not take a transferred saint for the calendar's namesake", () => {
+    const day = parseDayFixture(SERVICE_LINES, { header: 'Прп. Вавилы (с 2 ноября).', calendarText });
+    expect(day.saints.at(-1)?.name).toBe('Прп. Вавилы (с 2 ноября)');
+  });
+
   it('links an official name to the computed commemoration', () => {
     const day = parseDayFixture(SERVICE_LINES, {
       date: '2026-12-19',
@@ -27,6 +32,15 @@ describe('the list of saints', () => {
     expect(day.saints).toEqual([
       expect.objectContaining({ id: '12-06-nikolay-chudotvorets', personIds: [expect.any(String)] }),
     ]);
+  });
+
+  it('links each of two namesakes to its own commemoration', () => {
+    const day = parseDayFixture(SERVICE_LINES, {
+      date: '2026-02-06',
+      header: 'Пятница.',
+      calendarText: '<p>Прп. Ксении (V). Блж. Ксении Петербургской (XIX).</p>',
+    });
+    expect(day.saints[1]?.id).toBe('01-24-kseniya-peterburgskaya');
   });
 
   it('is computed for a day without calendar text', () => {

@@ -95,6 +95,11 @@ describe('when a section is served', () => {
     expect(parseTimes([...SERVICE_LINES, 'Великая вечерня.']).at(-1)).toBe('day');
   });
 
+  it('has a Presanctified Liturgy that precedes Matins on the eve', () => {
+    const lines = ['На вечерне стихиры.', 'Литургия Преждеосвященных Даров.', 'Повечерие.', 'Утреня.'];
+    expect(parseTimes(lines)).toEqual(['eve', 'eve', 'eve', 'day']);
+  });
+
   it('follows a stated evening', () => {
     expect(parseTimes(['Утреня бывает в Неделю вечером.', 'Часы.'])).toEqual(['eve', 'day']);
   });

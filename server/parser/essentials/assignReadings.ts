@@ -1,4 +1,5 @@
 import type { Subject } from '../../../src/core/calendar/commemoration';
+import type { AppointedReading } from '../../../src/core/calendar/dayFacts';
 import type { OrderId, Reading, ServiceKind } from '../../../src/core/day/dayEntry';
 import { normalizeWording } from '../markup/normalizeWording';
 import type { SourceSection } from '../structure/sections';
@@ -11,9 +12,13 @@ export interface ServedOrder {
   served: ServedCommemoration[];
 }
 
+/** A computed reading also says whose it is. */
+type SourceReading = Reading & Partial<AppointedReading>;
+
 /** What an order's own text says of its readings. */
 interface OrderEvidence {
   id: OrderId;
+  servedIds: string[];
   hasMatinsGospel: boolean;
   /** The subjects whose readings its Liturgy has; empty for «Апостол и Евангелие – дня». */
   liturgySubjects: Subject[];
@@ -46,6 +51,7 @@ function collectEvidence(order: ServedOrder): OrderEvidence {
   const namesNoSubject = rubric !== '' && rubricSubjects.length === 0 && !ORDINARY_READINGS_ONLY.test(rubric);
   return {
     id: order.id,
+    servedIds: order.served.map(({ id }) => id),
     hasMatinsGospel: listWordings(order, 'matins').some((wording) => MATINS_GOSPEL.test(wording)),
     liturgySubjects: namesNoSubject ? listSubjects(names.join(' ')) : rubricSubjects,
     pericopeNumbers: (rubric.match(PERICOPE_NUMBER) ?? []).map(Number),
@@ -68,8 +74,10 @@ function listLabelSubjects({ label }: Reading): Subject[] {
   return listSubjects(normalizeWording(label ?? ''));
 }
 
-/** The orders that serve the most of those whom the note names. A cited reading can have none. */
-function findNamedOrders(reading: Reading, orders: OrderEvidence[]): OrderEvidence[] {
+/** The orders that serve the reading's commemoration, or the most of those in its note. Can be empty. */
+function findNamedOrders(reading: SourceReading, orders: OrderEvidence[]): OrderEvidence[] {
+  const { commemorationId } = reading;
+  if (commemorationId) return orders.filter(({ servedIds }) => servedIds.includes(commemorationId));
   const [condition = ''] = normalizeWording(reading.note ?? '').split(CONDITION_END, 1);
   const namedStems = listNameStems(condition);
   const counts = orders.map(({ nameStems }) => nameStems.filter((stem) => namedStems.includes(stem)).length);
@@ -77,7 +85,7 @@ function findNamedOrders(reading: Reading, orders: OrderEvidence[]): OrderEviden
   return orders.filter((_, index) => counts[index] === maxCount);
 }
 
-function findOrders(reading: Reading, allOrders: OrderEvidence[]): OrderEvidence[] {
+function findOrders(reading: SourceReading, allOrders: OrderEvidence[]): OrderEvidence[] {
   const orders = findNamedOrders(reading, allOrders);
   if (reading.service === 'matins') return narrowOrders(orders, ({ hasMatinsGospel }) => hasMatinsGospel);
   const subjects = listLabelSubjects(reading);
@@ -103,7 +111,7 @@ function listSlotKeys(reading: Reading, { id }: OrderEvidence): string[] {
  * Sets `orderIds` from each reading's label and condition and from what each order prescribes.
  * A reading that cannot be told to belong to some of the orders is shown with all of them.
  */
-export function assignReadings(readings: Reading[], orders: ServedOrder[]): Reading[] {
+export function assignReadings(readings: SourceReading[], orders: ServedOrder[]): Reading[] {
   if (orders.length < 2) return readings;
   const evidence = orders.map(collectEvidence);
 

@@ -8,7 +8,6 @@ import type { SourceSection } from '../structure/sections';
 import { parseWeekday, WEEKDAY_SOURCE } from '../structure/weekdayNames';
 
 const STATED_EVENING = new RegExp(`^[^.]{0,200}? \\(?во? ${WEEKDAY_SOURCE} вечер(?:ом|а)`, 'i');
-const EVENING_KINDS: ServiceKind[] = ['vespers', 'compline'];
 
 /** «На великом повечерии во вторник вечером…» */
 function readStatedTime({ paragraphs }: SourceSection, { weekday }: DayFacts): Section['servedOn'] | null {
@@ -19,21 +18,32 @@ function readStatedTime({ paragraphs }: SourceSection, { weekday }: DayFacts): S
   return (statedWeekday + 1) % 7 === weekday ? 'eve' : null;
 }
 
-/** The services that are held on the eve when the day's instructions begin with them. */
-function listEveKinds({ paschaOffset, weekday }: DayFacts, feastSign: number): ServiceKind[] {
-  if (paschaOffset === MOVABLE_DAY.pascha) return ['midnightOffice'];
-  const hasVigil = weekday === SUNDAY || feastSign >= FEAST_SIGN.vigil;
-  return hasVigil ? [...EVENING_KINDS, 'matins'] : EVENING_KINDS;
+/** The index of the Midnight Office or Matins, or else of the first service that is not an evening one. */
+function findMorningIndex(sections: SourceSection[]): number {
+  const findSection = (matches: (kind: ServiceKind) => boolean) =>
+    sections.findIndex(({ kinds }) => kinds.some(matches));
+  const nightIndex = findSection((kind) => kind === 'midnightOffice' || kind === 'matins');
+  const index =
+    nightIndex < 0 ? findSection((kind) => kind !== 'vespers' && kind !== 'compline') : nightIndex;
+  return index < 0 ? sections.length : index;
+}
+
+/** The night service that is held before midnight: Matins at a vigil, the Midnight Office at Pascha. */
+function getAnticipatedKind({ paschaOffset, weekday }: DayFacts, feastSign: number): ServiceKind | null {
+  if (paschaOffset === MOVABLE_DAY.pascha) return 'midnightOffice';
+  return weekday === SUNDAY || feastSign >= FEAST_SIGN.vigil ? 'matins' : null;
 }
 
 /** Renders one order's sections and decides when each is served. */
 export function buildSections(sections: SourceSection[], facts: DayFacts, feastSign: number): Section[] {
-  const eveKinds = listEveKinds(facts, feastSign);
+  const morningIndex = findMorningIndex(sections);
+  const anticipatedKind = getAnticipatedKind(facts, feastSign);
   let servedOn: Section['servedOn'] = 'eve';
-  return sections.map((section) => {
+  return sections.map((section, index) => {
     const { kinds, paragraphs } = section;
     if (servedOn === 'eve') {
-      servedOn = readStatedTime(section, facts) ?? (kinds[0] && eveKinds.includes(kinds[0]) ? 'eve' : 'day');
+      const customaryTime = index < morningIndex || kinds[0] === anticipatedKind ? 'eve' : 'day';
+      servedOn = readStatedTime(section, facts) ?? customaryTime;
     }
     return { kinds, servedOn, html: renderParagraphs(paragraphs) };
   });

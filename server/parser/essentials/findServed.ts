@@ -1,4 +1,5 @@
 import type { Commemoration, Subject } from '../../../src/core/calendar/commemoration';
+import { listServedCommemorations } from '../../../src/core/calendar/dayFacts';
 import type { DayFacts } from '../../../src/core/calendar/dayFacts';
 import { FEAST_SIGN } from '../../../src/core/day/dayEntry';
 import { normalizeWording } from '../markup/normalizeWording';
@@ -84,8 +85,8 @@ export function findServed(
     });
   }
 
-  const computed = facts.commemorations
-    .filter(({ id }) => facts.servedIds.includes(id) && !served.has(id))
+  const computed = listServedCommemorations(facts)
+    .filter(({ id }) => !served.has(id))
     .map((commemoration) => ({ ...commemoration, mentionText: null }));
   if (served.size === 0) {
     const declaredSign = mentions[0]?.feastSign ?? null;

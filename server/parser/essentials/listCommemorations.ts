@@ -5,6 +5,7 @@ import { matchCommemoration } from '../../../src/core/saints/matchCommemoration'
 import { splitCommemorations } from '../../../src/core/saints/splitCommemorations';
 import { normalizeWording } from '../markup/normalizeWording';
 import { WEEKDAY_SOURCE } from '../structure/weekdayNames';
+import { linkItems } from './linkItems';
 import { capitalise, listSubjects } from './saintNames';
 
 export interface ListedCommemoration extends Commemoration {
@@ -14,7 +15,7 @@ export interface ListedCommemoration extends Commemoration {
 
 export interface DayCommemorations {
   all: ListedCommemoration[];
-  /** Those that the header names, in its order. */
+  /** Those that the header names, in its order and with its wording as their titles. */
   inHeader: ListedCommemoration[];
 }
 
@@ -34,6 +35,7 @@ const CYCLE_KINDS: CommemorationKind[] = [
 /** The name of a day or a week, or the tone. */
 const CALENDAR_NOTICE = new RegExp(`^(?:${WEEKDAY_SOURCE}|(?:\\S+ )?седмица|глас \\d|заговенье)`, 'i');
 const HEADER_EVENT = /^(?:Собор|Предпразднство|Попразднство|Отдание|Навечерие|Воспоминание|Всех) /;
+const TRANSFER = /\([сc] \d+ [а-я]+\)/;
 const ANNOTATION = / ?\((?:[^()]*\d[^()]*|[IVX–]+|(?:служб|переходящ)[^()]*)\)/g;
 /** No day has a third as many; the limits bound the pairwise matching on a malformed reply. */
 const MAX_ITEM_COUNT = 120;
@@ -55,19 +57,19 @@ function splitHeaderItems(lines: string[]): string[] {
     .slice(0, MAX_ITEM_COUNT);
 }
 
-function matchPrintedName(text: string, list: ListedCommemoration[]): ListedCommemoration | null {
-  const candidates = list.map((item) => ({ title: item.printedName, item }));
-  return matchCommemoration(text, candidates)?.item ?? null;
+/** The printed name without its years and other annotations. */
+function createTitle(printedName: string): string {
+  return capitalise(normalizeWording(printedName).replace(ANNOTATION, ''));
 }
 
 /** A commemoration known only by its printed name. */
 export function createUnlinkedCommemoration(printedName: string, idSuffix: string): ListedCommemoration {
-  const title = normalizeWording(printedName).replace(ANNOTATION, '');
+  const title = createTitle(printedName);
   const [subject = 'other'] = listSubjects(title);
   return {
     id: UNLINKED_ID_PREFIX + idSuffix,
     printedName,
-    title: capitalise(title),
+    title,
     shortTitle: null,
     kind: subject === 'theotokos' ? 'icon' : 'saint',
     subject,
@@ -83,31 +85,50 @@ export function isCycleCommemoration({ kind }: Commemoration): boolean {
   return CYCLE_KINDS.includes(kind);
 }
 
-/** Appends a printed item to `list`, unless it is a notice or a further sentence of a feast's title. */
-function addItem(list: ListedCommemoration[], itemText: string, facts: DayFacts): ListedCommemoration | null {
-  const printedName = capitalise(itemText);
-  const wording = normalizeWording(printedName).toLowerCase();
-  const computed = matchCommemoration(printedName, facts.commemorations);
-  const isLinked = computed !== null && !list.some(({ id }) => id === computed.id);
-  const continuesTitle = list.some(
-    (item) =>
-      isCycleCommemoration(item) && (item.id === computed?.id || item.title.toLowerCase().includes(wording)),
+/** True for a notice, and for a further sentence of a feast's title, such as «Пасха». */
+function isRedundant(itemText: string, facts: DayFacts): boolean {
+  const wording = normalizeWording(itemText).toLowerCase();
+  const cycleCommemorations = facts.commemorations.filter(isCycleCommemoration);
+  return (
+    CALENDAR_NOTICE.test(wording) ||
+    cycleCommemorations.some(({ title }) => title.toLowerCase().indexOf(wording) > 0)
   );
-  if (!isLinked && (continuesTitle || CALENDAR_NOTICE.test(wording))) return null;
-
-  const item = isLinked
-    ? { ...computed, printedName }
-    : createUnlinkedCommemoration(printedName, `${facts.date}-${list.length}`);
-  list.push(item);
-  return item;
 }
 
-/** One printed item can name several computed commemorations; it gets the persons of them all. */
-function addCompanions(list: ListedCommemoration[], facts: DayFacts): void {
-  for (const computed of facts.commemorations.filter(({ id }) => !list.some((item) => item.id === id))) {
-    const item = matchPrintedName(computed.title, list);
-    if (item) item.personIds = [...new Set([...item.personIds, ...computed.personIds])];
-  }
+function listCalendarItems(calendarLines: string[], facts: DayFacts): ListedCommemoration[] {
+  const printedNames = splitCalendarItems(calendarLines).map(capitalise);
+  const links = linkItems(printedNames, facts.commemorations);
+  return printedNames.flatMap((printedName, index) => {
+    const link = links[index];
+    if (link) return { ...link, printedName };
+    return isRedundant(printedName, facts)
+      ? []
+      : createUnlinkedCommemoration(printedName, `calendar-${index}`);
+  });
+}
+
+/** Null for a notice, which can have any wording: «Аллилуия», «Заговенье на Петров пост». */
+function createHeaderItem(
+  printedName: string,
+  listedItems: ListedCommemoration[],
+  facts: DayFacts,
+): ListedCommemoration | null {
+  const unlisted = facts.commemorations.filter(({ id }) => !listedItems.some((item) => item.id === id));
+  const link = matchCommemoration(printedName, unlisted);
+  if (link) return { ...link, printedName };
+  const isCommemoration = listSubjects(printedName).length > 0 || HEADER_EVENT.test(printedName);
+  return isCommemoration && !isRedundant(printedName, facts)
+    ? createUnlinkedCommemoration(printedName, `header-${listedItems.length}`)
+    : null;
+}
+
+/** A calendar item can name more than the header does, and its short title can be of that other part. */
+function applyHeaderTitle(item: ListedCommemoration, itemText: string): ListedCommemoration {
+  if (isCycleCommemoration(item)) return item;
+  const title = createTitle(itemText);
+  const hasShorterForm =
+    (item.shortTitle ?? title).length < title.length && matchCommemoration(title, [item]);
+  return { ...item, title, shortTitle: hasShorterForm ? item.shortTitle : null };
 }
 
 /**
@@ -119,20 +140,21 @@ export function listCommemorations(
   headerLines: string[],
   calendarLines: string[],
 ): DayCommemorations {
-  const all: ListedCommemoration[] = [];
-  for (const itemText of splitCalendarItems(calendarLines)) addItem(all, itemText, facts);
-  addCompanions(all, facts);
+  const all = listCalendarItems(calendarLines, facts);
   if (all.length === 0) {
     all.push(...facts.commemorations.map((computed) => ({ ...computed, printedName: computed.title })));
   }
 
-  const listedItems = [...all];
+  const candidates = all.map((item) => ({ title: item.printedName, item }));
+  const transferCandidates = candidates.filter(
+    ({ title }) => calendarLines.length === 0 || TRANSFER.test(title),
+  );
   const inHeader = splitHeaderItems(headerLines).flatMap((itemText) => {
-    const listedItem = matchPrintedName(itemText, listedItems);
-    if (listedItem) return listedItem;
-    // The header also has notices of any wording: «Аллилуия», «Заговенье на Петров пост».
-    const isCommemoration = listSubjects(itemText).length > 0 || HEADER_EVENT.test(itemText);
-    return (isCommemoration ? addItem(all, itemText, facts) : null) ?? [];
+    // The calendar lists a transferred saint on his own day, so a match there would be a namesake.
+    const eligible = TRANSFER.test(itemText) ? transferCandidates : candidates;
+    const item = matchCommemoration(itemText, eligible)?.item ?? createHeaderItem(itemText, all, facts);
+    if (item && !all.includes(item)) all.push(item);
+    return item ? applyHeaderTitle(item, itemText) : [];
   });
   return { all, inHeader };
 }

@@ -1,7 +1,8 @@
 import { FEAST_SIGN } from '../../../src/core/day/dayEntry';
+import { declaresAlleluia } from './parseDeclaration';
 import { capitalise, listProperNames } from './saintNames';
 
-export interface LabelSource {
+interface LabelSource {
   declaration: string;
   /** The served commemorations as the rank paragraph names them, the principal one first. */
   mentionTexts: string[];
@@ -88,7 +89,7 @@ function formatRankLabel({ feastSign }: LabelSource): string {
 
 function formatPrincipalLabel(order: LabelSource): string {
   const { declaration, mentionTexts, feastSign } = order;
-  if (/аллилуйн/i.test(declaration)) return 'Аллилуйная';
+  if (declaresAlleluia(declaration)) return 'Аллилуйная';
   if (declaration.includes('«Бог Господь')) return 'С „Бог Господь“';
   if (/воскресн/i.test(declaration) && feastSign < FEAST_SIGN.doxology) return 'Воскресная';
   return mentionTexts[0] ? formatSubjectLabel(mentionTexts[0]) : formatRankLabel(order);

@@ -8,7 +8,7 @@ import { createPlainRun, joinRuns } from '../markup/paragraph';
 import type { Paragraph } from '../markup/paragraph';
 import { readParagraphs } from '../markup/readParagraphs';
 
-export interface CalendarText {
+interface CalendarText {
   /** The paragraphs of the week's title and the commemorations, as printed. */
   commemorationLines: string[];
   /** Those that a note cites come last. */
@@ -25,7 +25,7 @@ const MAX_HTML_LENGTH = 100_000;
 const ASTERISKS = /\*+/g;
 const LEADING_ASTERISKS = /^\*+/;
 const READINGS_WORDING = /^(?:Утр\.|Лит\.|На (?:\d-м часе:|веч\.)|.{0,60}\d зач\.)/;
-const SERVICE_NOTE_WORDING = /^(?:Литурги[яи] |Служба |Совершается |На (?:вечерне|утрене|литургии) )/i;
+const SERVICE_NOTE_WORDING = /^(?:Литурги[яи] |Служба |Совершае[тм]|На (?:вечерне|утрене|литургии) )/i;
 const CONDITIONAL_SENTENCE = /(?:^|(?<=\.) )(?:Если|В день совершения) /;
 
 function classifyParagraph({ role, wording }: Paragraph, preceding: ParagraphGroups): ParagraphKind {

@@ -3,7 +3,7 @@ import { splitSentences } from '../structure/splitSentences';
 import { TITLE_SOURCE } from './saintNames';
 
 /** One commemoration as a rank paragraph names it. */
-export interface Mention {
+interface Mention {
   /** In the genitive: «свт. Тихона, патриарха Московского», «апостолов». Can be empty. */
   text: string;
   feastSign: number | null;
@@ -22,7 +22,7 @@ const SERVICE_PHRASE =
   /(?<![а-я])((?:[а-я]{3,12}н(?:ая|ой|ые|ых|ое|ыми) (?:или )?){0,2}(?:служб(?:ами|ой|[аы])?|бдени[ея]))(?![а-я])/i;
 const FURTHER_MENTION = new RegExp(`(?<=[а-я»)])(?:,? и|,) (?=${TITLE_SOURCE})(?!исп|бесср|страстотерп)`);
 const MENTION_END =
-  /[();]|,? (?:не име|шестеричн|славословн|полиелейн|бденн|соверша|в соединении|вместе с|мо[жг][еу]т|по [А-Я\d])/;
+  /^,|[();]|,? (?:не име|представля|шестеричн|славословн|полиелейн|бденн|соверша|в соединении|вместе с|мо[жг][еу]т|по [А-Я\d])/;
 const MENTION_PADDING = /^(?:[ (]|в честь |с «Бог Господь[^»]{0,3}»)+|(?:,? (?:и|с|со|и со))?[,. ]{0,3}$/g;
 
 const PARENTHESIS = / ?\(([^()]*)\)/g;
@@ -50,6 +50,11 @@ function removeDigressions(declaration: string): string {
     .flatMap((sentence) => sentence.split('; '))
     .filter((clause) => !OMISSION.test(clause))
     .join('; ');
+}
+
+/** True for the Lenten form of a weekday service in the minor fasts. */
+export function declaresAlleluia(declaration: string): boolean {
+  return /аллилуйн/i.test(declaration) && !declaration.includes('«Бог Господь');
 }
 
 /** Lists whose services a rank paragraph, or one order's clause of it, prescribes. */

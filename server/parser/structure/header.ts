@@ -13,8 +13,8 @@ export interface Header {
   endIndex: number;
 }
 
-/** A page title can precede the header. */
-const MAX_HEADER_INDEX = 2;
+/** A page title or a quotation can precede the header. */
+const MAX_HEADER_INDEX = 5;
 const MAX_HEADER_PARAGRAPH_COUNT = 8;
 const DAY_NUMBER = /^(\d{1,2})(?: [а-я]{2,7}[ая])? ?\. ?(?!\d)/;
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_SOURCE}`, 'i');
@@ -59,7 +59,8 @@ export function readHeader(paragraphs: Paragraph[], date: IsoDate): Header {
 
   const bodyIndex = paragraphs.findIndex(
     (paragraph, index) =>
-      index > startIndex && (index === MAX_HEADER_PARAGRAPH_COUNT || !continuesHeader(paragraph)),
+      index > startIndex &&
+      (index === startIndex + MAX_HEADER_PARAGRAPH_COUNT || !continuesHeader(paragraph)),
   );
   const endIndex = bodyIndex < 0 ? startIndex + 1 : bodyIndex;
   const toneText = TONE.exec(firstLine)?.[1];

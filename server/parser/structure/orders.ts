@@ -2,7 +2,7 @@ import { ORDER_IDS } from '../../../src/core/day/dayEntry';
 import type { OrderId } from '../../../src/core/day/dayEntry';
 import type { Paragraph } from '../markup/paragraph';
 import { splitSections } from './sections';
-import type { SectionedText, SourceSection } from './sections';
+import type { SourceSection } from './sections';
 import { matchOpening } from './serviceOpenings';
 
 export interface SourceOrder {
@@ -10,7 +10,7 @@ export interface SourceOrder {
   sections: SourceSection[];
 }
 
-export interface OrderedText {
+interface OrderedText {
   /** What precedes the first service of the first order. */
   introduction: Paragraph[];
   /** A day without lettered orders has the single order A. */
@@ -20,7 +20,7 @@ export interface OrderedText {
 /** The printed letters are Cyrillic: «В» is the third order, although it looks like the second id. */
 export const ORDER_LETTERS: Record<OrderId, string> = { A: 'А', B: 'Б', C: 'В', D: 'Г' };
 
-const LEADING_LETTER = /^([АБВГAB]) ?[.)] ?/;
+export const LEADING_LETTER = /^([АБВГAB]) ?[.)] ?/;
 const LETTERS_BY_HOMOGLYPH: Record<string, string> = { A: 'А', B: 'В' };
 /** «А. В храме Господском…» is an item of a list inside the Liturgy. */
 const DEDICATION_ITEM = /^(?:Если |В )храм/;
@@ -38,7 +38,7 @@ function scoreOrderStart(paragraph: Paragraph, id: OrderId, isDeclared: boolean)
   if (link?.kind === 'anchor' && link.name === `ln-nav-${id}`) return 3;
   const { wording } = removeLetter(paragraph);
   if (DEDICATION_ITEM.test(wording)) return 0;
-  if (matchOpening(wording) ?? SERVICE_TITLE.test(wording)) return 2;
+  if (wording === '' || SERVICE_TITLE.test(wording) || matchOpening(wording)) return 2;
   return isDeclared ? 1 : 0;
 }
 
@@ -76,12 +76,10 @@ function findOrderStarts(paragraphs: Paragraph[], declaredIds: OrderId[]): numbe
   return [firstIndex, secondIndex, thirdIndex, fourthIndex].filter((index) => index >= 0);
 }
 
-/** An order's own introduction belongs to its first section. */
-function mergeIntroduction({ introduction, sections: [first, ...others] }: SectionedText): SourceSection[] {
-  return [
-    { kinds: first?.kinds ?? [], paragraphs: [...introduction, ...(first?.paragraphs ?? [])] },
-    ...others,
-  ];
+/** What an order says before its first service, such as a reference to another day, is of no service. */
+function listOrderSections(paragraphs: Paragraph[]): SourceSection[] {
+  const { introduction, sections } = splitSections(paragraphs);
+  return introduction.length > 0 ? [{ kinds: [], paragraphs: introduction }, ...sections] : sections;
 }
 
 /** Splits the text after the header. Services that precede «А.» are part of every order. */
@@ -93,7 +91,7 @@ export function splitOrders(paragraphs: Paragraph[], declaredIds: OrderId[]): Or
     const orderParagraphs = paragraphs
       .slice(startIndexes[orderIndex], startIndexes[orderIndex + 1])
       .map((paragraph, index) => (index === 0 ? removeLetter(paragraph) : paragraph));
-    return { id, sections: [...sharedSections, ...mergeIntroduction(splitSections(orderParagraphs))] };
+    return { id, sections: [...sharedSections, ...listOrderSections(orderParagraphs)] };
   });
   return { introduction, orders: [firstOrder ?? { id: 'A', sections: sharedSections }, ...otherOrders] };
 }

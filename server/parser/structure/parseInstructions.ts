@@ -17,7 +17,7 @@ export interface DeclaredOrder extends SourceOrder {
   declaration: string;
 }
 
-export interface Instructions {
+interface Instructions {
   header: Header;
   /** The header and everything else before the first service. */
   preamble: Paragraph[];
@@ -27,9 +27,6 @@ export interface Instructions {
   footnotes: SourceFootnote[];
 }
 
-/** The rank paragraph is among this many paragraphs after the header, notes not counted. */
-const MAX_RANK_PARAGRAPH_COUNT = 5;
-
 /** Reads the structure of one day's `content`. Throws when it is malformed or of another date. */
 export function parseInstructions(content: string, date: IsoDate): Instructions {
   const { text, footnotes } = extractFootnotes(
@@ -38,8 +35,7 @@ export function parseInstructions(content: string, date: IsoDate): Instructions 
   const paragraphs = markNotes(text);
   const header = readHeader(paragraphs, date);
   const body = paragraphs.slice(header.endIndex);
-  const leadingParagraphs = body.filter(({ note }) => !note).slice(0, MAX_RANK_PARAGRAPH_COUNT);
-  const declarations = readDeclarations(leadingParagraphs);
+  const declarations = readDeclarations(body);
   const { introduction, orders } = splitOrders(body, [...declarations.keys()]);
 
   function getDeclaration({ id, sections }: SourceOrder): string {

@@ -1,7 +1,8 @@
 import { ORDER_IDS } from '../../../src/core/day/dayEntry';
 import type { OrderId } from '../../../src/core/day/dayEntry';
 import type { Paragraph } from '../markup/paragraph';
-import { ORDER_LETTERS } from './orders';
+import { LEADING_LETTER, ORDER_LETTERS } from './orders';
+import { matchOpening } from './serviceOpenings';
 
 const RANK_WORDING = /^(?!На )[^:«]{0,120}(?:служб[аы]|бдение)/i;
 const DECLARED_LETTER = /\(([АБВГA])\)/;
@@ -14,11 +15,14 @@ function parseOrderLetter(letter: string): OrderId {
  * The clause that precedes each order's letter in «… (А). Приводим также … (Б).», in the printed order.
  * The first is the regular service.
  */
-export function readDeclarations(introduction: Paragraph[]): Map<OrderId, string> {
+export function readDeclarations(body: Paragraph[]): Map<OrderId, string> {
   const declarations = new Map<OrderId, string>();
-  for (const { wording, note } of introduction) {
+  for (const { wording, note } of body) {
+    if (note) continue;
+    // From the first service on, a letter in parentheses is an order of another day.
+    if (LEADING_LETTER.test(wording) || matchOpening(wording)?.form === 'rubric') break;
     // The parts alternate: clause, letter, clause, letter.
-    const parts = note ? [] : wording.split(DECLARED_LETTER);
+    const parts = wording.split(DECLARED_LETTER);
     for (let index = 1; index < parts.length; index += 2) {
       const id = parseOrderLetter(parts[index] ?? '');
       if (!declarations.has(id)) declarations.set(id, parts[index - 1] ?? '');

@@ -11,7 +11,7 @@ export interface SourceSection {
   paragraphs: Paragraph[];
 }
 
-export interface SectionedText {
+interface SectionedText {
   /** What precedes the first service. */
   introduction: Paragraph[];
   sections: SourceSection[];
