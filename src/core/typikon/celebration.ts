@@ -92,7 +92,9 @@ function getPeriodFeast(facts: DayFacts, usage: Usage): FeastCelebration | null 
   const books: Record<FestalPeriod['phase'], MenaionService> = {
     forefeast: { ...dayBook, prokeimenon: null },
     feast: { ...feastBook, canonCounts },
-    afterfeast: { ...dayBook, troparion, kontakion, prokeimenon },
+    afterfeast: facts.specialDays.includes('sundayAfterNativity')
+      ? { ...dayBook, ...feastBook, sessionalHymn: dayBook.sessionalHymn, hasHypakoe: false }
+      : { ...dayBook, troparion, kontakion, prokeimenon },
     leavetaking: feastBook,
   };
   return {
@@ -108,7 +110,14 @@ function getPeriodFeast(facts: DayFacts, usage: Usage): FeastCelebration | null 
 function listSpecialSundayFathers(facts: DayFacts, usage: Usage): Celebration[] {
   return facts.specialDays.flatMap((id) => {
     const source = SPECIAL_SUNDAY_SOURCES[id];
-    return source ? [{ source, rank: FEAST_SIGN.doxology, book: getBook(facts, usage, id) }] : [];
+    if (!source) return [];
+    // A calendar may list Joseph, David and James as a commemoration beside their Sunday.
+    const kinsmen = listServedCommemorations(facts).find(
+      ({ subject }) => source === 'kinsmenOfTheLord' && subject === 'righteous',
+    );
+    return [
+      { source, rank: FEAST_SIGN.doxology, book: getBook(facts, usage, id), commemorationId: kinsmen?.id },
+    ];
   });
 }
 

@@ -20,6 +20,8 @@ export interface MenaionService {
   praises?: SticheraFacts;
   matinsAposticha?: SticheraFacts;
   troparion?: HymnFacts | null;
+  /** Whether its troparion is sung at "Both now" instead of a theotokion. */
+  closesTroparia?: boolean;
   kontakion?: HymnFacts | null;
   hasIkos?: boolean;
   canon?: HymnFacts;

@@ -106,5 +106,11 @@ export function listAllCelebrations({ feast, saints }: ServiceDay): Celebration[
 }
 
 export function listPolyeleosCelebrations(day: ServiceDay): Celebration[] {
-  return day.hasPolyeleos ? listAllCelebrations(day).filter(({ rank }) => rank >= FEAST_SIGN.polyeleos) : [];
+  const celebrations = listAllCelebrations(day).filter(
+    ({ rank }) => day.hasPolyeleos && rank >= FEAST_SIGN.polyeleos,
+  );
+  const principal = celebrations.find(
+    (celebration) => day.typikonCase.principal === 'saint' && celebration === day.saints[0],
+  );
+  return principal ? [principal] : celebrations;
 }

@@ -96,8 +96,8 @@ export interface SticheraGroup {
   tones?: number[] | 'unknown';
   /** Absent where the stichera are sung as printed. */
   count?: number;
-  /** True when the Menaion prints these stichera at the Matins aposticha. */
-  isFromAposticha?: boolean;
+  /** Where the Menaion prints these stichera, when they are borrowed. */
+  printedAt?: 'aposticha' | 'matinsAposticha';
   /** True for one sticheron that is added to the others. */
   isSingle?: boolean;
 }

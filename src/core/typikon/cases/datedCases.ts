@@ -39,8 +39,8 @@ export const DATED_CASES: TypikonCase[] = [
     canons: [['feast', 6], ['saint', 4], ['secondSaint', 4]],
   },
   {
-    id: 'anastasiaInForefeast', chapter: 48,
-    when: { menaionDays: ['12-22'] },
+    id: 'martyrsInForefeastOfNativity', chapter: 48,
+    when: { menaionDays: ['12-22', '12-23'] },
     stichera: [['feast', 3], ['saint', 3]],
     canons: [['feast', 8], ['saint', 6]],
   },

@@ -24,6 +24,13 @@ export const SUNDAY_CASES: TypikonCase[] = [
     principal: 'saint',
   },
   {
+    id: 'sundayOnSynaxisOfForerunner', chapter: 48,
+    when: { menaionDays: ['01-07'] },
+    stichera: [['resurrection', 3], ['feast', 4], ['saint', 3]],
+    canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],
+    rank: FEAST_SIGN.doxology,
+  },
+  {
     id: 'sundayWithLesserFeastOfLordAndSaint', chapter: 48,
     when: { phases: ['lesser'], feastSubject: 'lord' },
     stichera: [['resurrection', 4], ['feast', 3], ['saint', 3]],

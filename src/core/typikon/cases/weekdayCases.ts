@@ -31,6 +31,12 @@ export const WEEKDAY_CASES: TypikonCase[] = [
     canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
   },
   {
+    id: 'weekdayOnSynaxisOfGabriel', chapter: 48,
+    when: { menaionDays: ['07-13'] },
+    stichera: [['saint', 3], ['secondSaint', 3]],
+    canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
+  },
+  {
     id: 'weekdayWithTwoSaints', chapter: 9,
     when: {},
     stichera: [['saint', 3], ['secondSaint', 3]],

@@ -76,10 +76,10 @@ function listPropers(day: ServiceDay): Propers[] {
     };
   });
   const isWeekdayOmitted = !day.isSunday && owners.some((owner) => owner === day.feast || day.hasPolyeleos);
-  if (isWeekdayOmitted) return menaionPropers.slice(0, 2);
   const principal = menaionPropers.find(
     ({ source }) => day.typikonCase.principal === 'saint' && source === day.saints[0]?.source,
   );
+  if (isWeekdayOmitted) return principal ? [principal] : menaionPropers.slice(0, 2);
   const second = principal ? [principal] : menaionPropers.slice(0, 1);
   return day.isSaturday ? [...second, createDayPropers(day)] : [createDayPropers(day), ...second];
 }

@@ -74,7 +74,6 @@ export function listMatinsGospelSteps(day: ServiceDay): Step[] {
   if (day.isSunday && !day.isGreatFeast && resurrectionGospel !== null) {
     return listResurrectionGospelSteps(day, resurrectionGospel);
   }
-  const celebration =
-    day.typikonCase.principal === 'saint' ? day.saints[0] : listPolyeleosCelebrations(day)[0];
-  return day.hasPolyeleos && celebration ? listFestalGospelSteps(day, celebration) : [];
+  const [celebration] = listPolyeleosCelebrations(day);
+  return celebration ? listFestalGospelSteps(day, celebration) : [];
 }

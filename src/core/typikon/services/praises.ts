@@ -22,7 +22,7 @@ export function createGospelSticheron({ facts }: ServiceDay): Hymn {
 function createPraisesGroup(day: ServiceDay, celebration: Celebration, count: number): SticheraGroup {
   const lendsAposticha = celebration === day.feast && !hasOwnStichera(celebration, 'praises');
   if (!lendsAposticha) return createMenaionGroup(celebration, 'praises', count);
-  return { ...createMenaionGroup(celebration, 'matinsAposticha', count), isFromAposticha: true };
+  return { ...createMenaionGroup(celebration, 'matinsAposticha', count), printedAt: 'matinsAposticha' };
 }
 
 /** A six-stichera saint has Praises in some services only. */
@@ -34,7 +34,7 @@ function mayHavePraises({ saints }: ServiceDay): boolean {
 
 function buildSundayPraises(day: ServiceDay): Step[] {
   const { feast, saints, typikonCase } = day;
-  const candidates = feast && feast.rank > FEAST_SIGN.none ? listAllCelebrations(day) : saints;
+  const candidates = feast?.phase === 'forefeast' ? saints : listAllCelebrations(day);
   const owner = candidates.find((celebration) => hasOwnStichera(celebration, 'praises')) ?? feast;
   const groups = owner
     ? [createOctoechosGroup(day, 'resurrection', 4), createPraisesGroup(day, owner, 4)]

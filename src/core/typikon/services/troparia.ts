@@ -29,9 +29,22 @@ export function listSaintTroparia({ saints, feast, isSunday }: ServiceDay): Hymn
   return (needsCommonTroparion ? saints.slice(0, 1) : withTroparion).map(createTroparion);
 }
 
+/** The celebration whose troparion is sung at "Both now" instead of a theotokion. */
+function findClosingCelebration({ feast, saints }: ServiceDay): Celebration | undefined {
+  return feast ?? saints.find(({ book }) => book.closesTroparia);
+}
+
+function listTropariaBeforeClosing(day: ServiceDay): Hymn[] {
+  const saintTroparia = listSaintTroparia(day).filter(
+    ({ source }) => source !== findClosingCelebration(day)?.source,
+  );
+  return day.isSunday ? [createResurrectionTroparion(day), ...saintTroparia] : saintTroparia;
+}
+
 /** Typikon, chapters 52 and 57; on Saturday, chapters 12 and 15. */
 function createClosingHymn(day: ServiceDay, position: Position, troparia: Hymn[]): Hymn {
-  if (day.feast) return createTroparion(day.feast);
+  const celebration = findClosingCelebration(day);
+  if (celebration) return createTroparion(celebration);
   const takesWeekTone = day.isSaturday && (position === 'vespers' || day.hasGreatDoxology);
   const tone = takesWeekTone ? getWeekTone(day) : troparia.at(-1)?.tone;
   if (day.hasGreatDoxology || (day.isSaturday && position !== 'endOfMatins')) {
@@ -44,7 +57,7 @@ function createClosingHymn(day: ServiceDay, position: Position, troparia: Hymn[]
 }
 
 export function buildDismissalTroparia(day: ServiceDay, position: 'vespers' | 'endOfMatins'): HymnSequence {
-  const troparia = [...(day.isSunday ? [createResurrectionTroparion(day)] : []), ...listSaintTroparia(day)];
+  const troparia = listTropariaBeforeClosing(day);
   const closingHymn = createClosingHymn(day, position, troparia);
   return troparia.length === 0
     ? { hymns: [{ ...closingHymn, repeatCount: 1 }] }
@@ -53,8 +66,8 @@ export function buildDismissalTroparia(day: ServiceDay, position: 'vespers' | 'e
 
 /** The troparion of the resurrection or of the feast, and then those of the saints. */
 function listOpeningTroparia(day: ServiceDay): Hymn[] {
-  if (day.isSunday) return [createResurrectionTroparion(day), ...listSaintTroparia(day)];
-  return [...(day.feast ? [createTroparion(day.feast)] : []), ...listSaintTroparia(day)];
+  const troparia = listTropariaBeforeClosing(day);
+  return day.feast && !day.isSunday ? [createTroparion(day.feast), ...troparia] : troparia;
 }
 
 export function buildGodIsTheLordTroparia(day: ServiceDay): HymnSequence {

@@ -107,25 +107,30 @@ function buildFestiveEnding(day: ServiceDay, slot: 'litia' | 'aposticha', glory:
 }
 
 export function buildLitia(day: ServiceDay): Step {
-  const owners = listAllCelebrations(day).filter(
-    (celebration) => celebration === day.feast || hasOwnStichera(celebration, 'litia'),
-  );
+  const { feast } = day;
+  const owners = listAllCelebrations(day).filter((celebration) => hasOwnStichera(celebration, 'litia'));
   const groups = owners.map((celebration) => createMenaionGroup(celebration, 'litia'));
-  const hasDedicationSticheron = !day.feast || (day.feast.phase === 'lesser' && day.feast.subject === 'lord');
   const glory = findSaintGlory(
     { ...day, saints: day.saints.filter((saint) => owners.includes(saint)) },
     'litia',
   );
+  if (feast && feast.rank === FEAST_SIGN.none && !owners.includes(feast)) {
+    // A day of a festal period has no litia of its own and lends its aposticha.
+    const borrowed: SticheraGroup = { ...createMenaionGroup(feast, 'aposticha'), printedAt: 'aposticha' };
+    return {
+      type: 'stichera',
+      slot: 'litia',
+      groups: [borrowed, ...groups],
+      ...createFestalEnding(feast, 'matinsAposticha', glory),
+    };
+  }
+  const opening: SticheraGroup[] =
+    feast && owners.includes(feast) ? [] : [{ source: 'dedication', isSingle: true }];
   const ending: Ending =
-    day.feast || glory
+    feast || glory
       ? buildFestiveEnding(day, 'litia', glory)
       : { bothNow: { kind: 'theotokion', tone: 'preceding' } };
-  return {
-    type: 'stichera',
-    slot: 'litia',
-    groups: hasDedicationSticheron ? [{ source: 'dedication', isSingle: true }, ...groups] : groups,
-    ...ending,
-  };
+  return { type: 'stichera', slot: 'litia', groups: [...opening, ...groups], ...ending };
 }
 
 function listApostichaGroups(day: ServiceDay): SticheraGroup[] {

@@ -50,6 +50,11 @@ const SERVICE_OPENINGS: Record<ServiceId, (evening: string) => string> = {
   vespersOfFeast: () => '<b>La Vecernia mare</b> a praznicului, săvârșită despărțit de Liturghie,',
 };
 
+const BORROWED_STICHERA = {
+  aposticha: 'de la Stihoavna Vecerniei',
+  matinsAposticha: 'de la Stihoavna Utreniei',
+};
+
 const DEDICATION_NAMES: Record<Dedication, string> = {
   lord: 'Mântuitorului',
   theotokos: 'Maicii Domnului',
@@ -111,10 +116,10 @@ export const ROMANIAN_PHRASES: PhraseBook = {
     return tones === 'preceding' ? ', pe același glas' : `, ${joinList(tones.map(formatTone), ' și ')}`;
   },
   nameHymn: nameRomanianHymn,
-  formatSticheraGroup({ source, count, isFromAposticha, isSingle }, tones, isAlone) {
+  formatSticheraGroup({ source, count, printedAt, isSingle }, tones, isAlone) {
     if (isSingle) return `stihira ${nameRomanianSource(source)}${tones}`;
     if (count === undefined) return `stihirile ${nameRomanianSource(source)}${tones}`;
-    const origin = isFromAposticha ? ' (de la Stihoavna Utreniei)' : '';
+    const origin = printedAt ? ` (${BORROWED_STICHERA[printedAt]})` : '';
     return `${count} ${isAlone ? 'stihiri ' : ''}${nameWithArticle('ale', source)}${origin}${tones}`;
   },
   formatStichera: (slot, groups, total) =>

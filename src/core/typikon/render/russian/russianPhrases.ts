@@ -15,6 +15,8 @@ const STICHERA_SLOTS: Record<SticheraSlot, string> = {
   matinsAposticha: 'на стиховне',
 };
 
+const BORROWED_STICHERA = { aposticha: 'со стиховны вечерни', matinsAposticha: 'со стиховны утрени' };
+
 const SERVICE_OPENINGS: Record<ServiceId, string> = {
   vespers: '<b>На вечерне</b>',
   greatVespers: '<b>На великой вечерне</b>',
@@ -92,11 +94,12 @@ export const RUSSIAN_PHRASES: PhraseBook = {
   quoteIncipit: (incipit, hasName) => `${hasName ? ': ' : ''}«${incipit}...»`,
   formatTones,
   nameHymn: nameRussianHymn,
-  formatSticheraGroup({ source, count, isFromAposticha, isSingle }, tones, isAlone) {
+  formatSticheraGroup({ source, count, printedAt, isSingle }, tones, isAlone) {
     if (isSingle) return `стихира ${nameRussianSource(source, 'feminine')}${tones}`;
-    const owner = nameRussianSource(source, 'plural') + tones;
+    const owner =
+      nameRussianSource(source, 'plural') + (printedAt ? ` (${BORROWED_STICHERA[printedAt]})` : '') + tones;
     if (count === undefined) return `стихиры ${owner}`;
-    return `${isAlone ? 'стихиры ' : ''}${owner} – ${count}${isFromAposticha ? ' (см. на стиховне утрени)' : ''}`;
+    return `${isAlone ? 'стихиры ' : ''}${owner} – ${count}`;
   },
   formatStichera: (slot, groups, total) =>
     `${STICHERA_SLOTS[slot]} ${total ? `стихиры на ${total}: ${joinList(groups, ', и ')}` : groups.join(', затем ')}`,
