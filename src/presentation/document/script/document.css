@@ -29,10 +29,6 @@ body {
   overflow: clip;
 }
 
-.hyphenated p {
-  hyphens: auto;
-}
-
 article {
   padding: 0 var(--gutter);
 }
@@ -68,6 +64,10 @@ aside,
 .preamble {
   font-size: 0.89rem;
   line-height: var(--noteLineHeight);
+}
+
+.soft-hyphen::after {
+  content: '\ad';
 }
 
 .unbreakable {

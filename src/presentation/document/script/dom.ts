@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Reused, because the browser updates every range that exists on each DOM change. */
 export const sharedRange = document.createRange();
 

@@ -1,8 +1,10 @@
 import type { DocumentContent } from '../../../core/document/documentContent';
+import { DOCUMENT_GUTTER } from '../../../core/document/documentMetrics';
 import type { DocumentAppearance, DocumentMode, HostMessage } from '../../../core/document/protocol';
 import { applyDedication, applyStyleProperties, loadFonts } from './appearance';
 import { sendMessage, subscribeToMessages } from './bridge';
 import { createElement, listParagraphs } from './dom';
+import { hyphenateLongWords } from './hyphenateLongWords';
 import { reportLinkPresses } from './links';
 import { positionMarginFootnotes, renderMarginFootnotes } from './marginFootnotes';
 import type { MarginFootnote } from './marginFootnotes';
@@ -10,9 +12,6 @@ import { measureLayout } from './measureLayout';
 import { reportPageInput } from './pageInput';
 import { renderContent } from './renderContent';
 import { renderPage } from './renderPage';
-
-/** In a column narrower than this, words are hyphenated because many would not fit on a line. */
-const HYPHENATION_WIDTH_EM = 12;
 
 const mode = document.documentElement.dataset.mode as DocumentMode;
 /** The whole text. In paged mode it is only measured, and `pageElement` shows a part of it. */
@@ -45,7 +44,7 @@ function reportLayout(): void {
   if (layoutKey === reportedLayoutKey) return;
   reportedLayoutKey = layoutKey;
 
-  document.body.classList.toggle('hyphenated', width < appearance.fontSize * HYPHENATION_WIDTH_EM);
+  hyphenateLongWords(textElement, (textElement.clientWidth - 2 * DOCUMENT_GUTTER) / appearance.fontSize);
   const layout = measureLayout(textElement, paragraphs);
   const height = Math.max(layout.height, positionMarginFootnotes(marginFootnotes));
   sendMessage({ type: 'layout', contentId, layout: { ...layout, height }, pageHeight });

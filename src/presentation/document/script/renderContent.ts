@@ -4,10 +4,8 @@ import type {
   InstructionContent,
   ReadAloudText,
 } from '../../../core/document/documentContent';
-import { createElement } from './dom';
+import { createElement, NO_BREAK_SPACE } from './dom';
 import { renderMarkup } from './renderMarkup';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 function renderHeading({ title, caption }: DocumentSection): HTMLElement {
   const titleElement = createElement('span', 'title', title);

@@ -1,16 +1,17 @@
 import { FOOTNOTE_ATTRIBUTE, INSTRUCTION_TAGS } from '../../../core/day/instructionMarkup';
 import { parseLink } from '../../../core/document/documentLink';
-import { createElement } from './dom';
+import { createElement, NO_BREAK_SPACE } from './dom';
 import { attachLink } from './links';
 
 const ALLOWED_TAGS = new Set<string>(INSTRUCTION_TAGS);
-/** An ordinal such as «7-й» is not split, and a dash does not start a line. */
-const UNBREAKABLE_PATTERN = /(\d-\p{L}| [–—])/u;
+const ORDINAL_PATTERN = /(\d-\p{L})/u;
 
+/** A dash does not start a line, and an ordinal such as «7-й» is not split. */
 function renderText(text: string): Node[] {
   // `split` puts the matches of the pattern's group at the odd indexes.
   return text
-    .split(UNBREAKABLE_PATTERN)
+    .replace(/ (?=[–—])/g, NO_BREAK_SPACE)
+    .split(ORDINAL_PATTERN)
     .map((part, index) => (index % 2 === 1 ? createElement('span', 'unbreakable', part) : new Text(part)));
 }
 

@@ -1,0 +1,18 @@
+/** Each matches one Russian, Slavonic or Romanian letter with its marks. */
+const LETTER = '\\p{L}\\p{M}*';
+const VOWEL = '[аеёиоуыэюяєіїѡѻѽѣѧꙋꙗaăâeiîou]\\p{M}*';
+const CONSONANT = '[бвгджзклмнпрстфхцчшщѕѯѱѳbcdfghjklmnprsștțvxz]\\p{M}*';
+/** Romanian does not split these pairs. */
+const INSEPARABLE_PAIR = '[bcdfgptv][hlr]';
+
+const BEFORE_SINGLE_CONSONANT = `(?<=${LETTER}${VOWEL}й?)(?=(?:${CONSONANT}|${INSEPARABLE_PAIR})${VOWEL})`;
+const INSIDE_CLUSTER = `(?<=${VOWEL}(?!${INSEPARABLE_PAIR})${CONSONANT}ь?)(?=(?:${CONSONANT}){1,2}${VOWEL})`;
+const SYLLABLE_BOUNDARY_PATTERN = new RegExp(`${BEFORE_SINGLE_CONSONANT}|${INSIDE_CLUSTER}`, 'giu');
+
+/** The offsets in `text` at which a word of at least `minLetterCount` letters may be hyphenated. */
+export function findHyphenOffsets(text: string, minLetterCount: number): number[] {
+  const longWords = text.matchAll(new RegExp(`(?:${LETTER}){${minLetterCount},}`, 'gu'));
+  return Array.from(longWords).flatMap((word) =>
+    Array.from(word[0].matchAll(SYLLABLE_BOUNDARY_PATTERN), ({ index }) => word.index + index),
+  );
+}
