@@ -44,7 +44,6 @@ export function buildDayEntry(facts: DayFacts, description: DayDescription): Day
     oldStyleDate: getOldStyleDate(facts.date),
     sourceType: 'generated',
     sourceUrl: null,
-    ...description,
     tone: facts.tone,
     resurrectionGospel: facts.resurrectionGospel,
     liturgyType: facts.liturgyType,
@@ -64,5 +63,6 @@ export function buildDayEntry(facts: DayFacts, description: DayDescription): Day
       printedSign: printedSign ?? null,
     })),
     version: 0,
+    ...description,
   };
 }

@@ -29,3 +29,8 @@ export function formatMenaionDay(month: number, day: number): MenaionDay {
   return (menaionDays[month * 32 + day] ??=
     `${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`);
 }
+
+export function getMenaionDay(style: CalendarStyle, dayNumber: DayNumber): MenaionDay {
+  const { month, day } = style.getDate(dayNumber);
+  return formatMenaionDay(month, day);
+}

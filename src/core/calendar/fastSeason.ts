@@ -22,7 +22,7 @@ export function getFastSeason(date: LiturgicalDate): FastSeasonId | null {
   if (isInMovableRange(date, MOVABLE_DAY.meatfareSunday + 1, MOVABLE_DAY.cheesefareSunday))
     return 'cheesefareWeek';
   if (isInMovableRange(date, MOVABLE_DAY.cleanMonday, MOVABLE_DAY.greatSaturday)) return 'greatLent';
-  if (isInMovableRange(date, MOVABLE_DAY.pascha + 1, MOVABLE_DAY.brightSaturday)) return 'brightWeek';
+  if (isInMovableRange(date, MOVABLE_DAY.pascha, MOVABLE_DAY.brightSaturday)) return 'brightWeek';
   if (isInMovableRange(date, MOVABLE_DAY.holySpiritMonday, MOVABLE_DAY.allSaintsSunday)) return 'trinityWeek';
   return null;
 }

@@ -54,7 +54,8 @@ function getMeetingDates({ style, year }: LiturgicalDate): FestalDates<number> {
     MEETING_LEAVETAKINGS.find(({ lastFeastDay }) => feastDay <= lastFeastDay)?.leavetaking ??
     MOVABLE_DAY.cheesefareSunday;
   return {
-    forefeastStart: feastDay - 1,
+    // Meatfare Saturday admits no other service, so its forefeast is sung on Friday.
+    forefeastStart: feastDay - (feastDay === MOVABLE_DAY.meatfareSunday ? 2 : 1),
     feastDay,
     leavetaking: Math.min(feastDay + MEETING_AFTERFEAST_LENGTH, latestLeavetaking),
   };

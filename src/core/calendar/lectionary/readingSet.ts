@@ -56,11 +56,13 @@ export function mergeReadings(
   edition: Edition,
   slotLabels: Partial<Record<ReadingSlot, string>>,
 ): AppointedReading[] {
+  const usedSlots: string[] = [];
+  for (const source of sources) usedSlots.push(...Object.keys(source.readings));
+
   const readings: AppointedReading[] = [];
-  for (const slot of READING_SLOTS) {
+  for (const slot of READING_SLOTS.filter((candidate) => usedSlots.includes(candidate))) {
     for (const source of sources) {
-      const citations = source.readings[slot];
-      if (!citations) continue;
+      const citations = source.readings[slot] ?? [];
       const slotLabel = slotLabels[slot];
       const label = slotLabel && source.label ? `${slotLabel}. ${source.label}` : (slotLabel ?? source.label);
       for (const citation of citations) {

@@ -22,8 +22,6 @@ export const commemorationRecordSchema = z.strictObject({
   hasService: z.literal(true).optional(),
   /** It belongs to the day's regular service; other services are sung at the rector's choice. */
   isRegular: z.literal(true).optional(),
-  /** Commemorations of one day with the same number are served together. */
-  pair: z.int().positive().optional(),
   /** The higher rank that the official instructions recommend. */
   recommendedSign: z.enum(FEAST_SIGN).optional(),
 });

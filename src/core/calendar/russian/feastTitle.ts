@@ -1,8 +1,8 @@
 import type { DayEntry } from '../../day/dayEntry';
 import type { Commemoration } from '../commemoration';
 
-/** Above this length the second commemoration of a heading is abbreviated. */
-const MAX_FULL_HEADING_LENGTH = 90;
+/** The second commemoration of a heading is abbreviated, and then omitted, to stay within this length. */
+const MAX_HEADING_LENGTH = 100;
 
 /** The heading names the principal commemoration and the next one that is sung with it. */
 export function getFeastTitles(
@@ -13,14 +13,10 @@ export function getFeastTitles(
   const second = served.find(
     (other) => other !== principal && other.kind !== 'forefeast' && other.kind !== 'afterfeast',
   );
-  if (!second) return { feastTitle: title, shortTitle };
-
-  const fullHeading = `${title}. ${second.title}`;
-  return {
-    feastTitle:
-      fullHeading.length <= MAX_FULL_HEADING_LENGTH
-        ? fullHeading
-        : `${title}. ${second.shortTitle ?? second.title}`,
-    shortTitle: shortTitle ?? title,
-  };
+  const secondTitle = [second?.title, second?.shortTitle].find(
+    (candidate) => candidate && title.length + candidate.length <= MAX_HEADING_LENGTH,
+  );
+  return secondTitle
+    ? { feastTitle: `${title}. ${secondTitle}`, shortTitle: shortTitle ?? title }
+    : { feastTitle: title, shortTitle };
 }

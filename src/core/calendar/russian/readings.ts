@@ -70,7 +70,7 @@ function listSources(
   const leadingSources = listMovedWeekendSources(date);
   const trailingSources: ReadingSource[] = [];
   for (const commemoration of readOnly) leadingSources.push(...listProperSources(commemoration, date));
-  for (const commemoration of read.concat(optional)) {
+  for (const commemoration of facts.liturgyType === 'none' ? read : read.concat(optional)) {
     const note = optional.includes(commemoration) ? OPTIONAL_SERVICE_NOTE : null;
     const sources = precedesOrdinaryReadings(commemoration, date, commemorations)
       ? leadingSources
@@ -83,6 +83,7 @@ function listSources(
 /** Matins has one Gospel: on a Sunday or one of the Twelve Feasts, the saints' Gospels are not read. */
 function selectMatinsGospel(
   sources: ReadingSource[],
+  date: LiturgicalDate,
   { served }: RankedCommemorations,
   { resurrectionGospel }: ServiceFacts,
 ): ReadingSource[] {
@@ -95,10 +96,12 @@ function selectMatinsGospel(
     };
     return [sundaySource, ...sources.map((source) => omitSlot(source, 'matins'))];
   }
-  const feastIds = served.filter(({ feastSign }) => feastSign === FEAST_SIGN.twelveGreat).map(({ id }) => id);
-  if (feastIds.length === 0) return sources;
+  const feast = served.find(({ feastSign }) => feastSign === FEAST_SIGN.twelveGreat);
+  if (!feast) return sources;
+  // Early in Holy Week the Gospel of the Annunciation also replaces that of the day.
+  const keepsDayGospel = !isInMovableRange(date, MOVABLE_DAY.greatMonday, MOVABLE_DAY.greatWednesday);
   return sources.map((source) =>
-    source.commemorationId === null || feastIds.includes(source.commemorationId)
+    source.commemorationId === feast.id || (source.commemorationId === null && keepsDayGospel)
       ? source
       : omitSlot(source, 'matins'),
   );
@@ -109,7 +112,7 @@ export function listRussianReadings(
   commemorations: RankedCommemorations,
   facts: ServiceFacts,
 ): AppointedReading[] {
-  const sources = selectMatinsGospel(listSources(date, commemorations, facts), commemorations, facts);
+  const sources = selectMatinsGospel(listSources(date, commemorations, facts), date, commemorations, facts);
   const readings = mergeReadings(
     facts.liturgyType === 'none' ? sources.map((source) => omitSlot(source, 'liturgy')) : sources,
     'ru',

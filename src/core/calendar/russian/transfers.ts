@@ -8,6 +8,8 @@ import { MOVABLE_DAY } from '../movableDays';
 import type { CommemorationRecord } from './commemorationRecord';
 import { isMovableRecord, listMenaionRecords } from './menaion';
 
+const SAINT_TRYPHON_ID = '02-01-trifon-apameyskiy';
+
 /** The service of commemoration `id` moves by `shift` days, to `targetDay`: always, or from `weekday` only. */
 const MENAION_TRANSFERS: { id: string; shift: number; targetDay: MenaionDay; weekday?: Weekday }[] = [
   { id: '01-14-fathers-of-sinai-and-raithu', shift: -1, targetDay: '01-13' },
@@ -67,6 +69,8 @@ export function getServiceShift(record: CommemorationRecord, date: LiturgicalDat
     ({ id, weekday = date.weekday }) => id === record.id && weekday === date.weekday,
   );
   if (menaionTransfer) return menaionTransfer.shift;
+  // St Tryphon is sung with the forefeast of the Meeting, which Meatfare Saturday moves to Friday.
+  if (record.id === SAINT_TRYPHON_ID && date.paschaOffset === MOVABLE_DAY.meatfareSaturday) return -1;
   if (record.feastSign < FEAST_SIGN.polyeleos || isMovableRecord(record)) return 0;
 
   const transfer = MOVABLE_TRANSFERS.find(({ sourceDays }) => sourceDays.includes(date.paschaOffset));
