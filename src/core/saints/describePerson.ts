@@ -11,7 +11,7 @@ const OTHER_NAME_LABELS: Record<OtherName['kind'], string> = {
 };
 
 const OCCASION_PATTERN =
-  /^(.* мощей|Преставление|Прославление|Рождество|Убиение|Колесование|Воспоминание чуда)/;
+  /^(.* мощей|Преставление|Прославление|Рождество|Убиение|Колесование|Воспоминание чуда|Избрание .* престол)/;
 
 /** «Преподобный». */
 export function getSanctityTitle({ sanctity, gender }: Person): string {

@@ -15,7 +15,6 @@ export const mySaintsMessages = defineMessages({
     unreadable: 'Не удалось открыть список',
     formatDaysUntil: (dayCount: number) =>
       ['сегодня', 'завтра'][dayCount] ?? `через ${dateMessages.ru.formatDayCount(dayCount)}`,
-    formatNextNameDay: (daysUntil: string) => `Именины ${daysUntil}`,
     formatNameDay: (labels: string) => `Именины: ${labels}`,
     newEntry: 'Новая запись',
     editEntry: 'Запись',
@@ -23,9 +22,10 @@ export const mySaintsMessages = defineMessages({
     changeSaint: 'Выбрать другого святого',
     patronSaint: 'Небесный покровитель',
     label: 'Чей это святой',
-    labelExample: 'Крестник Миша',
+    labelExample: 'Например, крестник Миша',
     relation: 'Кем вам приходится',
     relations: { family: 'Член семьи', godchild: 'Крестник или крестница', self: 'Это я' },
+    shortRelations: { family: 'Семья', godchild: 'Крестники', self: 'Мои именины' },
     save: 'Сохранить',
     errors: {
       saintRequired: 'Выберите святого.',
@@ -55,7 +55,6 @@ export const mySaintsMessages = defineMessages({
     unreadable: 'Lista nu s-a putut deschide',
     formatDaysUntil: (dayCount) =>
       ['astăzi', 'mâine'][dayCount] ?? `peste ${dateMessages.ro.formatDayCount(dayCount)}`,
-    formatNextNameDay: (daysUntil) => `Onomastica este ${daysUntil}`,
     formatNameDay: (labels) => `Onomastică: ${labels}`,
     newEntry: 'Înregistrare nouă',
     editEntry: 'Înregistrare',
@@ -63,9 +62,10 @@ export const mySaintsMessages = defineMessages({
     changeSaint: 'Alege alt sfânt',
     patronSaint: 'Sfântul ocrotitor',
     label: 'Al cui este sfântul',
-    labelExample: 'Finul Mihai',
+    labelExample: 'De exemplu, finul Mihai',
     relation: 'Ce vă este',
     relations: { family: 'Membru al familiei', godchild: 'Fin sau fină', self: 'Sunt eu' },
+    shortRelations: { family: 'Familie', godchild: 'Fini', self: 'Onomastica mea' },
     save: 'Salvează',
     errors: {
       saintRequired: 'Alegeți sfântul.',

@@ -2,11 +2,10 @@ import { defineMessages } from '../defineMessages';
 
 export const saintsMessages = defineMessages({
   ru: {
-    searchMode: 'Способ поиска',
     byName: 'По имени',
     byDate: 'По дате',
     saintName: 'Имя святого',
-    saintNameExample: 'Сергий Радонежский',
+    saintNameExample: 'Например, Сергий Радонежский',
     commemoratedToday: 'Память сегодня',
     formatResultCount: (count: number) => `Найдено: ${count}`,
     formatSubstitution: (form: string, churchNames: string) => `${form} в святцах — ${churchNames}`,
@@ -34,8 +33,9 @@ export const saintsMessages = defineMessages({
       detail: 'Они появятся после обновления приложения.',
     },
     name: 'Имя',
-    nameExample: 'Ксения или Оксана',
-    birthday: 'День рождения (необязательно)',
+    nameExample: 'Например, Ксения или Оксана',
+    birthday: 'День рождения',
+    birthdayHint: 'Необязательно',
     birthDate: 'Дата рождения',
     clearDate: 'Убрать дату',
     nameDaysIntroduction: {
@@ -59,11 +59,10 @@ export const saintsMessages = defineMessages({
     formatDayAfterBirth: (dayCount: number) => `${dayCount}-й день`,
   },
   ro: {
-    searchMode: 'Mod de căutare',
     byName: 'După nume',
     byDate: 'După dată',
     saintName: 'Numele sfântului, în rusă',
-    saintNameExample: 'Сергий Радонежский',
+    saintNameExample: 'De exemplu, Сергий',
     commemoratedToday: 'Pomeniți astăzi',
     formatResultCount: (count) => `Rezultate: ${count}`,
     formatSubstitution: (form, churchNames) => `${form} apare în calendar ca ${churchNames}`,
@@ -91,8 +90,9 @@ export const saintsMessages = defineMessages({
       detail: 'Vor apărea după actualizarea aplicației.',
     },
     name: 'Prenumele, în rusă',
-    nameExample: 'Ксения sau Оксана',
-    birthday: 'Ziua de naștere (opțional)',
+    nameExample: 'De exemplu, Ксения',
+    birthday: 'Ziua de naștere',
+    birthdayHint: 'Opțional',
     birthDate: 'Data nașterii',
     clearDate: 'Șterge data',
     nameDaysIntroduction: {

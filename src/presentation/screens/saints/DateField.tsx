@@ -37,6 +37,7 @@ export function DateField({ label, icon, date, summary, onChange, onClear }: Dat
   const language = useSetting('language');
   const today = useAppSelector(selectToday);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isClearable = date !== null && onClear !== undefined;
 
   function openPicker() {
     Keyboard.dismiss();
@@ -56,12 +57,11 @@ export function DateField({ label, icon, date, summary, onChange, onClear }: Dat
           caption={label}
           title={date === null ? chooseDate : formatFullDate(date, language)}
           summary={summary}
+          trailing={isClearable ? false : undefined}
           onPress={openPicker}
         />
       </View>
-      {date !== null && onClear && (
-        <IconButton icon="times" label={clearDate} marginRight="$md" onPress={onClear} />
-      )}
+      {isClearable && <IconButton icon="times" label={clearDate} marginRight="$md" onPress={onClear} />}
       {isPickerOpen && (
         <DatePicker
           title={label}

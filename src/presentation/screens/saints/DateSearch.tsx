@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { ReactNode } from 'react';
 
 import { convertOldStyleToCivil } from '../../../core/date/convertOldStyleToCivil';
 import { getOldStyleDate } from '../../../core/date/isoDate';
@@ -21,7 +20,7 @@ import { GroupedList } from './GroupedList';
 import { PersonRow } from './PersonRow';
 
 /** The saints of a date that the user gives in either style. */
-export function DateSearch({ header }: { header: ReactNode }) {
+export function DateSearch() {
   const messages = useMessages(saintsMessages);
   const { formatOldStyle } = useMessages(dateMessages);
   const language = useSetting('language');
@@ -39,7 +38,6 @@ export function DateSearch({ header }: { header: ReactNode }) {
     <GroupedList
       header={
         <>
-          {header}
           <DateField
             icon="calendar-day"
             label={isOldStyle ? messages.oldStyleDate : messages.newStyleDate}

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { RadioGroup } from '../../components/RadioGroup';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useMessages } from '../../hooks/useMessages';
@@ -99,6 +100,7 @@ export function MySaintFormScreen({ route: { params } }: ScreenProps<'MySaintFor
             enterKeyHint="done"
             onChangeText={(personLabel) => form.updateDraft({ personLabel })}
           />
+          <SectionLabel>{messages.relation}</SectionLabel>
           <RadioGroup
             label={messages.relation}
             options={RELATIONS.map((relation) => ({ value: relation, title: messages.relations[relation] }))}

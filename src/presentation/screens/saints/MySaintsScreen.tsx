@@ -22,20 +22,16 @@ import { useFormatDaysUntil } from './useFormatDaysUntil';
 
 function MySaintRow({ entry, memorial }: UpcomingNameDay) {
   const navigation = useNavigation();
-  const { relations, formatNextNameDay } = useMessages(mySaintsMessages);
+  const relation = useMessages(mySaintsMessages).shortRelations[entry.relation];
   const { unknownSaint } = useMessages(saintsMessages);
   const formatDaysUntil = useFormatDaysUntil();
   const today = useAppSelector(selectToday);
   return (
     <ListRow
       leading={memorial ? <DateTile date={memorial.date} /> : <IconTile icon="question" />}
-      caption={relations[entry.relation]}
+      caption={memorial ? `${relation} · ${formatDaysUntil(memorial.date)}` : relation}
       title={entry.personLabel}
-      summary={
-        memorial
-          ? `${formatPersonName(memorial.person)}\n${formatNextNameDay(formatDaysUntil(memorial.date))}`
-          : unknownSaint.title
-      }
+      summary={memorial ? formatPersonName(memorial.person) : unknownSaint.title}
       isSelected={memorial?.date === today}
       onPress={() => navigation.navigate('MySaintForm', { entryId: entry.id })}
     />

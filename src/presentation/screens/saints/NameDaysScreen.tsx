@@ -108,6 +108,7 @@ export function NameDaysScreen() {
                 icon="birthday-cake"
                 label={messages.birthday}
                 date={birthDate}
+                summary={birthDate === null ? messages.birthdayHint : undefined}
                 onChange={setBirthDate}
                 onClear={() => setBirthDate(null)}
               />

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import type { ReactNode } from 'react';
 
 import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import { listCommemoratedPersons } from '../../../core/saints/commemoratedPersons';
@@ -16,14 +15,12 @@ import { PersonRow } from './PersonRow';
 import { SubstitutionNotice } from './SubstitutionNotice';
 
 interface NameSearchProps {
-  /** Above the search field. */
-  header?: ReactNode;
   /** Called instead of opening a person. */
   onSelect?: (person: Person) => void;
 }
 
 /** Searches as the user types. Before that it lists today's saints. */
-export function NameSearch({ header, onSelect }: NameSearchProps) {
+export function NameSearch({ onSelect }: NameSearchProps) {
   const messages = useMessages(saintsMessages);
   const today = useAppSelector(selectToday);
   const [text, setText] = useState('');
@@ -37,7 +34,6 @@ export function NameSearch({ header, onSelect }: NameSearchProps) {
     <GroupedList
       header={
         <>
-          {header}
           <NameField
             label={messages.saintName}
             placeholder={messages.saintNameExample}

@@ -50,7 +50,7 @@ export function SaintDetailScreen({ route: { params } }: ScreenProps<'SaintDetai
         <AppText variant="label" color="$accent">
           {getSanctityTitle(person)}
         </AppText>
-        <AppText variant="feastTitle" role="heading">
+        <AppText variant="feastTitle" role="heading" maxScale={1}>
           {formatPersonName(person)}
         </AppText>
         <AppText color="$secondaryText">{describePerson(person)}</AppText>

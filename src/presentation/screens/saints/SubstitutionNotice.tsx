@@ -1,6 +1,9 @@
+import { XStack } from 'tamagui';
+
 import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import type { NameSubstitution } from '../../../core/saints/nameForms';
-import { Banner } from '../../components/Banner';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { useMessages } from '../../hooks/useMessages';
 
 function joinDistinctNames(names: string[]): string {
@@ -13,5 +16,12 @@ export function SubstitutionNotice({ substitutions }: { substitutions: NameSubst
   if (substitutions.length === 0) return null;
   const forms = joinDistinctNames(substitutions.map(({ form }) => form));
   const churchNames = joinDistinctNames(substitutions.map(({ churchName }) => churchName));
-  return <Banner icon="book" title={messages.formatSubstitution(forms, churchNames)} />;
+  return (
+    <XStack role="status" aria-live="polite" alignItems="center" gap="$sm" paddingHorizontal="$xs">
+      <Icon name="book" size={13} color="accent" />
+      <AppText variant="control" color="$accent" flex={1}>
+        {messages.formatSubstitution(forms, churchNames)}
+      </AppText>
+    </XStack>
+  );
 }
