@@ -27,6 +27,8 @@ export function FootnoteText({ html, onLinkPress }: FootnoteTextProps) {
         key={index}
         variant="reading"
         baseSize={run.isSuperscript ? SUPERSCRIPT_FONT_SIZE : FONT_SIZE}
+        // On a phone, the line height of nested text replaces that of its paragraph.
+        lineHeight={undefined}
         fontFamily={getFontFamily(run)}
         color={link ? '$accent' : '$primaryText'}
         textDecorationLine={link ? 'underline' : 'none'}

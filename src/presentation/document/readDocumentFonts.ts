@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { AssetReader } from '../../core/dependencies/assetReader';
 import type { DocumentFont, DocumentMode } from '../../core/document/protocol';
 import type { FontName } from '../../core/theme/typography';
@@ -17,7 +19,9 @@ const FONTS_BY_MODE: Record<DocumentMode, FontDescriptor[]> = {
   paged: [...INSTRUCTION_FONTS, { fontName: 'slavonic', family: 'Ponomar', weight: '400', style: 'normal' }],
 };
 
-const base64ByFontName = new Map<FontName, string>();
+const readFontOnce = weakMapMemoize((assetReader: AssetReader, fontName: FontName) =>
+  assetReader.readBase64(FONTS[fontName].assetModule),
+);
 
 /** Omits a font that cannot be read, so that the text still appears, in the system's font. */
 export async function readDocumentFonts(
@@ -25,12 +29,10 @@ export async function readDocumentFonts(
   mode: DocumentMode,
 ): Promise<DocumentFont[]> {
   const results = await Promise.allSettled(
-    FONTS_BY_MODE[mode].map(async ({ fontName, ...descriptor }) => {
-      const base64 =
-        base64ByFontName.get(fontName) ?? (await assetReader.readBase64(FONTS[fontName].assetModule));
-      base64ByFontName.set(fontName, base64);
-      return { ...descriptor, base64 };
-    }),
+    FONTS_BY_MODE[mode].map(async ({ fontName, ...descriptor }) => ({
+      ...descriptor,
+      base64: await readFontOnce(assetReader, fontName),
+    })),
   );
   return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
 }

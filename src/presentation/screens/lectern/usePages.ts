@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { TextAnchor } from '../../../core/day/readingPosition';
 import type { DocumentContent } from '../../../core/document/documentContent';
@@ -34,6 +34,8 @@ export function usePages({ content, sections, positionId, orderId }: LecternText
   }
 
   const [anchor, setAnchor] = useState(readSavedAnchor);
+  // Two turns can arrive before the next render.
+  const latestAnchorRef = useRef(anchor);
   const [pagination, setPagination] = useState(EMPTY_PAGINATION);
   const { layout, pages } = pagination.content === content ? pagination : EMPTY_PAGINATION;
   const pageIndex = findPageIndex(pages, anchor);
@@ -42,6 +44,7 @@ export function usePages({ content, sections, positionId, orderId }: LecternText
     const page = pages[lecternPage];
     if (!page) return;
     const section = sections[getSectionIndex(layout, page.start)]?.kinds[0] ?? null;
+    latestAnchorRef.current = page.start;
     setAnchor(page.start);
     void dispatch(saveReadingPosition({ ...positionId, orderId, section, lecternPage, anchor: page.start }));
   }
@@ -51,8 +54,7 @@ export function usePages({ content, sections, positionId, orderId }: LecternText
     pageIndex,
     pageCount: pages.length,
     sectionIndex: getSectionIndex(layout, anchor),
-    // The saved anchor is already current when two turns arrive before the next render.
-    turnPage: (step: PageStep) => showPage(findPageIndex(pages, readSavedAnchor()) + step),
+    turnPage: (step: PageStep) => showPage(findPageIndex(pages, latestAnchorRef.current) + step),
     /** A `sectionIndex` of -1 is the preamble. */
     showSection: (sectionIndex: number) => {
       const paragraphIndex = layout.sections[sectionIndex]?.paragraphIndex ?? 0;
