@@ -11,8 +11,8 @@ import { useSetting } from './useSetting';
 export type PassageResult = Passage | { status: 'failed' };
 
 export interface LoadedPassages {
-  /** A reading is absent while it loads. */
-  resultsByReading: ReadonlyMap<Reading, PassageResult>;
+  /** A reading is absent while it loads. Keyed by `ref`, so its verses stay on screen when its day is reloaded. */
+  resultsByRef: ReadonlyMap<string, PassageResult>;
   /** The script of the loaded verses. After the setting changes they stay until their replacements load. */
   script: Settings['slavonicScript'];
   retry: () => void;
@@ -26,16 +26,16 @@ export function usePassages(readings: readonly Reading[]): LoadedPassages {
   const repository = getScriptureRepository(useDependencies().assetReader.readScriptureFile);
   const script = useSetting('slavonicScript');
   const [retryCount, setRetryCount] = useState(0);
-  const [passages, setPassages] = useState({ resultsByReading: new Map<Reading, PassageResult>(), script });
+  const [passages, setPassages] = useState({ resultsByRef: new Map<string, PassageResult>(), script });
 
   useEffect(() => {
     let isCurrent = true;
-    const pendingEntries = readings.map(async (reading): Promise<[Reading, PassageResult]> => [
-      reading,
+    const pendingEntries = readings.map(async (reading): Promise<[string, PassageResult]> => [
+      reading.ref,
       await repository.loadPassage(reading.verseRanges, script).catch(() => ({ status: 'failed' as const })),
     ]);
     void Promise.all(pendingEntries).then((entries) => {
-      if (isCurrent) setPassages({ resultsByReading: new Map(entries), script });
+      if (isCurrent) setPassages({ resultsByRef: new Map(entries), script });
     });
     return () => {
       isCurrent = false;

@@ -14,8 +14,8 @@ type ReadAloudResult = { status: 'loading' | 'unavailable' } | { status: 'ready'
 export function useReadAloudText(reading: Reading): ReadAloudResult {
   const rubric = useMessages(readingsMessages).readAloudRubric;
   const scriptureText = useSetting('scriptureText');
-  const { resultsByReading, script } = usePassages(useMemo(() => [reading], [reading]));
-  const passage = resultsByReading.get(reading);
+  const { resultsByRef, script } = usePassages(useMemo(() => [reading], [reading]));
+  const passage = resultsByRef.get(reading.ref);
 
   return useMemo(() => {
     if (!passage) return { status: 'loading' };

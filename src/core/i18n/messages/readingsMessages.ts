@@ -18,7 +18,7 @@ export const readingsMessages = defineMessages({
     readAloudText: 'Для чтения вслух',
     readAloudRubric:
       'Текст приведён по Библии. В богослужебных книгах начальные слова чтения бывают изменены («Братие», «Во время оно»): сверьте начало с книгой.',
-    missingVerse: 'В этом тексте такого стиха нет',
+    missingVerse: 'Здесь нет стиха с таким номером',
     computedNotice: 'Чтения рассчитаны приложением, возможны отличия.',
     misprinted: 'В ссылке опечатка, поэтому текст не показан. Найдите чтение в книге по номеру зачала.',
     notBundled: 'Текста этого чтения нет в приложении. Найдите его в книге по ссылке.',
@@ -46,7 +46,7 @@ export const readingsMessages = defineMessages({
     readAloudText: 'Pentru citirea cu voce tare',
     readAloudRubric:
       'Textul este cel din Biblie. Cărțile de cult pot schimba primele cuvinte ale pericopei („Fraților”, „În vremea aceea”): verificați începutul în carte.',
-    missingVerse: 'Acest text nu are versetul',
+    missingVerse: 'Aici nu există un verset cu acest număr',
     computedNotice: 'Citiri calculate de aplicație; pot diferi de calendar.',
     misprinted:
       'Trimiterea are o greșeală de tipar, de aceea textul lipsește. Căutați pericopa în carte după număr.',

@@ -22,7 +22,7 @@ interface PassageBodyProps {
 function PassageBody({ reading, passages }: PassageBodyProps) {
   const messages = useMessages(readingsMessages);
   const { retry } = useMessages(commonMessages);
-  const passage = passages.resultsByReading.get(reading);
+  const passage = passages.resultsByRef.get(reading.ref);
   switch (passage?.status) {
     case undefined:
       return null;

@@ -9,9 +9,11 @@ import { readingsMessages } from '../../../core/i18n/messages/readingsMessages';
 import { ChipBar } from '../../components/ChipBar';
 import { DayStepper } from '../../components/DayStepper';
 import { Screen } from '../../components/Screen';
+import { useInterfaceScale } from '../../hooks/useInterfaceScale';
 import { useMessages } from '../../hooks/useMessages';
 import type { LoadedPassages } from '../../hooks/usePassages';
 import { useWakeLock } from '../../hooks/useWakeLock';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { ComputedNotice } from './ComputedNotice';
 import { ReadAloudButton } from './ReadAloudButton';
 import { ReadingCard } from './ReadingCard';
@@ -24,6 +26,9 @@ import { useReadingsHeader } from './useReadingsHeader';
 
 /** Keeps each of two columns under 75 characters a line. */
 const MAX_PARALLEL_WIDTH = 1200;
+/** At 100% text size. */
+const MIN_SINGLE_ROW_HEADER_WIDTH = 920;
+const HEADER_STEPPER_WIDTH = 320;
 const CHIP_BAR_CHILD_INDEX = 1;
 
 interface ReadingTextsProps {
@@ -39,6 +44,8 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
   const hasParallelTexts = useParallelTexts();
   const { groupIds, groupIndex, readings, contentKey, expandedIndexes, selectGroup, toggleReading } =
     useReadingSelection(day.readings, request);
+  const hasStepperInHeader =
+    useWindowLayout().contentWidth >= MIN_SINGLE_ROW_HEADER_WIDTH * useInterfaceScale();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   useWakeLock();
 
@@ -48,7 +55,7 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
 
   const groupTitles = { ...services, ...readingKinds };
   const readAloudReadings = readings.filter((reading, index) => {
-    const status = passages.resultsByReading.get(reading)?.status ?? 'ready';
+    const status = passages.resultsByRef.get(reading.ref)?.status ?? 'ready';
     return status === 'ready' && (expandedIndexes.length === 0 || expandedIndexes.includes(index));
   });
   const readAloudButton = <ReadAloudButton readings={readAloudReadings} />;
@@ -60,6 +67,11 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
       maxWidth={hasParallelTexts ? MAX_PARALLEL_WIDTH : undefined}
       actions={
         <>
+          {hasStepperInHeader && (
+            <View width={HEADER_STEPPER_WIDTH}>
+              <DayStepper />
+            </View>
+          )}
           <TextOptionsButton />
           {hasParallelTexts && readAloudButton}
         </>
@@ -68,7 +80,7 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
     >
       <ScrollView ref={scrollViewRef} stickyHeaderIndices={[CHIP_BAR_CHILD_INDEX]}>
         <YStack gap="$sm" paddingHorizontal="$gutter">
-          <DayStepper />
+          {!hasStepperInHeader && <DayStepper />}
           {!hasParallelTexts && <ScriptureTextControl />}
         </YStack>
         <View paddingVertical="$sm" backgroundColor="$pageBackground">
@@ -83,7 +95,7 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
           <ComputedNotice />
           {readings.map((reading, index) => (
             <ReadingCard
-              key={index}
+              key={`${index} ${reading.ref}`}
               reading={reading}
               passages={passages}
               isExpanded={expandedIndexes.includes(index)}

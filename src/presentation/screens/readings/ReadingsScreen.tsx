@@ -8,7 +8,7 @@ import type { ReadingRequest } from './useReadingSelection';
 
 function RussianReadings({ day, request }: { day: OrderedDay; request: ReadingRequest }) {
   const passages = usePassages(day.readings);
-  const statuses = [...passages.resultsByReading.values()].map(({ status }) => status);
+  const statuses = [...passages.resultsByRef.values()].map(({ status }) => status);
   const hasNoTexts = statuses.includes('notBundled') && !statuses.includes('ready');
   if (hasNoTexts || day.readings.length === 0) return <ReadingReferences day={day} />;
   return <ReadingTexts day={day} passages={passages} request={request} />;

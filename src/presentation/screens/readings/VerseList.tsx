@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { readingsMessages } from '../../../core/i18n/messages/readingsMessages';
@@ -10,6 +10,9 @@ import { AppText } from '../../components/AppText';
 import { useMessages } from '../../hooks/useMessages';
 import { useSetting } from '../../hooks/useSetting';
 import { useParallelTexts } from './useParallelTexts';
+
+/** Fills a screen. The other verses, over a hundred in the longest reading, render without blocking a tap. */
+const FIRST_RENDER_VERSE_COUNT = 12;
 
 interface VerseProps {
   label: string;
@@ -42,9 +45,10 @@ export const VerseList = memo(function VerseList({ verses, script }: VerseListPr
   const { textSources } = useMessages(readingsMessages);
   const selectedText = useSetting('scriptureText');
   const columns = useParallelTexts() ? SCRIPTURE_TEXTS : [selectedText];
+  const verseCount = useDeferredValue(verses.length, FIRST_RENDER_VERSE_COUNT);
   return (
     <YStack gap="$sm">
-      {labelVerses(verses).map((verse, index) => (
+      {labelVerses(verses.slice(0, verseCount)).map((verse, index) => (
         <XStack key={index} gap="$xl">
           {columns.map((column) => (
             <Verse
