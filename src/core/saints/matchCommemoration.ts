@@ -24,6 +24,7 @@ const GENERIC_WORD =
 
 const INFLECTION = /(?:[оае]го|[иы][хя]|[аеиоуыьюяй]+)$/;
 const STEM_LENGTH = 6;
+const ROOT_LENGTH = 4;
 /** Longer parentheses are footnotes, not surnames or other forms of a name. */
 const MAX_PARENTHESIS_LENGTH = 28;
 
@@ -71,12 +72,21 @@ function getCandidateKey(candidate: { title: string }): TitleKey {
   return key;
 }
 
+function containsFirstName(key: TitleKey, { stems: [firstStem] }: TitleKey): boolean {
+  return firstStem !== undefined && key.stems.includes(firstStem);
+}
+
+/** Calendars vary the suffix of an epithet: «Студита», «Студийского». */
+function areVariants(firstStem: string, secondStem: string): boolean {
+  return firstStem.slice(0, ROOT_LENGTH) === secondStem.slice(0, ROOT_LENGTH);
+}
+
 /** From 0 (different commemorations) upwards. */
 function scoreSimilarity(first: TitleKey, second: TitleKey): number {
   if (first.category !== second.category) return 0;
-  const sharedStems = first.stems.filter((stem) => second.stems.includes(stem));
-  if (!sharedStems.some((stem) => stem === first.stems[0] || stem === second.stems[0])) return 0;
+  if (!containsFirstName(first, second) && !containsFirstName(second, first)) return 0;
 
+  const sharedStems = first.stems.filter((stem) => second.stems.some((other) => areVariants(stem, other)));
   const hasRankConflict = first.rank !== 0 && second.rank !== 0 && first.rank !== second.rank;
   if (hasRankConflict && sharedStems.length === 1) return 0;
   // Either title can omit epithets and companions, so the shorter one is the measure.

@@ -12,6 +12,7 @@ const CANDIDATES = [
 describe('matchCommemoration', () => {
   it.each([
     ['a name without its epithet', 'Мч. Вонифа́тия (290)', 'martyr'],
+    ['an epithet with another suffix', 'Мч. Вонифатия Тарсского', 'martyr'],
     ['a namesake by rank', 'Свт. Вонифатия', 'hierarch'],
     ['a group without surnames', 'сщмчч. Петра и Иоанна пресвитеров (1937)', 'priests'],
     ['one member of a group', 'Сщмч. Иоанна Белова', 'priests'],
