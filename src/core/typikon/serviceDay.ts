@@ -66,7 +66,7 @@ export function citeMenaionDay(menaionDay: MenaionDay): Citation {
 export function createServiceDay(facts: DayFacts, usage: Usage): ServiceDay {
   const candidates = listCelebrations(facts, usage);
   const typikonCase = findCase(facts, candidates);
-  const { chapter, printedUnder } = typikonCase;
+  const { chapter, printedUnder, isAnalogy } = typikonCase;
   const menaionDay = getMenaionDay(facts);
   const { feast } = candidates;
   const saints = candidates.saints.slice(0, countSaints(typikonCase));
@@ -80,7 +80,7 @@ export function createServiceDay(facts: DayFacts, usage: Usage): ServiceDay {
     saints,
     menaionDay,
     typikonCase: applyMenaionCounts(typikonCase, candidates, usage),
-    citation: chapter === 48 ? citeMenaionDay(printedUnder ?? menaionDay) : { chapter },
+    citation: { ...(chapter === 48 ? citeMenaionDay(printedUnder ?? menaionDay) : { chapter }), isAnalogy },
     rank,
     isSunday,
     isSaturday: facts.weekday === SATURDAY,

@@ -7,9 +7,11 @@ import type { Ending, HymnSequence, Source } from './hymn';
 import type { SticheraSlot } from './menaion';
 
 /** Chapters of the Slavonic Typikon that the rules cite, apart from chapter 48, which is cited by date. */
-export type Chapter = 2 | 3 | 4 | 5 | 7 | 9 | 11 | 12 | 13 | 15 | 17 | 19 | 20 | 21 | 52;
+export type Chapter = 2 | 3 | 4 | 5 | 9 | 11 | 12 | 13 | 15 | 17 | 19 | 20 | 21 | 47 | 52;
 
-export type Citation = { chapter: Chapter } | { chapter: 48; menaionDate: MonthDay };
+export type Citation = ({ chapter: Chapter } | { chapter: 48; menaionDate: MonthDay }) & {
+  isAnalogy?: boolean;
+};
 
 /** Directions that have no variable part. */
 export type RubricId =

@@ -5,44 +5,44 @@ import type { TypikonCase } from './typikonCase';
 // prettier-ignore
 export const FESTAL_CASES: TypikonCase[] = [
   {
-    id: 'lesserFeastOfTwoCanonsWithRankedSaint', chapter: 48,
+    id: 'lesserFeastOfTwoCanonsWithRankedSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, saintRank: FEAST_SIGN.sixStichera, hasTwoCanons: true },
     stichera: [['feast', 4], ['saint', 4]],
     canons: [['feast', 4], ['feast', 4], ['saint', 6]],
   },
   {
-    id: 'lesserFeastOfTwoCanonsWithSaint', chapter: 48,
+    id: 'lesserFeastOfTwoCanonsWithSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, hasTwoCanons: true },
     stichera: [['feast', 5], ['saint', 3]],
     canons: [['feast', 6], ['feast', 4], ['saint', 4]],
   },
   {
-    id: 'lesserFeastWithRankedSaint', chapter: 48,
+    id: 'lesserFeastWithRankedSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos, saintRank: FEAST_SIGN.sixStichera },
     stichera: [['feast', 4], ['saint', 4]],
     canons: [['feast', 8], ['saint', 6]],
   },
   {
-    id: 'lesserFeastWithSaint', chapter: 48,
+    id: 'lesserFeastWithSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos },
     stichera: [['feast', 5], ['saint', 3]],
     canons: [['feast', 8], ['saint', 4]],
   },
   {
-    id: 'lesserFeastWithPolyeleos', chapter: 7,
+    id: 'lesserFeastWithPolyeleos', chapter: 47,
     when: { phases: ['lesser'], feastRank: FEAST_SIGN.polyeleos },
     stichera: [['feast', 8]],
     canons: [['feast', 14]],
     usesMenaionCounts: true,
   },
   {
-    id: 'leavetakingWithPolyeleosSaint', chapter: 48,
+    id: 'leavetakingWithPolyeleosSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['leavetaking'], saintRank: FEAST_SIGN.polyeleos, hasTwoCanons: true },
     stichera: [['feast', 6], ['saint', 4]],
     canons: [['feast', 6], ['saint', 4], ['feast', 4]],
   },
   {
-    id: 'leavetakingOfOneCanonWithPolyeleosSaint', chapter: 48,
+    id: 'leavetakingOfOneCanonWithPolyeleosSaint', chapter: 48, isAnalogy: true,
     when: { phases: ['leavetaking'], saintRank: FEAST_SIGN.polyeleos },
     stichera: [['feast', 6], ['saint', 4]],
     canons: [['feast', 8], ['saint', 6]],
@@ -60,7 +60,7 @@ export const FESTAL_CASES: TypikonCase[] = [
     canons: [['feast', 12]],
   },
   {
-    id: 'festalPeriodWithPolyeleosAndRankedSaints', chapter: 48,
+    id: 'festalPeriodWithPolyeleosAndRankedSaints', chapter: 48, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.polyeleos, secondSaintRank: FEAST_SIGN.sixStichera },
     stichera: [['saint', 4], ['secondSaint', 4]],
     canons: [['feast', 4], ['saint', 6], ['secondSaint', 4]],
@@ -72,7 +72,7 @@ export const FESTAL_CASES: TypikonCase[] = [
     canons: [['feast', 6], ['saint', 8]],
   },
   {
-    id: 'festalPeriodWithDoxologyAndSecondSaint', chapter: 48,
+    id: 'festalPeriodWithDoxologyAndSecondSaint', chapter: 48, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['feast', 4], ['saint', 6], ['secondSaint', 4]],

@@ -14,14 +14,14 @@ export const SATURDAY_CASES: TypikonCase[] = [
     usesMenaionCounts: true,
   },
   {
-    id: 'saturdayWithDoxologyAndSecondSaint', chapter: 12,
+    id: 'saturdayWithDoxologyAndSecondSaint', chapter: 12, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
     canonsWithDedication: [['dedication', 4], ['saint', 6], ['secondSaint', 4]],
   },
   {
-    id: 'saturdayWithDoxologySaint', chapter: 12,
+    id: 'saturdayWithDoxologySaint', chapter: 47,
     when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 6]],
     canons: [['theotokos', 6], ['saint', 8]],

@@ -6,14 +6,14 @@ import type { TypikonCase } from './typikonCase';
 // prettier-ignore
 export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
   {
-    id: 'councilFathersWithFeast', chapter: 48, printedUnder: '10-11',
+    id: 'councilFathersWithFeast', chapter: 48, isAnalogy: true, printedUnder: '10-11',
     when: { specialDays: ['sundayOfSixCouncils', 'sundayOfSeventhCouncil'], feastRank: FEAST_SIGN.polyeleos },
     stichera: [['resurrection', 3], ['feast', 3], ['saint', 4]],
     canons: [['resurrection', 4], ['feast', 4], ['saint', 6]],
     principal: 'saint',
   },
   {
-    id: 'councilFathersWithPolyeleosSaint', chapter: 48, printedUnder: '10-11',
+    id: 'councilFathersWithPolyeleosSaint', chapter: 48, isAnalogy: true, printedUnder: '10-11',
     when: { specialDays: ['sundayOfSixCouncils', 'sundayOfSeventhCouncil'], secondSaintRank: FEAST_SIGN.polyeleos },
     stichera: [['resurrection', 3], ['saint', 4], ['secondSaint', 3]],
     canons: [['resurrection', 4], ['secondSaint', 4], ['saint', 6]],
@@ -34,7 +34,7 @@ export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
     principal: 'saint', hasParemias: true,
   },
   {
-    id: 'forefathersWithPolyeleosSaint', chapter: 48, printedUnder: '12-17',
+    id: 'forefathersWithPolyeleosSaint', chapter: 48, isAnalogy: true, printedUnder: '12-17',
     when: { specialDays: ['sundayOfForefathers'], secondSaintRank: FEAST_SIGN.polyeleos },
     stichera: [['resurrection', 3], ['saint', 3], ['secondSaint', 4]],
     canons: [['resurrection', 4], ['secondSaint', 6], ['saint', 4]],

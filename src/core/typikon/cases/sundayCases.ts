@@ -31,7 +31,7 @@ export const SUNDAY_CASES: TypikonCase[] = [
     rank: FEAST_SIGN.doxology,
   },
   {
-    id: 'sundayWithLesserFeastOfLordAndSaint', chapter: 48,
+    id: 'sundayWithLesserFeastOfLordAndSaint', chapter: 48, printedUnder: '08-01',
     when: { phases: ['lesser'], feastSubject: 'lord' },
     stichera: [['resurrection', 4], ['feast', 3], ['saint', 3]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],
@@ -43,13 +43,13 @@ export const SUNDAY_CASES: TypikonCase[] = [
     canons: [['resurrection', 4], ['feast', 6], ['saint', 4]],
   },
   {
-    id: 'sundayWithLesserFeast', chapter: 3,
+    id: 'sundayWithLesserFeast', chapter: 3, isAnalogy: true,
     when: { phases: ['lesser'] },
     stichera: [['resurrection', 4], ['feast', 6]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 8]],
   },
   {
-    id: 'sundayInFestalPeriodWithPolyeleosSaint', chapter: 48,
+    id: 'sundayInFestalPeriodWithPolyeleosSaint', chapter: 48, printedUnder: '09-08',
     when: { saintRank: FEAST_SIGN.polyeleos },
     stichera: [['resurrection', 3], ['feast', 3], ['saint', 4]],
     canons: [['resurrection', 4], ['feast', 4], ['saint', 6]],
@@ -67,19 +67,19 @@ export const SUNDAY_CASES: TypikonCase[] = [
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],
   },
   {
-    id: 'sundayOnLeavetaking', chapter: 48,
+    id: 'sundayOnLeavetaking', chapter: 48, printedUnder: '09-12',
     when: { phases: ['leavetaking'] },
     stichera: [['resurrection', 4], ['feast', 6]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 8]],
   },
   {
-    id: 'sundayInFestalPeriodWithSixSticheraSaint', chapter: 48,
+    id: 'sundayInFestalPeriodWithSixSticheraSaint', chapter: 48, printedUnder: '09-15',
     when: { saintRank: FEAST_SIGN.sixStichera },
     stichera: [['resurrection', 3], ['feast', 3], ['saint', 4]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],
   },
   {
-    id: 'sundayInFestalPeriod', chapter: 48,
+    id: 'sundayInFestalPeriod', chapter: 48, printedUnder: '08-16',
     when: {},
     stichera: [['resurrection', 4], ['feast', 3], ['saint', 3]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['feast', 4], ['saint', 4]],
@@ -89,6 +89,12 @@ export const SUNDAY_CASES: TypikonCase[] = [
     when: { saintRank: FEAST_SIGN.vigil },
     stichera: [['resurrection', 4], ['saint', 6]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['saint', 8]],
+  },
+  {
+    id: 'sundayWithTwoPolyeleosSaints', chapter: 4, isAnalogy: true,
+    when: { saintRank: FEAST_SIGN.polyeleos, secondSaintRank: FEAST_SIGN.polyeleos },
+    stichera: [['resurrection', 4], ['saint', 3], ['secondSaint', 3]],
+    canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['saint', 4], ['secondSaint', 4]],
   },
   {
     id: 'sundayWithPolyeleosSaintOfTwoCanons', chapter: 4,
@@ -103,7 +109,7 @@ export const SUNDAY_CASES: TypikonCase[] = [
     canons: [['resurrection', 4], ['crossAndResurrection', 2], ['octoechosTheotokos', 2], ['saint', 6]],
   },
   {
-    id: 'sundayWithTwoSaints', chapter: 2,
+    id: 'sundayWithTwoSaints', chapter: 2, isAnalogy: true,
     when: {},
     stichera: [['resurrection', 4], ['saint', 3], ['secondSaint', 3]],
     canons: [['resurrection', 4], ['octoechosTheotokos', 2], ['saint', 4], ['secondSaint', 4]],

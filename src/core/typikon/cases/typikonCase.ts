@@ -31,6 +31,8 @@ export interface TypikonCase {
   chapter: Chapter | 48;
   /** The date under which chapter 48 prints the case, when it is not the day's own date. */
   printedUnder?: MenaionDay;
+  /** The Typikon does not print this combination; practice derives it from the cited chapter. */
+  isAnalogy?: true;
   when: CaseCondition;
   /** At "Lord, I have cried". */
   stichera: Shares;

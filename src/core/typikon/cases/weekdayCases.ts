@@ -6,26 +6,26 @@ import type { TypikonCase } from './typikonCase';
 // prettier-ignore
 export const WEEKDAY_CASES: TypikonCase[] = [
   {
-    id: 'weekdayWithPolyeleosAndRankedSaints', chapter: 7,
+    id: 'weekdayWithPolyeleosAndRankedSaints', chapter: 47, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.polyeleos, secondSaintRank: FEAST_SIGN.sixStichera },
     stichera: [['saint', 4], ['secondSaint', 4]],
     canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
   },
   {
-    id: 'weekdayWithPolyeleosAndSecondSaint', chapter: 7,
+    id: 'weekdayWithPolyeleosAndSecondSaint', chapter: 47, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.polyeleos },
     stichera: [['saint', 5], ['secondSaint', 3]],
     canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
   },
   {
-    id: 'weekdayWithPolyeleosSaint', chapter: 7,
+    id: 'weekdayWithPolyeleosSaint', chapter: 47,
     when: { saintRank: FEAST_SIGN.polyeleos },
     stichera: [['saint', 8]],
     canons: [['theotokos', 6], ['saint', 8]],
     usesMenaionCounts: true,
   },
   {
-    id: 'weekdayWithDoxologyAndSecondSaint', chapter: 9,
+    id: 'weekdayWithDoxologyAndSecondSaint', chapter: 47, isAnalogy: true,
     when: { saintRank: FEAST_SIGN.doxology },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
@@ -37,20 +37,20 @@ export const WEEKDAY_CASES: TypikonCase[] = [
     canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
   },
   {
-    id: 'weekdayWithTwoSaints', chapter: 9,
+    id: 'weekdayWithTwoSaints', chapter: 47,
     when: {},
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['octoechos', 6], ['saint', 4], ['secondSaint', 4]],
   },
   {
-    id: 'thursdayWithSixSticheraSaint', chapter: 9,
+    id: 'thursdayWithSixSticheraSaint', chapter: 47,
     when: { weekday: THURSDAY, saintRank: FEAST_SIGN.sixStichera },
     stichera: [['saint', 6]],
     canons: [['octoechos', 5], ['octoechos', 3], ['saint', 6]],
     usesMenaionCounts: true,
   },
   {
-    id: 'weekdayWithSixSticheraSaint', chapter: 9,
+    id: 'weekdayWithSixSticheraSaint', chapter: 47,
     when: { saintRank: FEAST_SIGN.sixStichera },
     stichera: [['saint', 6]],
     canons: [['octoechos', 4], ['octoechos', 4], ['saint', 6]],

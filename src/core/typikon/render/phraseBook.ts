@@ -47,6 +47,9 @@ export interface Rubrics {
   readings: Record<'apostle' | 'gospel', string>;
   repeatCounts: Record<1 | 2 | 3, string>;
   ifPrinted: string;
+  seeMenaion: string;
+  /** Precedes the citation of a chapter that applies by analogy. */
+  compare: string;
   chapterTitles: Record<Chapter, string>;
   notice: string;
 }

@@ -31,6 +31,7 @@ function renderHymn(hymn: Hymn, phrases: PhraseBook, precedingKind?: HymnKind): 
     kind ? phrases.nameHymn({ ...hymn, kind }, precedingKind) : '',
     renderTone(hymn, phrases),
     incipit ? phrases.quoteIncipit(encode(incipit), kind !== undefined) : '',
+    kind === 'communionHymn' && !incipit ? ` (${phrases.seeMenaion})` : '',
     repeatCount ? ` (${phrases.repeatCounts[repeatCount]})` : '',
   ].join('');
 }

@@ -56,7 +56,10 @@ function addFootnote(citation: Citation, { phrases, footnotes }: RenderContext):
       ? formatMonthDay(citation.menaionDate, phrases.language)
       : phrases.chapterTitles[citation.chapter];
   const id = String(footnotes.length + 1);
-  footnotes.push({ id, html: `<p>${phrases.citeChapter(citation.chapter, subject)}</p>` });
+  footnotes.push({
+    id,
+    html: `<p>${citation.isAnalogy ? `${phrases.compare} ` : ''}${phrases.citeChapter(citation.chapter, subject)}</p>`,
+  });
   return `<a ${FOOTNOTE_ATTRIBUTE}="${id}">${id}</a>`;
 }
 

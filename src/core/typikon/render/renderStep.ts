@@ -53,8 +53,13 @@ export function renderStep(step: Step, phrases: PhraseBook, isDedicationBranch: 
     }
     case 'sources':
       return [phrases.formatSources(step.id, step.sources)];
-    case 'paremias':
-      return [appendReadings(phrases.formatParemias(step.source, step.count), step.readings, phrases)];
+    case 'paremias': {
+      const lead = phrases.formatParemias(step.source, step.count);
+      const isSourceClear = step.readings.length > 0 || step.source === 'menaion';
+      return [
+        isSourceClear ? appendReadings(lead, step.readings, phrases) : `${lead} (${phrases.seeMenaion})`,
+      ];
+    }
     case 'resurrectionGospel':
       return [appendReadings(phrases.formatResurrectionGospel(step.number), step.readings, phrases)];
     case 'readings':

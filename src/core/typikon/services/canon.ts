@@ -45,7 +45,8 @@ export function listCanonParagraphs(day: ServiceDay): Paragraph[] {
   const branches = branchByDedication((dedication) =>
     createCanonsStep(day, dedication === 'saint' ? canons : canonsWithDedication),
   );
-  const citation = day.feast || day.isSunday ? undefined : ({ chapter: 11 } as const);
+  const citation =
+    day.feast || day.isSunday || day.citation.chapter === 48 ? undefined : ({ chapter: 11 } as const);
   if (branches.length > 1) return [{ steps: [{ type: 'heading', id: 'canons' }], citation }, ...branches];
   return branches.map((branch) => ({ ...branch, citation }));
 }

@@ -146,5 +146,7 @@ function createEntranceStep(day: ServiceDay, dedication: Dedication): Step {
 export function buildEntranceHymns(day: ServiceDay): Paragraph[] {
   const branches = branchByDedication((dedication) => createEntranceStep(day, dedication));
   if (branches.length === 1) return branches;
-  return [{ steps: [{ type: 'heading', id: 'afterEntrance' }], citation: { chapter: 52 } }, ...branches];
+  // Chapter 52 covers ordinary weekdays; on other days the chapter of the day's case applies.
+  const citation = day.feast || day.hasGreatDoxology ? undefined : ({ chapter: 52 } as const);
+  return [{ steps: [{ type: 'heading', id: 'afterEntrance' }], citation }, ...branches];
 }

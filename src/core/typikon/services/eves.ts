@@ -13,6 +13,7 @@ import type { ServiceDay } from '../serviceDay';
 import type { Paragraph, PlannedReading, PlannedService, Step } from '../servicePlan';
 import { createKontakion } from './kontakia';
 import { listReadingSteps } from './liturgy';
+import { buildPsalterOnFeastOfLord } from './psalter';
 import {
   createFixedHymn,
   createHymnStep,
@@ -120,7 +121,7 @@ export function buildVespersOfFeast(day: ServiceDay, eve: Eve): PlannedService {
     id: hasLiturgy ? 'vesperalLiturgy' : 'vespersOfFeast',
     paragraphs: [
       {
-        steps: createRubrics(feastWeekday === SUNDAY ? 'wholeFirstKathisma' : 'noKathisma'),
+        steps: [buildPsalterOnFeastOfLord(feastWeekday)],
         citation: citeMenaionDay(menaionDay),
       },
       { steps: [stichera] },

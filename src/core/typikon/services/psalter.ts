@@ -40,11 +40,15 @@ function getVespersKathisma(day: ServiceDay, previousDay: ServiceDay | null): nu
   return MATINS_KATHISMATA[(day.facts.weekday - 1) as Weekday][1] + 1;
 }
 
+export function buildPsalterOnFeastOfLord(weekday: Weekday): Step {
+  if (weekday === SUNDAY) return { type: 'rubric', id: 'wholeFirstKathisma' };
+  return { type: 'rubric', id: weekday === MONDAY ? 'firstAntiphon' : 'noKathisma' };
+}
+
 export function buildVespersPsalter(day: ServiceDay, previousDay: ServiceDay | null): Step {
   const { weekday } = day.facts;
   if (weekday === SUNDAY) return { type: 'rubric', id: 'wholeFirstKathisma' };
-  const isFeastOfLord = day.isGreatFeast && day.feast?.subject === 'lord';
-  if (isFeastOfLord && weekday !== MONDAY) return { type: 'rubric', id: 'noKathisma' };
+  if (day.isGreatFeast && day.feast?.subject === 'lord') return buildPsalterOnFeastOfLord(weekday);
   if (day.hasPolyeleos) return { type: 'rubric', id: 'firstAntiphon' };
   // No kathisma is read on Sunday evening, nor on the evening after a vigil (chapter 5).
   if (weekday === MONDAY || previousDay?.hasVigil) return { type: 'rubric', id: 'noKathisma' };

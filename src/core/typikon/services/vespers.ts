@@ -92,8 +92,9 @@ export function buildLordIHaveCried(day: ServiceDay): Paragraph {
 
 function listParemias(day: ServiceDay): Step[] {
   if (!day.hasPolyeleos && !day.typikonCase.hasParemias) return [];
-  const [celebration, ...others] = listPolyeleosCelebrations(day);
-  const source = celebration && others.length === 0 ? celebration.source : 'menaion';
+  const [celebration, ...others] = day.hasPolyeleos ? listPolyeleosCelebrations(day) : day.saints;
+  const isShared = others.length > 0 || (day.feast?.subject === 'lord' && day.feast.phase === 'lesser');
+  const source = celebration && !isShared ? celebration.source : 'menaion';
   return [createParemiasStep(day, source, 3)];
 }
 

@@ -89,12 +89,13 @@ export const ROMANIAN_RUBRICS: Rubrics = {
   readings: { apostle: 'Apostolul', gospel: 'Evanghelia' },
   repeatCounts: { 1: 'o dată', 2: 'de două ori', 3: 'de trei ori' },
   ifPrinted: 'dacă este în Minei',
+  seeMenaion: 'vezi în Minei',
+  compare: 'Cf.',
   chapterTitles: {
     2: 'rânduiala privegherii și a Utreniei de duminică',
     3: 'sfânt cu priveghere, duminica',
     4: 'sfânt cu polieleu, duminica',
     5: 'sfânt pe șase sau cu doxologie, duminica',
-    7: 'Vecernia mare și Utrenia fără priveghere',
     9: 'Vecernia și Utrenia din zilele de rând',
     11: 'canoanele Octoihului și ale Mineiului peste săptămână',
     12: 'slujba de sâmbătă cu <i>Dumnezeu este Domnul</i>',
@@ -104,6 +105,7 @@ export const ROMANIAN_RUBRICS: Rubrics = {
     19: 'catavasiile de peste an',
     20: 'când se cântă și când nu se cântă <i>Ceea ce ești mai cinstită</i>',
     21: 'Fericirile și antifoanele la Liturghie',
+    47: 'semnele sărbătorilor și numărul stihirilor',
     52: 'troparele și condacele după Vohod',
   },
   notice:
