@@ -29,7 +29,7 @@ export function createServices(dependencies: ServiceDependencies, listeners: Ser
   };
   const servers = createServerPool(apis, (serverId) => listeners.onActiveServer?.(serverId));
   const dayCache = createDayCache(fileStore, getCurrentTime);
-  const manifests = createManifestService(servers, fileStore, getCurrentTime);
+  const manifests = createManifestService(servers, fileStore, getCurrentTime, listeners);
   const downloader = createDayDownloader(servers, dayCache, listeners);
   const daySync = createDaySync(manifests, downloader);
   const refresher = createDayRefresher({ manifests, downloader, daySync, getCurrentTime });

@@ -2,7 +2,7 @@ import { HOUR_MS, isWithinInterval } from '../core/date/isWithinInterval';
 import type { DayEntry } from '../core/day/dayEntry';
 import { getDayKey } from '../core/day/dayKey';
 import type { DayId } from '../core/day/dayKey';
-import { isInEditionRange } from '../core/day/editionRange';
+import { getEditionRange, isInRange } from '../core/day/editionRange';
 import { listLinkedDates } from '../core/day/listLinkedDates';
 import type { CachedManifest } from '../data/local/manifestCache';
 import type { DayDownloader, DayResult } from './dayDownloader';
@@ -52,10 +52,11 @@ export function createDayRefresher({ manifests, downloader, daySync, getCurrentT
     return { outcome: isConfirmed ? 'unpublished' : 'unreachable', day: null };
   }
 
-  async function resolveDay(dayId: DayId, cachedDay: DayEntry | null): Promise<DayResult> {
-    if (!isInEditionRange(dayId)) return { outcome: 'unpublished', day: cachedDay };
-
-    const manifest = await manifests.readKnownManifest(dayId.edition);
+  async function resolveDay(
+    dayId: DayId,
+    cachedDay: DayEntry | null,
+    manifest: CachedManifest | null,
+  ): Promise<DayResult> {
     if (cachedDay && isDayCurrent(cachedDay, manifest)) return { outcome: 'current', day: cachedDay };
     if (!cachedDay && manifest && isDateUnpublished(manifest, dayId.date))
       return recheckUnpublishedDay(dayId, manifest);
@@ -64,7 +65,11 @@ export function createDayRefresher({ manifests, downloader, daySync, getCurrentT
 
   /** Downloads an opened day if it is missing or outdated, and starts to cache the days that it links to. */
   async function refreshDay(dayId: DayId, cachedDay: DayEntry | null): Promise<DayResult> {
-    const result = await resolveDay(dayId, cachedDay);
+    const manifest = await manifests.readKnownManifest(dayId.edition);
+    const result = await resolveDay(dayId, cachedDay, manifest);
+    if (!result.day && !isInRange(dayId.date, getEditionRange(dayId.edition, manifest))) {
+      return { outcome: 'unpublished', day: null };
+    }
     if (result.day && (result.outcome === 'downloaded' || result.outcome === 'current')) {
       void daySync.cacheDates(dayId.edition, listLinkedDates(result.day));
     }

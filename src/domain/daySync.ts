@@ -3,7 +3,6 @@ import { Semaphore } from 'async-mutex';
 import { addDays, listDates } from '../core/date/isoDate';
 import type { IsoDate } from '../core/date/isoDate';
 import type { Edition } from '../core/day/dayEntry';
-import { isInEditionRange } from '../core/day/editionRange';
 import { listLinkedDates } from '../core/day/listLinkedDates';
 import type { Manifest } from '../core/day/manifest';
 import type { DayDownloader, DayResult } from './dayDownloader';
@@ -72,7 +71,7 @@ export function createDaySync(manifests: ManifestService, downloader: DayDownloa
     const day = await downloader.readCachedDay(dayId);
     const publishedVersion = manifest.dayVersions[date] ?? 0;
     if (day && day.version >= publishedVersion) return { outcome: 'current', day };
-    if (!isInEditionRange(dayId) || isDateUnpublished(manifest, date)) return { outcome: 'unpublished', day };
+    if (isDateUnpublished(manifest, date)) return { outcome: 'unpublished', day };
     return canRequest()
       ? downloader.downloadDay(dayId, day, publishedVersion)
       : { outcome: 'unreachable', day };

@@ -7,6 +7,7 @@ import { createManifestFile } from '../data/local/manifestCache';
 import type { CachedManifest } from '../data/local/manifestCache';
 import { createRequestDeduplicator } from './requestDeduplicator';
 import type { ServerPool } from './serverPool';
+import type { ServiceListeners } from './serviceListeners';
 
 const MANIFEST_REUSE_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -19,18 +20,24 @@ export function isDateUnpublished({ firstDate, lastDate, dayVersions }: Manifest
 export type ManifestService = ReturnType<typeof createManifestService>;
 
 /** The manifest file only saves requests, so a failure to read or write it is not reported. */
-export function createManifestService(servers: ServerPool, fileStore: FileStore, getCurrentTime: () => Date) {
+export function createManifestService(
+  servers: ServerPool,
+  fileStore: FileStore,
+  getCurrentTime: () => Date,
+  listeners: ServiceListeners,
+) {
   const downloadedManifests = new Map<Edition, CachedManifest>();
   const deduplicateRequest = createRequestDeduplicator<CachedManifest | null>();
 
   /** The latest manifest on the device, of any age. Makes no request. */
   async function readKnownManifest(edition: Edition): Promise<CachedManifest | null> {
-    return (
+    const manifest =
       downloadedManifests.get(edition) ??
-      createManifestFile(fileStore, edition)
+      (await createManifestFile(fileStore, edition)
         .read()
-        .catch(() => null)
-    );
+        .catch(() => null));
+    if (manifest) listeners.onManifestLoaded?.(manifest);
+    return manifest;
   }
 
   async function downloadManifest(edition: Edition): Promise<CachedManifest | null> {
@@ -43,6 +50,7 @@ export function createManifestService(servers: ServerPool, fileStore: FileStore,
 
     const manifest = { ...reply.body, fetchedAt: getCurrentTime().toISOString() };
     downloadedManifests.set(edition, manifest);
+    listeners.onManifestLoaded?.(manifest);
     await createManifestFile(fileStore, edition)
       .update(() => manifest)
       .catch(() => null);

@@ -1,4 +1,5 @@
 import type { DayEntry } from '../core/day/dayEntry';
+import type { Manifest } from '../core/day/manifest';
 import type { ServerId } from '../core/settings/settings';
 import type { StorageProblem } from '../data/local/storageProblem';
 
@@ -7,5 +8,6 @@ export interface ServiceListeners {
   /** Called after each request; `serverId` is null when no server answered. */
   onActiveServer?: (serverId: ServerId | null) => void;
   onDayDownloaded?: (day: DayEntry) => void;
+  onManifestLoaded?: (manifest: Manifest) => void;
   onStorageProblem?: (problem: StorageProblem) => void;
 }

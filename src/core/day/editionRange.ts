@@ -1,11 +1,23 @@
-import type { DayId } from './dayKey';
+import type { IsoDate } from '../date/isoDate';
+import type { Edition } from './dayEntry';
 import { FIRST_ARCHIVE_DATE } from './manifest';
 
-export const ROMANIAN_EDITION_RANGE = { firstDate: '2026-09-01', lastDate: '2026-12-31' } as const;
+export interface DateRange {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+}
 
-/** Whether the edition can have instructions for the date. The Russian edition has no fixed last date. */
-export function isInEditionRange({ edition, date }: DayId): boolean {
-  return edition === 'ro'
-    ? date >= ROMANIAN_EDITION_RANGE.firstDate && date <= ROMANIAN_EDITION_RANGE.lastDate
-    : date >= FIRST_ARCHIVE_DATE;
+/** What the publisher generates by default, and what the app assumes until it has a manifest. */
+export const ROMANIAN_EDITION_RANGE: DateRange = { firstDate: '2026-09-01', lastDate: '2026-12-31' };
+
+/** The dates that Day opens. The last one leaves room for the sync window and the next year's feasts. */
+export const NAVIGABLE_RANGE: DateRange = { firstDate: FIRST_ARCHIVE_DATE, lastDate: '9998-12-31' };
+
+/** The dates that an edition covers. The Russian edition has no end: its days keep being published. */
+export function getEditionRange(edition: Edition, manifestRange: DateRange | null): DateRange {
+  return edition === 'ro' ? (manifestRange ?? ROMANIAN_EDITION_RANGE) : NAVIGABLE_RANGE;
+}
+
+export function isInRange(date: IsoDate, { firstDate, lastDate }: DateRange): boolean {
+  return date >= firstDate && date <= lastDate;
 }

@@ -10,6 +10,7 @@ import { createDateState } from './dateSlice';
 import { getDisplayedDayId } from './daySelectors';
 import { daysRetained } from './daysSlice';
 import { loadCachedDay } from './dayThunks';
+import { manifestLoaded } from './manifestRangesSlice';
 import { loadMySaints } from './mySaintsSlice';
 import { loadOrderChoices } from './orderChoicesSlice';
 import { loadReadingPositions } from './readingPositionsSlice';
@@ -28,6 +29,7 @@ export async function createAppStore(dependencies: ServiceDependencies): Promise
   const services = createServices(dependencies, {
     onActiveServer: (serverId) => void store.dispatch(recordActiveServer(serverId)),
     onDayDownloaded: (day) => store.dispatch(dayDownloaded(day)),
+    onManifestLoaded: (manifest) => store.dispatch(manifestLoaded(manifest)),
     onStorageProblem: (problem) => store.dispatch(storageProblemReported(problem)),
   });
   const extraArgument: ThunkContext = { services, abortControllers: {} };

@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { dateSlice } from './dateSlice';
 import { daysSlice } from './daysSlice';
 import { downloadsSlice } from './downloadsSlice';
+import { manifestRangesSlice } from './manifestRangesSlice';
 import { mySaintsSlice } from './mySaintsSlice';
 import { orderChoicesSlice } from './orderChoicesSlice';
 import { readingPositionsSlice } from './readingPositionsSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   dateSlice,
   daysSlice,
   downloadsSlice,
+  manifestRangesSlice,
   mySaintsSlice,
   orderChoicesSlice,
   readingPositionsSlice,

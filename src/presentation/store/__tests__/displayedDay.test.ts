@@ -81,6 +81,13 @@ describe('a day that is not cached', () => {
     expect(selectDisplayedDayStatus(store.getState())).toBe('unpublished');
   });
 
+  it('is downloaded when the manifest extends the Romanian range', async () => {
+    const days = [createDayFixture({ edition: 'ro', date: '2027-03-01' })];
+    const store = await launchStore(createDevice({ days, settings: { edition: 'ro', welcomeDone: true } }));
+    await store.dispatch(showDate('2027-03-01'));
+    expect(selectDisplayedDayStatus(store.getState())).toBe('ready');
+  });
+
   it('is displayed, with a warning, when the disk is full', async () => {
     const device = createDevice({ settings: { welcomeDone: true, activeServer: 'europe' } });
     device.fileStore.isDiskFull = true;
