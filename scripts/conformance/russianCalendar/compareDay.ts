@@ -6,7 +6,7 @@ import { listPublishedCommemorations } from './publishedCommemorations';
 import type { PublishedDay } from './publishedYears';
 
 /** One compared item: null when it agrees, else a description of the difference. */
-export type Outcome = string | null;
+type Outcome = string | null;
 
 export type DayOutcomes = Record<
   'recall' | 'precision' | 'wording' | 'lentenReadings' | 'tones' | 'fasts' | 'saints',

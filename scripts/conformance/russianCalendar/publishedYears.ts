@@ -12,7 +12,7 @@ export interface PublishedDay {
   fast?: string;
 }
 
-export interface PublishedYear {
+interface PublishedYear {
   year: number;
   days: PublishedDay[];
 }

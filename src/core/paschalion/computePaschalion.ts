@@ -52,9 +52,9 @@ const ONE_DAY_FASTS = [
   ['exaltation', '09-14'],
 ] as const;
 
-export type MovableFeastId = (typeof MOVABLE_FEAST_IDS)[number];
-export type GreatFeastId = (typeof FIXED_FEAST_DAYS)[number][0];
-export type OneDayFastId = (typeof ONE_DAY_FASTS)[number][0];
+type MovableFeastId = (typeof MOVABLE_FEAST_IDS)[number];
+type GreatFeastId = (typeof FIXED_FEAST_DAYS)[number][0];
+type OneDayFastId = (typeof ONE_DAY_FASTS)[number][0];
 
 export interface PaschalionDay<Id extends string = string> {
   id: Id;

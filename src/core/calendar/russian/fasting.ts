@@ -1,4 +1,4 @@
-import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from '../../date/dayNumber';
+import { FRIDAY, THURSDAY, TUESDAY, WEDNESDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayEntry, Fast } from '../../day/dayEntry';
 import { getFastSeason } from '../fastSeason';

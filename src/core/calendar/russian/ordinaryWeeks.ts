@@ -10,7 +10,7 @@ import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
 
 /** The weeks after Pentecost from which a day takes its Epistle and its Gospel. */
-export interface OrdinaryWeeks {
+interface OrdinaryWeeks {
   epistleWeek: number;
   gospelWeek: number;
   /** True when the same readings come again before the Triodion, so that a feast may displace them. */

@@ -8,7 +8,7 @@ import fixedReadings from './data/readings/fixed.json';
 import movableReadings from './data/readings/movable.json';
 
 /** One line of `data/readings/`. A commemoration can have several. */
-export interface ProperReadingsRecord {
+interface ProperReadingsRecord {
   /** The id of a commemoration. */
   id: string;
   /** Replaces the commemoration's short title as the label. */

@@ -22,7 +22,7 @@ export interface TemporalCommemoration extends Commemoration {
   minMenaionSign: number;
 }
 
-export interface TemporalDay {
+interface TemporalDay {
   festalPeriod: FestalPeriod | null;
   specialDays: SpecialDayId[];
   commemorations: TemporalCommemoration[];
