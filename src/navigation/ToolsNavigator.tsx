@@ -27,6 +27,7 @@ export function ToolsNavigator() {
       {edition === 'ru' && (
         <>
           <Stack.Screen name="Saints" getComponent={screens.loadSaintsScreen} />
+          <Stack.Screen name="Paschalion" getComponent={screens.loadPaschalionScreen} />
           <Stack.Screen name="NameDays" getComponent={screens.loadNameDaysScreen} />
           <Stack.Screen name="MySaints" getComponent={screens.loadMySaintsScreen} />
           <Stack.Screen name="BaptismalName" getComponent={screens.loadBaptismalNameScreen} />

@@ -74,3 +74,13 @@ export const loadBaptismalNameScreen = () =>
   (
     require('../presentation/screens/saints/BaptismalNameScreen') as typeof import('../presentation/screens/saints/BaptismalNameScreen')
   ).BaptismalNameScreen;
+
+export const loadCalendarScreen = () =>
+  (
+    require('../presentation/screens/calendar/CalendarScreen') as typeof import('../presentation/screens/calendar/CalendarScreen')
+  ).CalendarScreen;
+
+export const loadPaschalionScreen = () =>
+  (
+    require('../presentation/screens/paschalion/PaschalionScreen') as typeof import('../presentation/screens/paschalion/PaschalionScreen')
+  ).PaschalionScreen;

@@ -1,8 +1,9 @@
 import { YStack } from 'tamagui';
 
+import type { MonthDay } from '../../core/date/dayNumber';
 import { splitIsoDate } from '../../core/date/isoDate';
 import type { IsoDate } from '../../core/date/isoDate';
-import { formatDayAndMonth } from '../../core/i18n/formatDate';
+import { formatMonthDay } from '../../core/i18n/formatDate';
 import { dateMessages } from '../../core/i18n/messages/dateMessages';
 import { useInterfaceScale } from '../hooks/useInterfaceScale';
 import { useSetting } from '../hooks/useSetting';
@@ -10,14 +11,14 @@ import { AppText } from './AppText';
 
 const TILE_SIZE = 48;
 
-export function DateTile({ date }: { date: IsoDate }) {
+export function DateTile({ date }: { date: IsoDate | MonthDay }) {
   const language = useSetting('language');
   const size = TILE_SIZE * useInterfaceScale();
-  const { month, day } = splitIsoDate(date);
+  const { month, day } = typeof date === 'string' ? splitIsoDate(date) : date;
   return (
     <YStack
       role="img"
-      aria-label={formatDayAndMonth(date, language)}
+      aria-label={formatMonthDay({ month, day }, language)}
       width={size}
       minHeight={size}
       alignItems="center"

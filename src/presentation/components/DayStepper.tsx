@@ -2,7 +2,7 @@ import { View, XStack } from 'tamagui';
 
 import { addDays } from '../../core/date/isoDate';
 import type { IsoDate } from '../../core/date/isoDate';
-import { FIRST_ARCHIVE_DATE } from '../../core/day/manifest';
+import { NAVIGABLE_RANGE } from '../../core/day/editionRange';
 import { dateMessages } from '../../core/i18n/messages/dateMessages';
 import { useMessages } from '../hooks/useMessages';
 import { selectDisplayedDate, selectToday } from '../store/dateSlice';
@@ -23,7 +23,7 @@ export function DayStepper() {
       <IconButton
         icon="chevron-left"
         label={messages.previousDay}
-        isDisabled={displayedDate <= FIRST_ARCHIVE_DATE}
+        isDisabled={displayedDate <= NAVIGABLE_RANGE.firstDate}
         onPress={() => selectDate(addDays(displayedDate, -1))}
       />
       <View flex={1}>
@@ -41,6 +41,7 @@ export function DayStepper() {
       <IconButton
         icon="chevron-right"
         label={messages.nextDay}
+        isDisabled={displayedDate >= NAVIGABLE_RANGE.lastDate}
         onPress={() => selectDate(addDays(displayedDate, 1))}
       />
     </XStack>

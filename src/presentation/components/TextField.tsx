@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { XStack, YStack } from 'tamagui';
@@ -20,11 +21,13 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   icon?: string;
+  /** Buttons beside the field. */
+  actions?: ReactNode;
   /** Shown beneath the field. */
   error?: string | null;
 }
 
-export function TextField({ label, icon, error, ...inputProps }: TextFieldProps) {
+export function TextField({ label, icon, actions, error, ...inputProps }: TextFieldProps) {
   const messages = useMessages(commonMessages);
   const palette = usePalette();
   const fontSize = TEXT_STYLES.body.fontSize * useInterfaceScale();
@@ -35,43 +38,47 @@ export function TextField({ label, icon, error, ...inputProps }: TextFieldProps)
       <AppText variant="control" color="$secondaryText" paddingHorizontal="$xs">
         {label}
       </AppText>
-      <XStack
-        {...BORDERED_SURFACE}
-        borderColor={error ? '$rubricText' : restingBorderColor}
-        borderRadius="$control"
-        alignItems="center"
-        gap={10}
-        paddingLeft={14}
-      >
-        {icon !== undefined && <Icon name={icon} size={15} />}
-        <TextInput
-          aria-label={label}
-          allowFontScaling={false}
-          placeholderTextColor={palette.secondaryText}
-          cursorColor={palette.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          // The border of the field shows focus, so the input draws no outline of its own.
-          style={{
-            flex: 1,
-            minWidth: 0,
-            minHeight: SIZE.button - 2,
-            color: palette.primaryText,
-            fontFamily: FONTS.regular.family,
-            fontSize,
-            outlineWidth: 0,
-            outlineStyle: 'solid',
-          }}
-          {...inputProps}
-        />
-        {inputProps.value !== '' && (
-          <IconButton
-            icon="times-circle"
-            label={messages.clear}
-            borderWidth={0}
-            onPress={() => inputProps.onChangeText('')}
+      <XStack alignItems="center" gap="$sm">
+        <XStack
+          flex={1}
+          {...BORDERED_SURFACE}
+          borderColor={error ? '$rubricText' : restingBorderColor}
+          borderRadius="$control"
+          alignItems="center"
+          gap={10}
+          paddingLeft={14}
+        >
+          {icon !== undefined && <Icon name={icon} size={15} />}
+          <TextInput
+            aria-label={label}
+            allowFontScaling={false}
+            placeholderTextColor={palette.secondaryText}
+            cursorColor={palette.accent}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            // The border of the field shows focus, so the input draws no outline of its own.
+            style={{
+              flex: 1,
+              minWidth: 0,
+              minHeight: SIZE.button - 2,
+              color: palette.primaryText,
+              fontFamily: FONTS.regular.family,
+              fontSize,
+              outlineWidth: 0,
+              outlineStyle: 'solid',
+            }}
+            {...inputProps}
           />
-        )}
+          {inputProps.value !== '' && (
+            <IconButton
+              icon="times-circle"
+              label={messages.clear}
+              borderWidth={0}
+              onPress={() => inputProps.onChangeText('')}
+            />
+          )}
+        </XStack>
+        {actions}
       </XStack>
       {error ? (
         <AppText

@@ -1,0 +1,35 @@
+import { memo, useCallback } from 'react';
+import { View, YStack } from 'tamagui';
+
+import type { IsoDate } from '../../../core/date/isoDate';
+import { useMonthSummaries } from '../../hooks/useMonthSummaries';
+import { selectDisplayedDate } from '../../store/dateSlice';
+import { showDate } from '../../store/dayThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { MonthFeastList } from './MonthFeastList';
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+import { useVisibleMonth } from './useVisibleMonth';
+
+/** The month beside the day's text in a wide window. Pressing a day changes the displayed date. */
+export const CalendarPane = memo(function CalendarPane({ hasFeastList = false }: { hasFeastList?: boolean }) {
+  const dispatch = useAppDispatch();
+  const displayedDate = useAppSelector(selectDisplayedDate);
+  const visibleMonth = useVisibleMonth();
+  const days = useMonthSummaries(visibleMonth.month);
+  const selectDate = useCallback((date: IsoDate) => void dispatch(showDate(date)), [dispatch]);
+  return (
+    <YStack gap="$sm">
+      <View>
+        <MonthHeader visibleMonth={visibleMonth} isCompact />
+      </View>
+      <MonthGrid
+        days={days}
+        selectedDate={displayedDate}
+        onDayPress={selectDate}
+        onMonthStep={visibleMonth.stepMonth}
+      />
+      {hasFeastList && <MonthFeastList days={days} hasShortTitles onDayPress={selectDate} />}
+    </YStack>
+  );
+});

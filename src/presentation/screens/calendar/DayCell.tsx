@@ -1,0 +1,135 @@
+import { memo } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { getWeekday, SUNDAY } from '../../../core/date/dayNumber';
+import { parseIsoDate, splitIsoDate } from '../../../core/date/isoDate';
+import type { IsoDate } from '../../../core/date/isoDate';
+import { FEAST_SIGN } from '../../../core/day/dayEntry';
+import type { DaySummary } from '../../../core/day/daySummary';
+import { formatWeekdayAndDate } from '../../../core/i18n/formatDate';
+import { formatFast } from '../../../core/i18n/formatFast';
+import { calendarMessages } from '../../../core/i18n/messages/calendarMessages';
+import { dateMessages } from '../../../core/i18n/messages/dateMessages';
+import { liturgyMessages } from '../../../core/i18n/messages/liturgyMessages';
+import { isListedFeast } from '../../../core/month/monthFeasts';
+import { needsSwatchOutline } from '../../../core/theme/palette';
+import { AppText } from '../../components/AppText';
+import { FastIcon } from '../../components/FastIcon';
+import { FeastSignIcon } from '../../components/FeastSignIcon';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useSetting } from '../../hooks/useSetting';
+import { usePalette } from '../../theme/AccentProvider';
+
+interface DayCellProps {
+  day: DaySummary;
+  isToday: boolean;
+  isSelected: boolean;
+  /** The edition has no instructions for this date, so the cell is grey. */
+  isOutsideEdition: boolean;
+  hasNameDay: boolean;
+  onPress: (date: IsoDate) => void;
+}
+
+export function SeveralOrdersMark({ size = 7 }: { size?: number }) {
+  return <Icon name="clone" size={size} />;
+}
+
+export function NameDayMark({ size = 8 }: { size?: number }) {
+  return <Icon name="heart" size={size} color="rubricText" />;
+}
+
+function useCellLabel({ day, isToday, hasNameDay }: DayCellProps): string {
+  const language = useSetting('language');
+  const edition = useSetting('edition');
+  return [
+    formatWeekdayAndDate(day.date, language),
+    isToday && dateMessages[language].today,
+    day.shortTitle ?? day.feastTitle,
+    isListedFeast(day, edition) && day.serviceRank,
+    liturgyMessages[language].colours[day.colour],
+    formatFast(day.fast, edition, language),
+    day.hasOrders && calendarMessages[language].severalOrders,
+    hasNameDay && calendarMessages[language].nameDay,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+export const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { day, isToday, isSelected, isOutsideEdition, hasNameDay, onPress } = props;
+  const edition = useSetting('edition');
+  const palette = usePalette(day.colour);
+  const label = useCellLabel(props);
+  const isRedLetterDay =
+    day.feastSign >= FEAST_SIGN.great ||
+    day.printedSign?.colour === 'red' ||
+    getWeekday(parseIsoDate(day.date)) === SUNDAY;
+  const numberColor = isRedLetterDay ? '$rubricText' : '$primaryText';
+  return (
+    <Touchable
+      label={label}
+      isSelected={isSelected}
+      onPress={() => onPress(day.date)}
+      flexGrow={1}
+      minWidth={0}
+      padding={1.5}
+    >
+      <View
+        flexGrow={1}
+        alignItems="center"
+        paddingTop={9}
+        paddingBottom="$xs"
+        borderRadius="$tile"
+        overflow="hidden"
+        style={{ backgroundColor: isOutsideEdition ? palette.pageBackground : palette.swatchTint }}
+      >
+        <View
+          position="absolute"
+          top={0}
+          left={0}
+          right={0}
+          height={4}
+          borderBottomWidth={needsSwatchOutline(day.colour) && !isOutsideEdition ? 0.5 : 0}
+          borderColor="$secondaryText"
+          style={{ backgroundColor: isOutsideEdition ? palette.border : palette.swatch }}
+        />
+        <AppText variant="row" maxScale={1.2} color={isOutsideEdition ? '$secondaryText' : numberColor}>
+          {splitIsoDate(day.date).day}
+        </AppText>
+        <XStack height={14} alignItems="center" gap={3}>
+          {isListedFeast(day, edition) && (
+            <FeastSignIcon
+              feast={day}
+              size={13}
+              color={isOutsideEdition ? palette.secondaryText : undefined}
+            />
+          )}
+          <FastIcon fast={day.fast} size={10} />
+        </XStack>
+        {hasNameDay && (
+          <View position="absolute" top={6} left={3}>
+            <NameDayMark />
+          </View>
+        )}
+        {day.hasOrders && (
+          <View position="absolute" top={6} right={4}>
+            <SeveralOrdersMark />
+          </View>
+        )}
+      </View>
+      {(isToday || isSelected) && (
+        <View
+          position="absolute"
+          top={0}
+          bottom={0}
+          left={0}
+          right={0}
+          borderRadius="$control"
+          borderWidth={2}
+          borderColor={isToday ? '$primaryText' : '$accent'}
+        />
+      )}
+    </Touchable>
+  );
+});
