@@ -50,7 +50,7 @@ export function CalendarScreen() {
   const days = useMonthSummaries(visibleMonth.month);
   const openDay = useOpenDay();
   const isNarrow = contentWidth < MIN_GUTTERED_WIDTH;
-  const feastList = <MonthFeastList days={days} onDayPress={openDay} />;
+  const feastList = <MonthFeastList days={days} hasShortTitles={!hasDetailPane} onDayPress={openDay} />;
   return (
     <XStack
       flex={1}
