@@ -12,6 +12,8 @@ import { ignoreMissingFile } from '../storage/files';
 import { getDateFilePath, getDayDirectory, getManifestPath } from '../storage/outputPaths';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** Covers most days. At this size a zlib stream for each response costs more than the compression. */
+const MAX_SYNC_GZIP_BYTES = 65_536;
 
 const manifestParametersSchema = z.object({ edition: editionSchema });
 const dayParametersSchema = z.object({ edition: editionSchema, date: isoDateSchema });
@@ -35,7 +37,11 @@ export async function createDayServer(rootDirectory: string): Promise<FastifyIns
   const server = fastify({ logger: false, requestTimeout: REQUEST_TIMEOUT_MS });
   // The ETag is weak because the gzip and identity encodings share it.
   await server.register(etag, { weak: true });
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_GZIP_BYTES,
+  });
 
   server.get('/v1/ping', (_request, reply) => reply.header('Cache-Control', 'no-store').send({ ok: true }));
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_REPLY_BYTES = 2 * 1024 * 1024;
+const MAX_REPLY_BYTES = 2 * 1024 * 1024;
 
 /** The reply for a published day. Unknown fields are preserved for later parsers. */
 export const officialReplySchema = z.looseObject({

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 
 type RequestHandler = (response: ServerResponse, requestPath: string) => void;
 
-export interface StubSource {
+interface StubSource {
   url: string;
   requestPaths: string[];
   /** The `performance.now()` of each request. */

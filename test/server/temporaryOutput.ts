@@ -10,7 +10,7 @@ import { manifestSchema } from '../../src/core/day/manifest';
 import type { Manifest } from '../../src/core/day/manifest';
 
 /** A publish target whose files and error messages a test can inspect. */
-export class TemporaryOutput {
+class TemporaryOutput {
   outputDirectory = '';
   errorMessages: string[] = [];
   readonly reporter: Reporter = {
