@@ -1,13 +1,14 @@
 import { encode } from 'html-entities';
 
 import type { OfficialReply } from '../../server/official/officialReply';
-import { computeDay } from '../../src/core/calendar/computeDay';
+import { isCycleCommemoration } from '../../server/parser/essentials/listCommemorations';
+import { computeDay, computeDayFacts } from '../../src/core/calendar/computeDay';
 import { getJulianDate, getWeekday, SUNDAY } from '../../src/core/date/dayNumber';
 import { parseIsoDate } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { FEAST_SIGN } from '../../src/core/day/dayEntry';
-import type { DayEntry, Section } from '../../src/core/day/dayEntry';
-import { applyOrder, listOrders } from '../../src/core/day/orders';
+import type { DayEntry, Order, OrderId, Section } from '../../src/core/day/dayEntry';
+import { listOrders } from '../../src/core/day/orders';
 import { dateMessages } from '../../src/core/i18n/messages/dateMessages';
 import { generateDay } from '../../src/core/typikon/generateDay';
 import {
@@ -43,18 +44,21 @@ function renderHeader(day: DayEntry): string {
   return `<div class="ln-head"><p><strong>${encode([...sentences].join('. '))}.</strong></p></div>`;
 }
 
-function describeService(day: DayEntry): string {
-  const names = listServedNames(day).map((name) =>
-    name.replace(/^\p{L}+\./u, (title) => title.toLowerCase()),
-  );
-  const rankPhrase = RANK_PHRASES[Math.min(day.feastSign, FEAST_SIGN.vigil)];
-  return `Служба ${encode(names.join(' и ')) || 'дня'} ${rankPhrase}`;
+function describeService(subject: string, feastSign: number): string {
+  return `Служба ${encode(subject)} ${RANK_PHRASES[Math.min(feastSign, FEAST_SIGN.vigil)]}`;
+}
+
+function declareOrder(date: IsoDate, orderId: OrderId, order: Order): string {
+  const titles = computeDayFacts('ru', date)
+    .commemorations.filter((item) => order.servedSaintIds.includes(item.id) && !isCycleCommemoration(item))
+    .map((item) => item.title);
+  return `${describeService(titles.join(' и ') || 'дня', order.feastSign)} ${renderOrderDeclaration(orderId)}`;
 }
 
 function renderRankParagraph(day: DayEntry): string {
   const sentences = day.hasOrders
-    ? listOrders(day).map(({ id }) => `${describeService(applyOrder(day, id))} ${renderOrderDeclaration(id)}`)
-    : [describeService(day)];
+    ? listOrders(day).map(({ id, order }) => declareOrder(day.date, id, order))
+    : [describeService('дня', day.feastSign)];
   return `<p>${sentences.join('. ')}.</p>`;
 }
 
