@@ -48,7 +48,7 @@ export interface HymnFacts {
   incipit?: string;
 }
 
-export interface SticheraFacts {
+interface SticheraFacts {
   /** The tones of the service's own stichera, in order. */
   tones?: number[];
   /** Praises only: their count on a weekday, if not 4. */

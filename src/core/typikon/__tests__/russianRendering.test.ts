@@ -72,6 +72,12 @@ describe('Matins', () => {
   });
 });
 
+it('takes the prokeimenon of tone 6 on the Sunday before the Exaltation', () => {
+  expect(renderText({ weekday: SUNDAY, specialDays: ['sundayBeforeExaltation'] })).toContain(
+    'Прокимен дня, глас 6-й: «Спаси, Господи, люди Твоя...»',
+  );
+});
+
 describe('dedications', () => {
   const listBranchOpenings = (text: string) => text.match(/^В храме [^–]*–(?= тропарь)/gm);
 

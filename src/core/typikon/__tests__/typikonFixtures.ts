@@ -2,7 +2,6 @@ import type { Commemoration } from '../../calendar/commemoration';
 import type { DayFacts } from '../../calendar/dayFacts';
 import { TUESDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
-import type { Edition } from '../../day/dayEntry';
 import { buildServicePlan } from '../buildServicePlan';
 import type { MenaionVolume } from '../menaion';
 import { renderServicePlan } from '../render/renderServicePlan';

@@ -17,7 +17,7 @@ import { renderStep } from './renderStep';
 import { ROMANIAN_PHRASES } from './romanian/romanianPhrases';
 import { RUSSIAN_PHRASES } from './russian/russianPhrases';
 
-export interface RenderedPlan {
+interface RenderedPlan {
   preambleHtml: string;
   /** The sections of each order of the plan. */
   orders: Section[][];
@@ -63,6 +63,10 @@ function addFootnote(citation: Citation, { phrases, footnotes }: RenderContext):
   return `<a ${FOOTNOTE_ATTRIBUTE}="${id}">${id}</a>`;
 }
 
+function mergeAdjacentRemarks(clause: string): string {
+  return clause.replace(/\) \(/g, '; ');
+}
+
 function endSentence(clause: string): string {
   return clause.endsWith(':') || clause.endsWith('...</i>') ? clause : `${clause}.`;
 }
@@ -80,6 +84,7 @@ function renderParagraph(
     .map((clause, index) =>
       index === 0 && opening ? `${opening} ${clause}` : clause.charAt(0).toUpperCase() + clause.slice(1),
     )
+    .map(mergeAdjacentRemarks)
     .map(endSentence);
   return `<p>${sentences.join(' ')}${citation ? addFootnote(citation, context) : ''}</p>`;
 }

@@ -1,4 +1,5 @@
 import type { MenaionDay } from '../../calendar/calendarStyle';
+import type { SpecialDayId } from '../../calendar/dayFacts';
 import type { Weekday } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
@@ -29,6 +30,13 @@ export interface Propers {
 /** Typikon, chapter 55. */
 const WEEKDAY_PROKEIMENON_TONES: Partial<Record<Weekday, number>> = { 1: 4, 2: 7, 3: 3, 4: 8, 5: 7, 6: 8 };
 
+/** These Sundays take the prokeimenon of a fixed tone, whatever the tone of the week (chapter 48). */
+const SPECIAL_SUNDAY_PROKEIMENON_TONES: Partial<Record<SpecialDayId, number>> = {
+  sundayBeforeExaltation: 6,
+  sundayBeforeTheophany: 6,
+  sundayAfterTheophany: 1,
+};
+
 const RITES_AFTER_LITURGY: Record<MenaionDay, RubricId[]> = {
   '01-06': ['greatBlessingOfWater'],
   '08-01': ['lesserBlessingOfWater'],
@@ -45,9 +53,10 @@ export function createDayPropers(day: ServiceDay): Propers {
   const { weekday } = day.facts;
   const communionHymn: Hymn = { text: { table: 'weekday', id: 'communionHymn', weekday } };
   if (day.isSunday) {
+    const [fixedTone] = day.facts.specialDays.flatMap((id) => SPECIAL_SUNDAY_PROKEIMENON_TONES[id] ?? []);
     return {
-      source: 'resurrection',
-      prokeimenon: selectByTone('liturgyProkeimenon', getWeekTone(day)),
+      source: fixedTone ? 'weekday' : 'resurrection',
+      prokeimenon: selectByTone('liturgyProkeimenon', fixedTone ?? getWeekTone(day)),
       communionHymn,
     };
   }
@@ -75,7 +84,8 @@ function listPropers(day: ServiceDay): Propers[] {
       communionHymn: festalText ?? { incipit: owner.book.communionHymn?.incipit },
     };
   });
-  const isWeekdayOmitted = !day.isSunday && owners.some((owner) => owner === day.feast || day.hasPolyeleos);
+  const keepsSunday = day.isSunday && !day.facts.specialDays.includes('sundayAfterExaltation');
+  const isWeekdayOmitted = !keepsSunday && owners.some((owner) => owner === day.feast || day.hasPolyeleos);
   const principal = menaionPropers.find(
     ({ source }) => day.typikonCase.principal === 'saint' && source === day.saints[0]?.source,
   );
