@@ -62,8 +62,12 @@ export class LecternPage {
     return (await this.frame.locator('body').evaluate(collectVisibleWords)).join('');
   }
 
-  async readPageCount(): Promise<number> {
-    return Number((await this.counter.innerText()).split(' ').at(-1));
+  /** Turns from the first page to the last. */
+  async readAllPages(): Promise<string[]> {
+    const pageCount = Number((await this.counter.innerText()).split(' ').at(-1));
+    const pageTexts = [await this.readVisibleText()];
+    while (pageTexts.length < pageCount) pageTexts.push(await this.turnPage());
+    return pageTexts;
   }
 
   async expectPageNumber(pageNumber: number): Promise<void> {

@@ -22,6 +22,11 @@ async function openSheet(footnoteId: string) {
   return handlers;
 }
 
+beforeAll(() => {
+  // The sheet warns that its scroll view has no native handle, which no view has in Jest.
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
 it('steps to the next footnote', async () => {
   const { onFootnoteChange } = await openSheet('1');
   await userEvent.press(screen.getByRole('button', { name: 'Следующая сноска' }));

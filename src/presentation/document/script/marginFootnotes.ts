@@ -28,6 +28,7 @@ export function positionMarginFootnotes(marginFootnotes: MarginFootnote[]): numb
   const [firstFootnote] = marginFootnotes;
   if (!firstFootnote) return 0;
   const lineHeight = getLineHeight(firstFootnote.note);
+  for (const { note } of marginFootnotes) note.style.removeProperty('-webkit-line-clamp');
   const measuredNotes = marginFootnotes.map(({ marker, note }) => {
     const { top, bottom } = marker.getBoundingClientRect();
     return {
@@ -42,5 +43,5 @@ export function positionMarginFootnotes(marginFootnotes: MarginFootnote[]): numb
     note.style.setProperty('-webkit-line-clamp', String(lineCount));
     bottom = top + lineCount * lineHeight;
   }
-  return bottom;
+  return Math.ceil(bottom);
 }
