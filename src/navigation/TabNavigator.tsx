@@ -4,7 +4,7 @@ import { useWindowLayout } from '../presentation/hooks/useWindowLayout';
 import { ConsumedInset } from './ConsumedInset';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParamList } from './routes';
-import { loadCalendarScreen, loadReadingsScreen } from './screenLoaders';
+import { loadCalendarScreen, loadDayScreen, loadReadingsScreen } from './screenLoaders';
 import { TabBar } from './TabBar';
 import { ToolsNavigator } from './ToolsNavigator';
 
@@ -21,6 +21,7 @@ export function TabNavigator() {
         <ConsumedInset edge={tabBarPosition}>{renderScreenLayout(props)}</ConsumedInset>
       )}
     >
+      <Tab.Screen name="Day" getComponent={loadDayScreen} />
       <Tab.Screen name="Calendar" getComponent={loadCalendarScreen} />
       <Tab.Screen name="Readings" getComponent={loadReadingsScreen} />
       <Tab.Screen name="Tools" component={ToolsNavigator} />

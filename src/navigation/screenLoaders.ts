@@ -84,3 +84,7 @@ export const loadPaschalionScreen = () =>
   (
     require('../presentation/screens/paschalion/PaschalionScreen') as typeof import('../presentation/screens/paschalion/PaschalionScreen')
   ).PaschalionScreen;
+
+export const loadDayScreen = () =>
+  (require('../presentation/screens/day/DayScreen') as typeof import('../presentation/screens/day/DayScreen'))
+    .DayScreen;

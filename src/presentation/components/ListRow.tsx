@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-const ROW_LAYOUT = {
+export const ROW_LAYOUT = {
   flexDirection: 'row',
   alignItems: 'center',
   gap: 14,

@@ -1,0 +1,56 @@
+import { defineMessages } from '../defineMessages';
+
+export const dayMessages = defineMessages({
+  ru: {
+    contents: 'Содержание',
+    essentials: 'Главное',
+    services: 'Службы',
+    saints: 'Святые дня',
+    served: 'Совершается служба',
+    order: 'Порядок службы',
+    formatCustomaryColour: (colour: string) => `Обычно ${colour.toLowerCase()}`,
+    formatResurrectionGospel: (gospelNumber: number) => `Воскр. Евангелие ${gospelNumber}`,
+    liturgyTypes: {
+      basil: 'Литургия Василия Великого',
+      presanctified: 'Литургия Преждеосвященных Даров',
+      none: 'Литургии не положено',
+    },
+    formatMoreReadings: (readingCount: number) => `и ещё ${readingCount}`,
+    tonight: 'Сегодня вечером',
+    formatReturn: (date: string) => `Вернуться к ${date}`,
+    dismissLink: 'Скрыть',
+    source: 'Официальный источник',
+    computedNotice: 'Праздник, чтения и святые этого дня рассчитаны приложением.',
+    notYetPublished: 'Обычно их публикуют за один-два месяца.',
+    formatEditionRange: (firstDate: string, lastDate: string) =>
+      `Указания есть на дни с ${firstDate} по ${lastDate}.`,
+    formatOpenDate: (date: string) => `Открыть ${date}`,
+    showProvisionalOrder: 'Предварительный порядок по Типикону',
+  },
+  ro: {
+    contents: 'Cuprins',
+    essentials: 'Pe scurt',
+    services: 'Slujbe',
+    saints: 'Sfinții zilei',
+    served: 'Se cântă slujba',
+    order: 'Varianta rânduielii',
+    formatCustomaryColour: (colour) => `De obicei ${colour.toLowerCase()}`,
+    formatResurrectionGospel: (gospelNumber) => `Voscreasna ${gospelNumber}`,
+    liturgyTypes: {
+      basil: 'Liturghia Sfântului Vasile cel Mare',
+      presanctified: 'Liturghia Darurilor înainte sfințite',
+      none: 'Zi aliturgică',
+    },
+    formatMoreReadings: (readingCount) => `și încă ${readingCount}`,
+    tonight: 'În această seară',
+    formatReturn: (date) => `Înapoi la ${date}`,
+    dismissLink: 'Ascunde',
+    source: 'Sursa oficială',
+    computedNotice: 'Sărbătoarea, citirile și sfinții acestei zile sunt stabilite de aplicație.',
+    notYetPublished: 'De obicei se publică cu una sau două luni înainte.',
+    formatEditionRange: (firstDate, lastDate) =>
+      `Rânduiala este disponibilă de la ${firstDate} până la ${lastDate}.`,
+    formatOpenDate: (date) => `Deschide ${date}`,
+    showProvisionalOrder: 'Rânduială provizorie după Tipic',
+  },
+});

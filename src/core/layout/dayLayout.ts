@@ -1,0 +1,78 @@
+import { getMaxColumnWidth, MARGIN_COLUMN_WIDTH } from '../document/documentMetrics';
+import { SPACE } from '../theme/metrics';
+import { TEXT_STYLES } from '../theme/typography';
+import type { WindowLayout } from './windowLayout';
+
+export const CONTENTS_PANE_WIDTH = 176;
+/** From the preferred width a day's cell is a full touch target. */
+const CALENDAR_PANE_WIDTH = { min: 272, preferred: 320, max: 340 };
+const ESSENTIALS_PANE_WIDTH = 330;
+const MIN_TEXT_PANE_WIDTH = 310;
+const PHONE_WIDTH = 390;
+/** From this width the text pane has margin footnotes and a header of one row. */
+const WIDE_TEXT_PANE_WIDTH = 640;
+
+/**
+ * - `single`: essentials above the text
+ * - `sideBySide`: essentials | text
+ * - `sharedColumn`: calendar above contents | essentials above the text
+ * - `threePanes`: calendar | essentials above the text | contents
+ */
+type Arrangement = 'single' | 'sideBySide' | 'sharedColumn' | 'threePanes';
+
+/** Widths are in dp. */
+export interface DayLayout {
+  arrangement: Arrangement;
+  leftPaneWidth: number;
+  calendarGutter: number;
+  /** A contents list replaces the section chips. */
+  hasContents: boolean;
+  textPaneWidth: number;
+  isTextPaneWide: boolean;
+  /** The text column with its gutters, without the margin. */
+  columnWidth: number;
+  /** The distance from the text pane's left edge to the text column. */
+  columnLeft: number;
+}
+
+function chooseArrangement({ width, height, contentWidth }: WindowLayout): Arrangement {
+  const widthBesideCalendar = contentWidth - CALENDAR_PANE_WIDTH.min;
+  if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH + CONTENTS_PANE_WIDTH) return 'threePanes';
+  if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH) return 'sharedColumn';
+  if (width > height)
+    return contentWidth >= ESSENTIALS_PANE_WIDTH + MIN_TEXT_PANE_WIDTH ? 'sideBySide' : 'single';
+  return widthBesideCalendar >= MIN_TEXT_PANE_WIDTH ? 'sharedColumn' : 'single';
+}
+
+/** The calendar yields its width to margin footnotes, and to a text column that would be narrower than a phone. */
+function getLeftPaneWidth(arrangement: Arrangement, availableWidth: number): number {
+  if (arrangement === 'single') return 0;
+  if (arrangement === 'sideBySide') return ESSENTIALS_PANE_WIDTH;
+  const { min, preferred, max } = CALENDAR_PANE_WIDTH;
+  if (availableWidth - min >= WIDE_TEXT_PANE_WIDTH)
+    return Math.min(max, availableWidth - WIDE_TEXT_PANE_WIDTH);
+  return availableWidth - preferred >= PHONE_WIDTH ? preferred : min;
+}
+
+export function getDayLayout(windowLayout: WindowLayout, textScale: number): DayLayout {
+  const arrangement = windowLayout.hasRail ? chooseArrangement(windowLayout) : 'single';
+  const availableWidth = windowLayout.contentWidth - (arrangement === 'threePanes' ? CONTENTS_PANE_WIDTH : 0);
+  const leftPaneWidth = getLeftPaneWidth(arrangement, availableWidth);
+  const textPaneWidth = availableWidth - leftPaneWidth;
+  const isTextPaneWide = textPaneWidth >= WIDE_TEXT_PANE_WIDTH;
+  const widthBesideMargin = textPaneWidth - (isTextPaneWide ? MARGIN_COLUMN_WIDTH : 0);
+  const columnWidth = Math.min(
+    widthBesideMargin,
+    getMaxColumnWidth((TEXT_STYLES.reading.fontSize * textScale) / 100),
+  );
+  return {
+    arrangement,
+    leftPaneWidth,
+    calendarGutter: leftPaneWidth < CALENDAR_PANE_WIDTH.max ? SPACE.xs : SPACE.md,
+    hasContents: arrangement === 'sharedColumn' || arrangement === 'threePanes',
+    textPaneWidth,
+    isTextPaneWide,
+    columnWidth,
+    columnLeft: (widthBesideMargin - columnWidth) / 2,
+  };
+}

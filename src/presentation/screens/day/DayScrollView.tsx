@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IsoDate } from '../../../core/date/isoDate';
+import { hasInstructions } from '../../../core/day/hasInstructions';
+import type { OrderedDay } from '../../../core/day/orders';
+import type { DayLayout } from '../../../core/layout/dayLayout';
+import { SPACE } from '../../../core/theme/metrics';
+import { InstructionDocument } from '../../document/InstructionDocument';
+import { DayFooter } from './DayFooter';
+import type { PositionTracker } from './position/PositionTracker';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
+/** The WebView stays mounted on a day without a text, so that it loads its fonts only once. */
+const COLLAPSED_STYLE = { height: 0, overflow: 'hidden' } as const;
+
+interface DayScrollViewProps {
+  day: OrderedDay;
+  layout: DayLayout;
+  tracker: PositionTracker;
+  onFootnotePress: (footnoteId: string) => void;
+  onDayLinkPress: (date: IsoDate) => void;
+  /** What precedes the text. */
+  children: ReactNode;
+}
+
+export function DayScrollView({
+  day,
+  layout,
+  tracker,
+  onFootnotePress,
+  onDayLinkPress,
+  children,
+}: DayScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  const { attachScrollView } = tracker;
+  const hasText = hasInstructions(day);
+  const columnStyle = { width: layout.columnWidth, marginLeft: layout.columnLeft };
+  return (
+    <ScrollView
+      ref={attachScrollView}
+      testID="day-scroll-view"
+      // By default a tap on the iOS status bar, or Android's focusing of the WebView, would move the position.
+      scrollsToTop={false}
+      scrollsChildToFocus={false}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+        tracker.handleScroll(contentOffset.y, contentSize.height - layoutMeasurement.height)
+      }
+      onLayout={tracker.restoreOffset}
+      onContentSizeChange={tracker.restoreOffset}
+    >
+      <View
+        style={columnStyle}
+        onLayout={({ nativeEvent }) => tracker.setDocumentTop(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+      <View collapsable={false} aria-hidden={!hasText} style={hasText ? undefined : COLLAPSED_STYLE}>
+        <InstructionDocument
+          day={day}
+          hasMarginFootnotes={layout.isTextPaneWide}
+          onLayoutChange={tracker.setLayout}
+          onFootnotePress={onFootnotePress}
+          onDayLinkPress={onDayLinkPress}
+        />
+      </View>
+      <View style={columnStyle}>
+        <DayFooter day={day} />
+      </View>
+    </ScrollView>
+  );
+}

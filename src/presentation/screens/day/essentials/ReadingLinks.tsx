@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from 'tamagui';
+
+import type { Reading } from '../../../../core/day/dayEntry';
+import { dayMessages } from '../../../../core/i18n/messages/dayMessages';
+import { liturgyMessages } from '../../../../core/i18n/messages/liturgyMessages';
+import { readingsMessages } from '../../../../core/i18n/messages/readingsMessages';
+import { getReadingGroupId, groupReadings } from '../../../../core/scripture/readingGroups';
+import { SPACE } from '../../../../core/theme/metrics';
+import { AppText } from '../../../components/AppText';
+import { Divider } from '../../../components/surfaces';
+import { Touchable } from '../../../components/Touchable';
+import { useInterfaceScale } from '../../../hooks/useInterfaceScale';
+import { useMessages } from '../../../hooks/useMessages';
+
+/** A larger group lists its first reading and the number of the others. */
+const MAX_LISTED_COUNT = 3;
+const MIN_COLUMN_WIDTH = 92;
+
+function ReadingLink({ reading, title, detail }: { reading: Reading; title: string; detail: string | null }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      paddingVertical="$xxs"
+      onPress={() => navigation.navigate('Readings', { reading })}
+    >
+      <AppText variant="control" color="$accent">
+        {title}
+      </AppText>
+      {detail !== null && (
+        <AppText variant="caption" color="$secondaryText">
+          {detail}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+function GroupLinks({ readings }: { readings: readonly Reading[] }) {
+  const { formatMoreReadings } = useMessages(dayMessages);
+  const { formatPericope } = useMessages(readingsMessages);
+  const listedCount = readings.length > MAX_LISTED_COUNT ? 1 : readings.length;
+  const nextReading = readings[listedCount];
+  return (
+    <>
+      {readings.slice(0, listedCount).map((reading, index) => (
+        <ReadingLink
+          key={index}
+          reading={reading}
+          title={reading.ref}
+          detail={reading.pericopeNumber === null ? reading.label : formatPericope(reading.pericopeNumber)}
+        />
+      ))}
+      {nextReading && (
+        <ReadingLink
+          reading={nextReading}
+          title={formatMoreReadings(readings.length - listedCount)}
+          detail={null}
+        />
+      )}
+    </>
+  );
+}
+
+/** A column for each group of the Readings tab. */
+export function ReadingLinks({ readings }: { readings: readonly Reading[] }) {
+  const { services, readingKinds } = useMessages(liturgyMessages);
+  const minColumnWidth = MIN_COLUMN_WIDTH * useInterfaceScale();
+  const groupTitles = { ...services, ...readingKinds };
+  if (readings.length === 0) return null;
+  return (
+    <>
+      <Divider marginVertical="$xs" />
+      <XStack flexWrap="wrap" columnGap="$sm" rowGap="$xs" marginBottom={-SPACE.sm}>
+        {groupReadings(readings, getReadingGroupId).map((group) => (
+          <YStack key={group.id} flexBasis={minColumnWidth} flexGrow={1}>
+            <AppText variant="label" baseSize={11} letterSpacing={0.4} color="$secondaryText">
+              {groupTitles[group.id]}
+            </AppText>
+            <GroupLinks readings={group.readings} />
+          </YStack>
+        ))}
+      </XStack>
+    </>
+  );
+}
