@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import type { AppDependencies } from './core/dependencies/appDependencies';
 import { RootNavigator } from './navigation/RootNavigator';
+import { HomeScreenUpdater } from './presentation/components/HomeScreenUpdater';
 import { ScreenErrorBoundary } from './presentation/components/ScreenErrorBoundary';
 import { StorageProblemBanner } from './presentation/components/StorageProblemBanner';
 import { useAppLifecycle } from './presentation/hooks/useAppLifecycle';
@@ -33,6 +34,7 @@ function AppShell() {
         <RootNavigator />
       </BottomSheetModalProvider>
       <StorageProblemBanner />
+      <HomeScreenUpdater />
     </ScreenErrorBoundary>
   );
 }

@@ -7,6 +7,7 @@ import { InputDatePicker } from './InputDatePicker';
 import { interceptEscapeKey, windowKeyEvents } from './keyboard';
 import { localStorageFileStore } from './localStorageFileStore';
 import { createSimulatedFoldPosture } from './simulatedFoldPosture';
+import { createSimulatedLinks } from './simulatedLinks';
 
 /** A running clock that starts at the local time `startTime`, or at noon when it has only a date. */
 function createClock(startTime: string | null): () => Date {
@@ -48,6 +49,9 @@ export function createPreviewDependencies(parameters: URLSearchParams): AppDepen
     DocumentView: IframeDocumentView,
     foldPosture: createSimulatedFoldPosture(parameters.get('posture') === 'half'),
     keyEvents: windowKeyEvents,
+    widgetHost: { timelineDayCount: 1, showTimeline: () => undefined },
+    setShortcuts: () => undefined,
+    subscribeToLinks: createSimulatedLinks(parameters.get('link')),
     createUuid: () => crypto.randomUUID(),
     acquireWakeLock,
     interceptHardwareBack: interceptEscapeKey,

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -10,6 +10,7 @@ import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
 import * as screens from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
+import { useAppLinks } from './useAppLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -27,8 +28,16 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const edition = useSetting('edition');
   const isWelcomeDone = useSetting('welcomeDone');
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const openPendingLink = useAppLinks(navigationRef);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={openPendingLink}
+      onStateChange={openPendingLink}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {isWelcomeDone ? (
           <>
@@ -38,6 +47,11 @@ export function RootNavigator() {
               name="Lectern"
               getComponent={screens.loadLecternScreen}
               options={{ gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="Bedside"
+              getComponent={screens.loadBedsideScreen}
+              options={{ animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true }}
             />
             {edition === 'ru' && (
               <>

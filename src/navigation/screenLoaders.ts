@@ -88,3 +88,8 @@ export const loadPaschalionScreen = () =>
 export const loadDayScreen = () =>
   (require('../presentation/screens/day/DayScreen') as typeof import('../presentation/screens/day/DayScreen'))
     .DayScreen;
+
+export const loadBedsideScreen = () =>
+  (
+    require('../presentation/screens/bedside/BedsideScreen') as typeof import('../presentation/screens/bedside/BedsideScreen')
+  ).BedsideScreen;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Shortcut } from '../links/shortcuts';
 import type { ServerId } from '../settings/settings';
 import type { AssetReader } from './assetReader';
 import type { DatePickerProps } from './datePicker';
@@ -7,6 +8,7 @@ import type { DocumentViewProps } from './documentView';
 import type { FileStore } from './fileStore';
 import type { FoldPostureSource } from './foldPosture';
 import type { KeyEventSource } from './keyEvents';
+import type { WidgetHost } from './widgetHost';
 
 /** What the services need. Background tasks have these and no user interface. */
 export interface ServiceDependencies {
@@ -27,6 +29,10 @@ export interface AppDependencies extends ServiceDependencies {
   DocumentView: ComponentType<DocumentViewProps>;
   foldPosture: FoldPostureSource;
   keyEvents: KeyEventSource;
+  widgetHost: WidgetHost;
+  setShortcuts: (shortcuts: Shortcut[]) => void;
+  /** Reports once each link, widget or shortcut that opens the app, also at launch. Returns the function that unsubscribes. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
   createUuid: () => string;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;

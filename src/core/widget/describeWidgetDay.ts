@@ -1,0 +1,56 @@
+import { splitIsoDate } from '../date/isoDate';
+import type { IsoDate } from '../date/isoDate';
+import type { DayEntry, Reading } from '../day/dayEntry';
+import { formatDayAndMonth, formatWeekday } from '../i18n/formatDate';
+import { formatFast } from '../i18n/formatFast';
+import { dateMessages } from '../i18n/messages/dateMessages';
+import { liturgyMessages } from '../i18n/messages/liturgyMessages';
+import { isListedFeast } from '../month/monthFeasts';
+import { getReadingGroupId, groupReadings } from '../scripture/readingGroups';
+import type { Language } from '../settings/settings';
+import type { WidgetDay } from './widgetTimeline';
+
+/** Two lines of the medium widget. */
+const MAX_TITLE_LENGTH = 52;
+const MAX_GROUP_READING_COUNT = 2;
+
+/** The first Epistles and Gospels of the Liturgy; without a Liturgy, the first readings of each service. */
+function formatReadings(readings: readonly Reading[]): string {
+  const liturgyReadings = readings.filter(({ service }) => service === 'liturgy');
+  return groupReadings(liturgyReadings.length > 0 ? liturgyReadings : readings, getReadingGroupId)
+    .flatMap((group) => group.readings.slice(0, MAX_GROUP_READING_COUNT))
+    .map(({ ref }) => ref)
+    .join(' · ');
+}
+
+/** `day` is `today` or the day after it. */
+export function describeWidgetDay(day: DayEntry, today: IsoDate, language: Language): WidgetDay {
+  const messages = dateMessages[language];
+  const isRussianEdition = day.edition === 'ru';
+  const { month, day: dayOfMonth } = splitIsoDate(day.date);
+  const relativeDay = day.date === today ? messages.today : messages.tomorrow;
+  const civilLine = `${relativeDay} · ${formatDayAndMonth(day.date, language)}`;
+  const oldStyleDate = formatDayAndMonth(day.oldStyleDate, language);
+  const signPrefix = day.printedSign ? `${day.printedSign.symbol} ` : '';
+  const shortTitle = day.shortTitle ?? day.feastTitle;
+  const colourName = liturgyMessages[language].colours[day.colour];
+  const fastName = formatFast(day.fast, day.edition, language);
+  return {
+    relativeDay,
+    dateLine: isRussianEdition ? `${civilLine} / ${oldStyleDate}` : civilLine,
+    dayOfMonth: String(dayOfMonth),
+    month: messages.monthsInDate[month - 1] ?? '',
+    weekday: formatWeekday(day.date, language),
+    oldStyleLine: isRussianEdition
+      ? `${relativeDay} · ${messages.formatShortOldStyle(oldStyleDate)}`
+      : relativeDay,
+    title: signPrefix + (day.feastTitle.length <= MAX_TITLE_LENGTH ? day.feastTitle : shortTitle),
+    shortTitle: signPrefix + shortTitle,
+    feastSign: isRussianEdition && isListedFeast(day, day.edition) ? day.feastSign : 0,
+    colourName,
+    fast: day.fast,
+    fastName,
+    colourAndFast: `${colourName} · ${fastName.toLowerCase()}`,
+    readings: formatReadings(day.readings),
+  };
+}
