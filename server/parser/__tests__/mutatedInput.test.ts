@@ -164,7 +164,7 @@ describe('a mutated reply', () => {
   });
 });
 
-// At this size, an algorithm that is quadratic in the input exceeds the test timeout.
+// At this size, a step that is quadratic in the input hangs the test run.
 describe('a fragment repeated to 500,000 characters', () => {
   it.each([
     'а',

@@ -84,6 +84,11 @@ describe('order essentials', () => {
     expect(servedSaints.map(({ name }) => name)).toEqual(['Прп. Авива']);
   });
 
+  it('gives a clause without a rank that of the preceding clause', () => {
+    const lines = ['Порядок полиелейных служб мч. Вавилы (А) и прп. Авива (Б).', ...TWO_ORDERS];
+    expect(parseDayFixture(lines, { header }).orders?.B).toMatchObject({ label: 'Прп. Авиву', feastSign: 3 });
+  });
+
   it('names the rank of an Alleluia order', () => {
     const lines = ['Аллилуйная служба (мч. Вавилы) (Б) или служба с «Бог Господь» (А).', ...TWO_ORDERS];
     expect(parseDayFixture(lines, { header }).orders?.B.serviceRank).toBe('Аллилуйная служба');

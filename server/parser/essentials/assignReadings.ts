@@ -30,7 +30,7 @@ interface OrderEvidence {
 
 const READINGS_RUBRIC = /^(?:Прокимен, )?(?:Апостол|Евангелие)[ ,]/;
 const ORDINARY_READINGS_ONLY = /^Апостол и Евангелие (?:– )?дня\.?$/;
-const PERICOPE_NUMBER = /\d+(?=(?:–\d+)? зач\.)|(?<=зач\. )\d+/g;
+const PERICOPE_NUMBER = /\d{1,3}(?=(?:–\d{1,3})? зач\.)|(?<=зач\. )\d+/g;
 const MATINS_GOSPEL = /(?:^|\. )Евангелие /;
 /** The part of a note that says whose service it concerns. */
 const CONDITION_END = /,? (?:то |чита[ею]тся|на утрене чита)/;

@@ -41,10 +41,12 @@ export function buildSections(sections: SourceSection[], facts: DayFacts, feastS
   let servedOn: Section['servedOn'] = 'eve';
   return sections.map((section, index) => {
     const { kinds, paragraphs } = section;
+    const html = renderParagraphs(paragraphs);
+    if (kinds.length === 0) return { kinds, servedOn: 'day', html };
     if (servedOn === 'eve') {
       const customaryTime = index < morningIndex || kinds[0] === anticipatedKind ? 'eve' : 'day';
       servedOn = readStatedTime(section, facts) ?? customaryTime;
     }
-    return { kinds, servedOn, html: renderParagraphs(paragraphs) };
+    return { kinds, servedOn, html };
   });
 }

@@ -87,7 +87,7 @@ export function findServed(
 
   const computed = listServedCommemorations(facts)
     .filter(({ id }) => !served.has(id))
-    .map((commemoration) => ({ ...commemoration, mentionText: null }));
+    .map((item) => ({ ...(inHeader.find(({ id }) => id === item.id) ?? item), mentionText: null }));
   if (served.size === 0) {
     const declaredSign = mentions[0]?.feastSign ?? null;
     return computed.map((item, index) =>

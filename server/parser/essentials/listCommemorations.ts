@@ -36,10 +36,10 @@ const CYCLE_KINDS: CommemorationKind[] = [
 const CALENDAR_NOTICE = new RegExp(`^(?:${WEEKDAY_SOURCE}|(?:\\S+ )?седмица|глас \\d|заговенье)`, 'i');
 const HEADER_EVENT = /^(?:Собор|Предпразднство|Попразднство|Отдание|Навечерие|Воспоминание|Всех) /;
 const TRANSFER = /\([сc] \d+ [а-я]+\)/;
-const ANNOTATION = / ?\((?:[^()]*\d[^()]*|[IVX–]+|(?:служб|переходящ)[^()]*)\)/g;
-/** No day has a third as many; the limits bound the pairwise matching on a malformed reply. */
+const ANNOTATION = / ?\((?:[^()\d]*\d[^()]*|[IVX–]+|(?:служб|переходящ)[^()]*)\)/g;
+/** Far above any day of 2025; the limits bound the pairwise matching on a malformed reply. */
 const MAX_ITEM_COUNT = 120;
-const MAX_HEADER_LINE_LENGTH = 3000;
+const MAX_ITEM_LENGTH = 6000;
 
 function splitCalendarItems(lines: string[]): string[] {
   const items = lines.flatMap(splitCommemorations);
@@ -48,12 +48,15 @@ function splitCalendarItems(lines: string[]): string[] {
       `malformed calendar_text: ${items.length} commemorations, expected at most ${MAX_ITEM_COUNT}`,
     );
   }
+  if (items.some(({ length }) => length > MAX_ITEM_LENGTH)) {
+    throw new Error(`malformed calendar_text: a commemoration has over ${MAX_ITEM_LENGTH} characters`);
+  }
   return items;
 }
 
 function splitHeaderItems(lines: string[]): string[] {
   return lines
-    .flatMap((line) => splitCommemorations(line.slice(0, MAX_HEADER_LINE_LENGTH)))
+    .flatMap((line) => splitCommemorations(line.slice(0, MAX_ITEM_LENGTH)))
     .slice(0, MAX_ITEM_COUNT);
 }
 
@@ -128,7 +131,7 @@ function applyHeaderTitle(item: ListedCommemoration, itemText: string): ListedCo
   const title = createTitle(itemText);
   const hasShorterForm =
     (item.shortTitle ?? title).length < title.length && matchCommemoration(title, [item]);
-  return { ...item, title, shortTitle: hasShorterForm ? item.shortTitle : null };
+  return { ...item, printedName: itemText, title, shortTitle: hasShorterForm ? item.shortTitle : null };
 }
 
 /**

@@ -28,6 +28,7 @@ const MENTION_PADDING = /^(?:[ (]|в честь |с «Бог Господь[^»]
 const PARENTHESIS = / ?\(([^()]*)\)/g;
 const RELEVANT_REMARK = new RegExp(`^(?:служб[аы] |без |шестеричн|славословн|полиелейн|${TITLE_SOURCE})`);
 const TYPIKON_QUOTATION = /: «[^«»]*»/g;
+const ALTERNATIVE = /мо[жг][еу]т |по желанию|если |в храм(?:е|ах) |приводим/i;
 const OMISSION =
   /отменя[ею]тся|перенос[ия]тся|перенесен[аы]|опуска[ею]тся|не соверша|не по[ею]тся|на повечери/;
 
@@ -39,17 +40,18 @@ function findFeastSign(text: string): number | null {
   return RANK_STEMS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-/** Removes citations of the Typikon and what is said of services that are not sung. */
+/** Removes citations of the Typikon, services that are not sung, and alternatives to the main service. */
 function removeDigressions(declaration: string): string {
   const mainText = declaration
     .replace(PARENTHESIS, (text, remark: string) =>
       RELEVANT_REMARK.test(remark) && !OMISSION.test(remark) ? text : '',
     )
     .replace(TYPIKON_QUOTATION, '');
-  return splitSentences(mainText)
+  const clauses = splitSentences(mainText)
     .flatMap((sentence) => sentence.split('; '))
-    .filter((clause) => !OMISSION.test(clause))
-    .join('; ');
+    .filter((clause) => !OMISSION.test(clause));
+  const mainIndex = clauses.findIndex((clause) => SERVICE_PHRASE.test(clause));
+  return clauses.filter((clause, index) => index <= mainIndex || !ALTERNATIVE.test(clause)).join('; ');
 }
 
 /** True for the Lenten form of a weekday service in the minor fasts. */

@@ -5,10 +5,17 @@ import { LEADING_LETTER, ORDER_LETTERS } from './orders';
 import { matchOpening } from './serviceOpenings';
 
 const RANK_WORDING = /^(?!На )[^:«]{0,120}(?:служб[аы]|бдение)/i;
+const SHARED_WORDS = /(?:[а-я]{1,15} )?служб[аы]?/i;
 const DECLARED_LETTER = /\(([АБВГA])\)/;
 
 function parseOrderLetter(letter: string): OrderId {
   return ORDER_IDS.find((id) => ORDER_LETTERS[id] === letter) ?? 'A';
+}
+
+/** In «полиелейных служб свт. N (Б) и прп. M (В)», the second clause shares the first one's words. */
+function completeClause(clause: string, previousClause: string): string {
+  const sharedWords = /служб|бдени/i.test(clause) ? undefined : SHARED_WORDS.exec(previousClause)?.[0];
+  return sharedWords ? sharedWords + clause.replace(/^,?(?: и| или)?(?= )/, '') : clause;
 }
 
 /**
@@ -25,7 +32,8 @@ export function readDeclarations(body: Paragraph[]): Map<OrderId, string> {
     const parts = wording.split(DECLARED_LETTER);
     for (let index = 1; index < parts.length; index += 2) {
       const id = parseOrderLetter(parts[index] ?? '');
-      if (!declarations.has(id)) declarations.set(id, parts[index - 1] ?? '');
+      if (declarations.has(id)) continue;
+      declarations.set(id, completeClause(parts[index - 1] ?? '', [...declarations.values()].at(-1) ?? ''));
     }
   }
   return declarations;
