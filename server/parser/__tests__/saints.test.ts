@@ -61,6 +61,14 @@ describe('served saints', () => {
   });
 });
 
+describe('the title', () => {
+  it('starts with the eve of a feast although the rank paragraph names only the saint', () => {
+    const lines = ['Служба прмц. Евгении без знака.', ...SERVICE_LINES];
+    const day = parseDayFixture(lines, { date: '2026-01-06', header: 'Прмц. Евгении.' });
+    expect(day.feastTitle).toMatch(/^Навечерие Рождества/);
+  });
+});
+
 describe('the sign', () => {
   it.each([
     ['Служба мч. Вавилы не имеет праздничного знака.', 0],

@@ -22,6 +22,7 @@ describe('section openings', () => {
     ['Вечерня с Литургией Преждеосвященных Даров обычная.', 'vespers+liturgy'],
     ['Поутру совершается последование царских часов.', 'hours'],
     ['Затем совершается Литургия свт. Василия, которая начинается вечерней.', 'vespers+liturgy'],
+    ['На вечерне, с которой начинается Литургия, вход.', 'vespers+liturgy'],
     ['После благовеста приступают к <b>Литургии</b>.', 'liturgy'],
   ])('opens a section at «%s»', (line, expectedKinds) => {
     expect(parseKinds(['На повечерии канон.', line])).toEqual(['compline', expectedKinds]);

@@ -22,6 +22,7 @@ export interface DayCommemorations {
 /** The prefix of the id of a commemoration that the computed calendar lacks. */
 export const UNLINKED_ID_PREFIX = 'official-';
 
+const EVE_IDS = ['nativity-eve', 'theophany-eve'];
 const CYCLE_KINDS: CommemorationKind[] = [
   'feast',
   'forefeast',
@@ -84,8 +85,8 @@ export function createUnlinkedCommemoration(printedName: string, idSuffix: strin
 }
 
 /** These belong to the day itself, whichever saint is served. */
-export function isCycleCommemoration({ kind }: Commemoration): boolean {
-  return CYCLE_KINDS.includes(kind);
+export function isCycleCommemoration({ id, kind }: Commemoration): boolean {
+  return CYCLE_KINDS.includes(kind) || EVE_IDS.includes(id);
 }
 
 /** True for a notice, and for a further sentence of a feast's title, such as «Пасха». */

@@ -62,7 +62,8 @@ const MAX_OPENING_LENGTH = 300;
 const ANY_SERVICE_STEM = /вечер|полунощ|утрен|час|изобразит|литурги/i;
 const QUOTATION = /: «.*/;
 const NEGATION = /^[^.(]{0,80}(?: не (?:соверша|положен|полага|служит|бывает|присоедин)| нет\.)/;
-const VESPERAL_LITURGY = /начинается (?:великой )?вечерней/;
+const VESPERAL_LITURGY =
+  /начинается (?:великой )?вечерней|вечерн[еия].*(?:начинается Литургия|в соединении с Литургией)/;
 /** A Lenten weekday lists the kathismata of several services in one paragraph. */
 const FURTHER_KATHISMA_RUBRIC = new RegExp(`[.;] на ${SERVICE}(?= (?:– )?кафизм)`, 'gi');
 
@@ -87,7 +88,9 @@ export function matchOpening(wording: string): Opening | null {
 
     const furtherRubrics = wording.match(FURTHER_KATHISMA_RUBRIC) ?? [];
     const kinds = listNamedServices([match[1], ...furtherRubrics].join(' '));
-    if (kinds[0] === 'liturgy' && VESPERAL_LITURGY.test(sentence)) kinds.unshift('vespers');
+    if ((kinds[0] === 'vespers' || kinds[0] === 'liturgy') && VESPERAL_LITURGY.test(sentence)) {
+      return { kind: 'vespers', kinds: ['vespers', 'liturgy'], form };
+    }
     return kinds[0] ? { kind: kinds[0], kinds, form } : null;
   }
   return null;
