@@ -36,6 +36,7 @@ function TabItem({ name, isSelected, isInRail, width, onPress }: TabItemProps) {
   return (
     <Touchable
       role="tab"
+      label={tabs[name]}
       isSelected={isSelected}
       onPress={onPress}
       width={width}

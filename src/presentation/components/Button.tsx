@@ -21,6 +21,7 @@ export function Button({ title, icon, variant = 'primary', ...touchableProps }: 
   const { surface, color } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
+      label={title}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"
