@@ -1,4 +1,4 @@
-import type { CommemorationRecord } from '../calendar/russian/commemorationRecord';
+import type { CommemorationRecord } from '../calendar/commemorationRecord';
 import { loadAllCommemorations } from '../calendar/russian/loadCommemorations';
 import type { Person } from './person';
 

@@ -1,4 +1,4 @@
-import type { CommemorationRecord } from '../calendar/russian/commemorationRecord';
+import type { CommemorationRecord } from '../calendar/commemorationRecord';
 import { resolveCommemorationDay } from '../calendar/russian/menaion';
 import { getJulianDate } from '../date/dayNumber';
 import { formatIsoDate, parseIsoDate } from '../date/isoDate';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordIdSchema } from '../calendar/russian/commemorationRecord';
+import { recordIdSchema } from '../calendar/commemorationRecord';
 import { SANCTITY_TITLES } from './sanctity';
 import type { Sanctity } from './sanctity';
 

@@ -17,7 +17,7 @@ interface GroupedListProps<Item> {
 }
 
 /** In viewport heights. The default of 21 would render hundreds of rows after each keystroke. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 /** A virtualised list whose groups look like `RowGroup`. It has its own gutters. */
 export function GroupedList<Item>({ header, groups, getKey, renderRow, emptyState }: GroupedListProps<Item>) {

@@ -1,6 +1,6 @@
 import { XStack } from 'tamagui';
 
-import { isMovableRecord } from '../../../core/calendar/russian/menaion';
+import { isMovableRecord } from '../../../core/calendar/menaionRecords';
 import { getOldStyleDate } from '../../../core/date/isoDate';
 import { formatDayAndMonth, formatFullDate } from '../../../core/i18n/formatDate';
 import { dateMessages } from '../../../core/i18n/messages/dateMessages';

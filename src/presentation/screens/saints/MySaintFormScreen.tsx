@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { mySaintsMessages } from '../../../core/i18n/messages/mySaintsMessages';
@@ -65,7 +66,7 @@ export function MySaintFormScreen({ route: { params } }: ScreenProps<'MySaintFor
   const [isChangingSaint, setIsChangingSaint] = useState(false);
   const closeSearch = () => setIsChangingSaint(false);
   const isNewEntry = params.entryId === undefined;
-  useHardwareBack(isChangingSaint, closeSearch);
+  useHardwareBack(useIsFocused() && isChangingSaint, closeSearch);
 
   function selectSaint(person: Person) {
     form.updateDraft({ saintId: person.id });

@@ -7,8 +7,9 @@ import { TextField } from '../../components/TextField';
 /** A field whose text is looked up in the search index, which it builds before the first keystroke. */
 export function NameField(props: ComponentProps<typeof TextField>) {
   useEffect(() => {
-    const handle = requestIdleCallback(() => getSearchIndex());
-    return () => cancelIdleCallback(handle);
+    // The timer lets the screen appear first.
+    const timerId = setTimeout(getSearchIndex);
+    return () => clearTimeout(timerId);
   }, []);
 
   // Automatic correction would replace church names with civil ones.
