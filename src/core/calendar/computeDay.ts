@@ -8,9 +8,8 @@ import type { EditionCalendar } from './editionCalendar';
 const CALENDAR_LOADERS: Record<Edition, () => EditionCalendar> = {
   ru: () =>
     (require('./russian/russianCalendar') as typeof import('./russian/russianCalendar')).russianCalendar,
-  ro: () => {
-    throw new RangeError('edition "ro" has no calendar');
-  },
+  ro: () =>
+    (require('./romanian/romanianCalendar') as typeof import('./romanian/romanianCalendar')).romanianCalendar,
 };
 
 const loadedCalendars: Partial<Record<Edition, EditionCalendar>> = {};

@@ -36,7 +36,7 @@ const serviceKindSchema = z.enum(SERVICE_KINDS);
 const feastSignSchema = z.int().min(FEAST_SIGN.none).max(FEAST_SIGN.twelveGreat);
 
 /** A sign as the Romanian calendar prints it; its colour is independent of the symbol. */
-const printedSignSchema = z.object({
+export const printedSignSchema = z.object({
   symbol: z.enum(['(†)', '†)', '†']),
   colour: z.enum(['red', 'black', 'blue']),
 });

@@ -1,4 +1,4 @@
-import type { CommemorationRecord } from './commemorationRecord';
+import type { CommemorationRecord } from '../commemorationRecord';
 
 // Metro bundles only literal paths. Each file is evaluated on its first use.
 const MONTH_LOADERS = [

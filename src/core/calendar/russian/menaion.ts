@@ -1,54 +1,29 @@
-import { getWeekday, MONDAY, SUNDAY } from '../../date/dayNumber';
+import { SUNDAY } from '../../date/dayNumber';
 import type { DayNumber } from '../../date/dayNumber';
-import { OLD_STYLE, resolveMenaionDay } from '../calendarStyle';
-import { getRuleWeekday, listExactDateRules, resolveDateRule } from '../dateRule';
-import { getMeetingDay } from '../festalPeriod';
-import { groupByKey, listGroupItems } from '../groupByKey';
-import type { LiturgicalDate } from '../liturgicalDate';
-import type { CommemorationRecord } from './commemorationRecord';
+import { OLD_STYLE } from '../calendarStyle';
+import type { CommemorationRecord } from '../commemorationRecord';
+import { createRecordLister, resolveRecordDay } from '../menaionRecords';
+import type { EditionMenaion } from '../transfers';
 import { loadMonthCommemorations, loadMovableCommemorations } from './loadCommemorations';
 
-const MEETING_ID = '02-02-meeting';
-const KINSMEN_OF_THE_LORD_ID = 'iosif-david';
+export const listMenaionRecords = createRecordLister(loadMonthCommemorations, loadMovableCommemorations());
 
-const movableRecords = loadMovableCommemorations();
-const movableRecordSet = new Set(movableRecords);
-const movableRecordsByWeekday = groupByKey(movableRecords, ({ date }) => getRuleWeekday(date));
-/** By month: the records of that month and the movable ones, by date rule. */
-const recordIndexes: Partial<Record<number, Map<string, CommemorationRecord[]>>> = {};
+export const russianMenaion: EditionMenaion = {
+  listRecords: listMenaionRecords,
+  transfers: [
+    { id: '01-14-fathers-of-sinai-and-raithu', shift: -1, targetDay: '01-13' },
+    { id: '07-05-afanasiy-afonskiy', shift: 1, targetDay: '07-06' },
+    { id: '07-15-kirik-iulitta', shift: -1, targetDay: '07-14' },
+    { id: '08-23-lupp-solunskiy', shift: -1, targetDay: '08-22' },
+    { id: '09-21-kodrat', shift: 1, targetDay: '09-22' },
+    { id: '12-31-melaniya-rimlyanynya', shift: -1, targetDay: '12-30' },
+    // These give way to the Sunday of the New Martyrs.
+    { id: '01-25-grigoriy-bogoslov', shift: 1, targetDay: '01-26', weekday: SUNDAY },
+    { id: '01-27-ioann-zlatoust-relics', shift: -1, targetDay: '01-26', weekday: SUNDAY },
+  ],
+};
 
 /** The day on which the calendar lists `record` in an old-style `year`. */
-export function resolveCommemorationDay({ id, date }: CommemorationRecord, year: number): DayNumber {
-  if (id === MEETING_ID) return getMeetingDay(OLD_STYLE, year);
-  if (id === KINSMEN_OF_THE_LORD_ID) {
-    // When the Nativity is a Sunday, they are commemorated on Monday.
-    const dayAfterNativity = resolveMenaionDay(OLD_STYLE, year, '12-26');
-    if (getWeekday(dayAfterNativity) === MONDAY) return dayAfterNativity;
-  }
-  return resolveDateRule(date, year, OLD_STYLE);
-}
-
-export function isMovableRecord(record: CommemorationRecord): boolean {
-  return movableRecordSet.has(record);
-}
-
-function selectRecordsOfDay(records: CommemorationRecord[], date: LiturgicalDate): CommemorationRecord[] {
-  return records.filter((record) => resolveCommemorationDay(record, date.year) === date.dayNumber);
-}
-
-/** The saints, icons and feasts that the calendar lists on `date`, before any service is transferred. */
-export function listMenaionRecords(date: LiturgicalDate): CommemorationRecord[] {
-  const { month, menaionDay, weekday } = date;
-  const index = (recordIndexes[month] ??= groupByKey(
-    [...loadMonthCommemorations(month), ...movableRecords],
-    (record) => record.date,
-  ));
-  const exactRules = listExactDateRules(date);
-  // The two exceptions of `resolveCommemorationDay` can fall on a day that their rule does not name.
-  const exactRecords =
-    menaionDay === '02-01' || menaionDay === '02-02'
-      ? selectRecordsOfDay(listGroupItems(index, [...new Set(['02-02', ...exactRules])]), date)
-      : listGroupItems(index, exactRules);
-  const ruleWeekday = menaionDay === '12-26' ? SUNDAY : weekday;
-  return exactRecords.concat(selectRecordsOfDay(movableRecordsByWeekday.get(ruleWeekday) ?? [], date));
+export function resolveCommemorationDay(record: CommemorationRecord, year: number): DayNumber {
+  return resolveRecordDay(record, year, OLD_STYLE);
 }

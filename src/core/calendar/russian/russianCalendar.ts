@@ -2,48 +2,43 @@ import { parseIsoDate } from '../../date/isoDate';
 import type { IsoDate } from '../../date/isoDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
+import { buildDayFacts } from '../buildDayFacts';
 import { OLD_STYLE } from '../calendarStyle';
 import { getHighestFeastSign } from '../commemoration';
 import { listServedCommemorations } from '../dayFacts';
 import type { DayFacts } from '../dayFacts';
 import type { EditionCalendar } from '../editionCalendar';
+import { getFeastTitles } from '../feastTitle';
 import { getLiturgicalDate } from '../liturgicalDate';
-import { getLiturgyType } from '../liturgyType';
-import { getResurrectionGospel, getTone } from '../octoechos';
-import { getColourNote, getRussianColour } from './colour';
+import { MOVABLE_DAY } from '../movableDays';
+import { getServiceRank } from '../serviceRank';
+import { getVestmentColour } from '../vestmentColour';
 import { getFastRule } from './fasting';
-import { getFeastTitles } from './feastTitle';
-import { rankCommemorations } from './precedence';
+import { russianMenaion } from './menaion';
 import { listRussianReadings } from './readings';
-import { getRussianServiceRank } from './serviceRank';
+import { RANK_NAMES } from './rankNames';
 import { getTemporalDay } from './temporalCycle';
 import { getWeekTitle } from './weekTitle';
 
 const PASCHAL_RESURRECTION_GOSPELS = [1, 3, 4, 7, 8, 10];
+const PASCHAL_COLOUR = 'red';
+
+/** By days from Pascha. */
+const COLOUR_NOTES: Partial<Record<number, string>> = {
+  [MOVABLE_DAY.cheesefareSunday]: 'На вечерне после великого прокимна облачения меняют на чёрные.',
+  [MOVABLE_DAY.greatSaturday]: 'Чёрные облачения меняют на белые на Литургии, перед чтением Евангелия.',
+  [MOVABLE_DAY.pascha]: 'Полунощницу и начало утрени служат в белых облачениях.',
+};
 
 function computeDayFacts(isoDate: IsoDate): DayFacts {
-  const date = getLiturgicalDate(OLD_STYLE, parseIsoDate(isoDate));
-  const temporalDay = getTemporalDay(date);
-  const commemorations = rankCommemorations(date, temporalDay.commemorations);
-  const feastSign = getHighestFeastSign(commemorations.served);
-  const liturgyType = getLiturgyType(date, feastSign);
-  const resurrectionGospel =
-    feastSign === FEAST_SIGN.twelveGreat ? null : getResurrectionGospel(date, PASCHAL_RESURRECTION_GOSPELS);
-  return {
+  return buildDayFacts(isoDate, {
     edition: 'ru',
-    date: isoDate,
-    weekday: date.weekday,
-    menaionDate: { month: date.month, day: date.day },
-    paschaOffset: date.paschaOffset,
-    tone: getTone(date),
-    resurrectionGospel,
-    festalPeriod: temporalDay.festalPeriod,
-    specialDays: temporalDay.specialDays,
-    commemorations: commemorations.all,
-    servedIds: commemorations.served.map(({ id }) => id),
-    liturgyType,
-    readings: listRussianReadings(date, commemorations, { liturgyType, resurrectionGospel }),
-  };
+    style: OLD_STYLE,
+    menaion: russianMenaion,
+    paschalResurrectionGospels: PASCHAL_RESURRECTION_GOSPELS,
+    getTemporalDay,
+    listReadings: listRussianReadings,
+  });
 }
 
 function describeDay(facts: DayFacts): DayDescription {
@@ -53,7 +48,7 @@ function describeDay(facts: DayFacts): DayDescription {
   const principal = served[0] ?? commemorations[0];
   if (!principal) throw new RangeError(`facts.commemorations of ${facts.date} must not be empty`);
 
-  const { feastTitle, shortTitle } = getFeastTitles(principal, served);
+  const { feastTitle, shortTitle } = getFeastTitles(principal, served, '. ');
   const feastSign = getHighestFeastSign(served);
   const { fast, fastNote } = getFastRule(date, {
     servedSign: feastSign,
@@ -63,11 +58,11 @@ function describeDay(facts: DayFacts): DayDescription {
     weekTitle: getWeekTitle(date, specialDays, feastTitle),
     feastTitle,
     shortTitle,
-    serviceRank: getRussianServiceRank(facts, feastSign),
+    serviceRank: getServiceRank(facts, feastSign, RANK_NAMES),
     feastSign,
     printedSign: null,
-    colour: getRussianColour(facts, served),
-    colourNote: getColourNote(facts),
+    colour: getVestmentColour(facts, served, PASCHAL_COLOUR),
+    colourNote: COLOUR_NOTES[facts.paschaOffset] ?? null,
     fast,
     fastNote,
   };

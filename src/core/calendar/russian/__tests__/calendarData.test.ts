@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { listDates } from '../../../date/isoDate';
 import { FEAST_SIGN } from '../../../day/dayEntry';
 import { computeDayFacts } from '../../computeDay';
-import { commemorationRecordSchema } from '../commemorationRecord';
+import { commemorationRecordSchema } from '../../commemorationRecord';
 import temporalRecords from '../data/temporal.json';
 import { loadAllCommemorations } from '../loadCommemorations';
 import { PROPER_READINGS } from '../properReadings';

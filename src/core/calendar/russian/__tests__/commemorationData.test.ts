@@ -1,4 +1,4 @@
-import { commemorationRecordSchema } from '../commemorationRecord';
+import { commemorationRecordSchema } from '../../commemorationRecord';
 import { loadAllCommemorations, loadMonthCommemorations } from '../loadCommemorations';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];

@@ -1,27 +1,29 @@
-import { SUNDAY } from '../../date/dayNumber';
-import type { Weekday } from '../../date/dayNumber';
-import { FEAST_SIGN } from '../../day/dayEntry';
-import type { MenaionDay } from '../calendarStyle';
-import { shiftLiturgicalDate } from '../liturgicalDate';
-import type { LiturgicalDate } from '../liturgicalDate';
-import { MOVABLE_DAY } from '../movableDays';
+import { SUNDAY } from '../date/dayNumber';
+import type { Weekday } from '../date/dayNumber';
+import { FEAST_SIGN } from '../day/dayEntry';
+import type { MenaionDay } from './calendarStyle';
+import { shiftLiturgicalDate } from './liturgicalDate';
+import type { LiturgicalDate } from './liturgicalDate';
+import { MOVABLE_DAY } from './movableDays';
 import type { CommemorationRecord } from './commemorationRecord';
-import { isMovableRecord, listMenaionRecords } from './menaion';
+import { isMovableRecord } from './menaionRecords';
+import type { RecordLister } from './menaionRecords';
 
-const SAINT_TRYPHON_ID = '02-01-trifon-apameyskiy';
+const SAINT_TRYPHON_DAY = '02-01';
 
 /** The service of commemoration `id` moves by `shift` days, to `targetDay`: always, or from `weekday` only. */
-const MENAION_TRANSFERS: { id: string; shift: number; targetDay: MenaionDay; weekday?: Weekday }[] = [
-  { id: '01-14-fathers-of-sinai-and-raithu', shift: -1, targetDay: '01-13' },
-  { id: '07-05-afanasiy-afonskiy', shift: 1, targetDay: '07-06' },
-  { id: '07-15-kirik-iulitta', shift: -1, targetDay: '07-14' },
-  { id: '08-23-lupp-solunskiy', shift: -1, targetDay: '08-22' },
-  { id: '09-21-kodrat', shift: 1, targetDay: '09-22' },
-  { id: '12-31-melaniya-rimlyanynya', shift: -1, targetDay: '12-30' },
-  // These give way to the Sunday of the New Martyrs.
-  { id: '01-25-grigoriy-bogoslov', shift: 1, targetDay: '01-26', weekday: SUNDAY },
-  { id: '01-27-ioann-zlatoust-relics', shift: -1, targetDay: '01-26', weekday: SUNDAY },
-];
+interface MenaionTransfer {
+  id: string;
+  shift: number;
+  targetDay: MenaionDay;
+  weekday?: Weekday;
+}
+
+/** The commemorations of an edition, and the transfers that its Menaion prescribes. */
+export interface EditionMenaion {
+  listRecords: RecordLister;
+  transfers: MenaionTransfer[];
+}
 
 /** A polyeleos service, or one up to `maxFeastSign`, moves from any of `sourceDays` to `targetDay`. */
 interface MovableTransfer {
@@ -63,14 +65,18 @@ const MOVABLE_TRANSFERS = [
 ];
 
 /** By how many days the regular service of `record`, which is listed on `date`, moves; 0 when it stays. */
-export function getServiceShift(record: CommemorationRecord, date: LiturgicalDate): number {
+export function getServiceShift(
+  menaion: EditionMenaion,
+  record: CommemorationRecord,
+  date: LiturgicalDate,
+): number {
   if (!record.isRegular) return 0;
-  const menaionTransfer = MENAION_TRANSFERS.find(
+  const menaionTransfer = menaion.transfers.find(
     ({ id, weekday = date.weekday }) => id === record.id && weekday === date.weekday,
   );
   if (menaionTransfer) return menaionTransfer.shift;
   // St Tryphon is sung with the forefeast of the Meeting, which Meatfare Saturday moves to Friday.
-  if (record.id === SAINT_TRYPHON_ID && date.paschaOffset === MOVABLE_DAY.meatfareSaturday) return -1;
+  if (record.date === SAINT_TRYPHON_DAY && date.paschaOffset === MOVABLE_DAY.meatfareSaturday) return -1;
   if (record.feastSign < FEAST_SIGN.polyeleos || isMovableRecord(record)) return 0;
 
   const transfer = MOVABLE_TRANSFERS.find(({ sourceDays }) => sourceDays.includes(date.paschaOffset));
@@ -78,15 +84,17 @@ export function getServiceShift(record: CommemorationRecord, date: LiturgicalDat
 }
 
 /** The commemorations of other days whose service is sung on `date`. */
-export function listTransferredRecords(date: LiturgicalDate): CommemorationRecord[] {
+export function listTransferredRecords(menaion: EditionMenaion, date: LiturgicalDate): CommemorationRecord[] {
   const sourceDays =
     MOVABLE_TRANSFERS.find(({ targetDay }) => targetDay === date.paschaOffset)?.sourceDays ?? [];
   const shifts = sourceDays.map((sourceDay) => date.paschaOffset - sourceDay);
-  for (const { targetDay, shift } of MENAION_TRANSFERS) {
+  for (const { targetDay, shift } of menaion.transfers) {
     if (targetDay === date.menaionDay && !shifts.includes(shift)) shifts.push(shift);
   }
   return shifts.flatMap((shift) => {
     const sourceDate = shiftLiturgicalDate(date, -shift);
-    return listMenaionRecords(sourceDate).filter((record) => getServiceShift(record, sourceDate) === shift);
+    return menaion
+      .listRecords(sourceDate)
+      .filter((record) => getServiceShift(menaion, record, sourceDate) === shift);
   });
 }

@@ -1,5 +1,5 @@
-import type { DayEntry } from '../../day/dayEntry';
-import type { Commemoration } from '../commemoration';
+import type { DayEntry } from '../day/dayEntry';
+import type { Commemoration } from './commemoration';
 
 /** The second commemoration of a heading is abbreviated, and then omitted, to stay within this length. */
 const MAX_HEADING_LENGTH = 100;
@@ -8,6 +8,7 @@ const MAX_HEADING_LENGTH = 100;
 export function getFeastTitles(
   principal: Commemoration,
   served: Commemoration[],
+  separator: string,
 ): Pick<DayEntry, 'feastTitle' | 'shortTitle'> {
   const { title, shortTitle } = principal;
   const second = served.find(
@@ -17,6 +18,6 @@ export function getFeastTitles(
     (candidate) => candidate && title.length + candidate.length <= MAX_HEADING_LENGTH,
   );
   return secondTitle
-    ? { feastTitle: `${title}. ${secondTitle}`, shortTitle: shortTitle ?? title }
+    ? { feastTitle: title + separator + secondTitle, shortTitle: shortTitle ?? title }
     : { feastTitle: title, shortTitle };
 }

@@ -1,13 +1,14 @@
-import { SATURDAY, SUNDAY } from '../../date/dayNumber';
-import { FEAST_SIGN } from '../../day/dayEntry';
-import type { Commemoration } from '../commemoration';
-import { isInMovableRange } from '../liturgicalDate';
-import type { LiturgicalDate } from '../liturgicalDate';
-import { MOVABLE_DAY } from '../movableDays';
+import { SATURDAY, SUNDAY } from '../date/dayNumber';
+import { FEAST_SIGN } from '../day/dayEntry';
+import type { Commemoration } from './commemoration';
+import { isInMovableRange } from './liturgicalDate';
+import type { LiturgicalDate } from './liturgicalDate';
+import { MOVABLE_DAY } from './movableDays';
 import type { CommemorationRecord } from './commemorationRecord';
-import { isMovableRecord, listMenaionRecords } from './menaion';
+import { isMovableRecord } from './menaionRecords';
 import type { TemporalCommemoration } from './temporalCycle';
 import { getServiceShift, listTransferredRecords } from './transfers';
+import type { EditionMenaion } from './transfers';
 
 export interface RankedCommemorations {
   /** Every commemoration of the day, the served ones first. */
@@ -56,10 +57,9 @@ function isMinorMenaionSaint(commemoration: TemporalCommemoration | Commemoratio
 function listAdmittedRecords(
   date: LiturgicalDate,
   temporal: TemporalCommemoration[],
-  records: CommemorationRecord[],
+  remaining: CommemorationRecord[],
   transferred: CommemorationRecord[],
 ): CommemorationRecord[] {
-  const remaining = records.filter((record) => record.hasService && getServiceShift(record, date) === 0);
   const movableSaint = remaining.find(isRegularMovableRecord);
   const minFeastSign = Math.max(
     transferred.some(hasPolyeleos) ? FEAST_SIGN.polyeleos : FEAST_SIGN.none,
@@ -81,13 +81,17 @@ function listAdmittedRecords(
 
 /** Decides whose service is sung and whose readings are read on `date`. */
 export function rankCommemorations(
+  menaion: EditionMenaion,
   date: LiturgicalDate,
   temporal: TemporalCommemoration[],
 ): RankedCommemorations {
-  const records = listMenaionRecords(date);
-  const transferred = listTransferredRecords(date);
+  const records = menaion.listRecords(date);
+  const remaining = records.filter(
+    (record) => record.hasService && getServiceShift(menaion, record, date) === 0,
+  );
+  const transferred = listTransferredRecords(menaion, date);
   const isMemorialSaturday = date.weekday === SATURDAY && temporal.some(({ kind }) => kind === 'memorial');
-  const admitted = listAdmittedRecords(date, temporal, records, transferred).filter(
+  const admitted = listAdmittedRecords(date, temporal, remaining, transferred).filter(
     (record) => !(isMemorialSaturday && hasPolyeleos(record)),
   );
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { FEAST_SIGN } from '../../day/dayEntry';
-import { COMMEMORATION_KINDS, SUBJECTS } from '../commemoration';
-import { DATE_RULE_PATTERN } from '../dateRule';
+import { FEAST_SIGN, printedSignSchema } from '../day/dayEntry';
+import { COMMEMORATION_KINDS, SUBJECTS } from './commemoration';
+import { DATE_RULE_PATTERN } from './dateRule';
 
 export const recordIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 
-/** One line of `data/commemorations/`. Tests validate the files; the app imports the type only. */
+/** One line of an edition's `data/commemorations/`. Tests validate the files; the app imports the type only. */
 export const commemorationRecordSchema = z.strictObject({
   id: recordIdSchema,
   date: z.string().regex(DATE_RULE_PATTERN),
@@ -24,6 +24,9 @@ export const commemorationRecordSchema = z.strictObject({
   isRegular: z.literal(true).optional(),
   /** The higher rank that the official instructions recommend. */
   recommendedSign: z.enum(FEAST_SIGN).optional(),
+  printedSign: printedSignSchema.optional(),
+  /** The first year in which the published calendar is known to list it. */
+  firstYear: z.int().optional(),
 });
 
 export type CommemorationRecord = z.infer<typeof commemorationRecordSchema>;
