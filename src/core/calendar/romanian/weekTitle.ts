@@ -30,10 +30,10 @@ const FULL_SUNDAY_TITLES: Partial<Record<number | SpecialDayId, string>> = {
 /** What follows the number of a Sunday in parentheses: by commemoration id, or by number after Pentecost. */
 const SUNDAY_NAMES: Partial<Record<string | number, string>> = {
   'orthodoxy-sunday': 'a Ortodoxiei',
-  'grigorie-palama': 'a Sf. Ier. Grigorie Palama',
+  'gregory-palamas-sunday': 'a Sf. Ier. Grigorie Palama',
   'cross-sunday': 'a Sfintei Cruci',
-  'ioan-scararul': 'a Sf. Cuv. Ioan Scărarul',
-  'maria-egipteanca': 'a Sf. Cuv. Maria Egipteanca',
+  'john-climacus-sunday': 'a Sf. Cuv. Ioan Scărarul',
+  'mary-of-egypt-sunday': 'a Sf. Cuv. Maria Egipteanca',
   'palm-sunday': 'a Floriilor',
   'thomas-sunday': 'a Sf. Apostol Toma',
   'myrrh-bearers-sunday': 'a Mironosițelor',

@@ -1,5 +1,6 @@
 import { encode } from 'html-entities';
 
+import { formatFeminineOrdinal } from '../../../calendar/romanian/ordinals';
 import type { FixedSource, Hymn, HymnKind, Source } from '../../hymn';
 import { selectForm } from '../phraseBook';
 import type { SubjectForms } from '../phraseBook';
@@ -13,7 +14,7 @@ const SUBJECT_FORMS: SubjectForms = {
   theotokos: 'Maicii Domnului',
   angel: ['arhanghelului', 'arhanghelului', 'arhanghelilor', 'arhanghelilor'],
   forerunner: 'Înaintemergătorului',
-  prophet: ['proorocului', 'proorociței', 'proorocilor', 'proorocițelor'],
+  prophet: ['prorocului', 'prorociței', 'prorocilor', 'prorocițelor'],
   apostle: ['apostolului', 'sfintei', 'apostolilor', 'sfintelor'],
   equalToApostles: [
     'sfântului întocmai cu apostolii',
@@ -113,15 +114,11 @@ export function nameWithArticle(article: Article, source: Source): string {
   return isBook(source) ? nameRomanianSource(source) : `${article} ${nameRomanianSource(source)}`;
 }
 
-export function formatFeminineOrdinal(number: number): string {
-  return number === 1 ? 'întâi' : `a ${number}-a`;
-}
-
 function nameTheotokion(name: string, source: Source | undefined, precedingKind?: HymnKind): string {
   const article = precedingKind === 'troparion' ? 'al' : 'a';
-  const book = source && isBook(source) ? ` ${nameRomanianSource(source)}` : '';
-  const series = source === 'resurrection' ? ` (${nameWithArticle(article, source)})` : '';
-  return `${article} ${name.replace(' și a ', ` și ${article} `)}${book}${series}`;
+  const origin =
+    source && (isBook(source) || source === 'resurrection') ? ` ${nameRomanianSource(source)}` : '';
+  return `${article} ${name.replace(' și a ', ` și ${article} `)}${origin}`;
 }
 
 export function nameRomanianHymn(

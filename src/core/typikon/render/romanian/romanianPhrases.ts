@@ -1,3 +1,4 @@
+import { formatFeminineOrdinal } from '../../../calendar/romanian/ordinals';
 import type { Weekday } from '../../../date/dayNumber';
 import type { Dedication } from '../../../settings/settings';
 import type { Source } from '../../hymn';
@@ -6,12 +7,7 @@ import type { BeatitudesGroup, Canon, ServiceId, SourceListId } from '../../serv
 import { joinList } from '../phraseBook';
 import type { PhraseBook } from '../phraseBook';
 import { ROMANIAN_INCIPITS } from './romanianIncipits';
-import {
-  formatFeminineOrdinal,
-  nameRomanianHymn,
-  nameRomanianSource,
-  nameWithArticle,
-} from './romanianNames';
+import { nameRomanianHymn, nameRomanianSource, nameWithArticle } from './romanianNames';
 import { ROMANIAN_RUBRICS } from './romanianRubrics';
 
 const STICHERA_SLOTS: Record<SticheraSlot, string> = {
@@ -68,7 +64,7 @@ const RANK_NAMES = [
   'cu Doxologie mare',
   'cu polieleu',
   'cu priveghere',
-  'de sărbătoare mare, cu priveghere',
+  'de praznic mare, cu priveghere',
   'de praznic împărătesc',
 ];
 
@@ -96,7 +92,7 @@ function formatTone(tone: number): string {
 }
 
 function formatCanon({ source, number, tone, hasIrmos, count }: Canon): string {
-  const ordinal = number === 1 ? 'întâiul ' : 'al doilea ';
+  const ordinal = number === 1 ? 'cel dintâi ' : 'cel de-al doilea ';
   return `${number ? ordinal : ''}${nameWithArticle('al', source)}${hasIrmos ? ', cu irmosul,' : ''} pe ${count}${tone ? ` (${formatTone(tone)})` : ''}`;
 }
 
