@@ -175,5 +175,16 @@ test('generated text is labelled on later pages too', async ({ app, page }) => {
   await lectern.open();
   await lectern.turnPage();
 
-  await expect(page.getByText('Составлено программой, не официальный текст')).toBeVisible();
+  await expect(
+    page.getByText('Составлено программой, не официальный текст').filter({ visible: true }),
+  ).toBeVisible();
+});
+
+test('a provisional order is labelled as such', async ({ app, page }) => {
+  await app.launch();
+  await page.getByRole('button', { name: 'предварительный порядок' }).click();
+  await lectern.open();
+
+  const notice = page.getByText('Предварительный порядок, не официальный текст');
+  await expect(notice.filter({ visible: true })).toBeVisible();
 });

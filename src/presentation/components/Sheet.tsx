@@ -15,6 +15,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const MAX_HEIGHT_FRACTION = 0.85;
+/** A larger title does not fit beside three buttons in a 320 dp window. */
+const MAX_TITLE_SCALE_WITH_ACTIONS = 1.1;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
@@ -90,7 +92,13 @@ function SheetContent({ title, leading, actions, onClose, children }: Omit<Sheet
     >
       <XStack alignItems="center" gap="$sm">
         {leading}
-        <AppText variant="heading" role="heading" flex={1} paddingLeft="$xxs">
+        <AppText
+          variant="heading"
+          role="heading"
+          flex={1}
+          paddingLeft="$xxs"
+          maxScale={actions ? MAX_TITLE_SCALE_WITH_ACTIONS : undefined}
+        >
           {title}
         </AppText>
         {actions}

@@ -1,4 +1,6 @@
+import { applyOrder } from '../../day/orders';
 import { DEDICATIONS } from '../../settings/settings';
+import { generateDay } from '../../typikon/generateDay';
 import { classifyParagraph } from '../dedicationEmphasis';
 
 /** For a church of the Lord, of the Theotokos and of a saint. */
@@ -49,5 +51,19 @@ it.each(['На литии стихира храма.', 'По входе – тр
   'leaves the general instruction «%s» as it is',
   (text) => {
     expect(classifyInEachChurch(text)).toBe('normal normal normal');
+  },
+);
+
+it.each(['ru', 'ro'] as const)(
+  'finds a branch for each dedication in a generated day of edition %s',
+  (edition) => {
+    const day = generateDay(edition, '2026-11-10');
+    const paragraphs = (day ? applyOrder(day, null).sections : []).flatMap(({ html }) =>
+      html.split('</p>').map((paragraph) => paragraph.replace(/<[^>]*>/g, '')),
+    );
+    const emphasisedDedications = DEDICATIONS.filter((dedication) =>
+      paragraphs.some((text) => classifyParagraph(text, dedication) === 'emphasised'),
+    );
+    expect(emphasisedDedications).toEqual(['lord', 'theotokos', 'saint']);
   },
 );

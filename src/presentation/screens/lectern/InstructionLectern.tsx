@@ -5,21 +5,17 @@ import { getReadingPositionKey } from '../../../core/day/readingPosition';
 import { buildInstructionContent } from '../../../core/document/buildInstructionContent';
 import { getInstructionPositionId } from '../../../core/document/positionId';
 import { formatDayAndMonth } from '../../../core/i18n/formatDate';
-import { commonMessages } from '../../../core/i18n/messages/commonMessages';
 import { lecternMessages } from '../../../core/i18n/messages/lecternMessages';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FootnoteSheet } from '../../document/FootnoteSheet';
 import { openLink } from '../../document/openLink';
 import { useDisplayedDay } from '../../hooks/useDisplayedDay';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useMessages } from '../../hooks/useMessages';
 import { useSetting } from '../../hooks/useSetting';
 import { showDate } from '../../store/dayThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { MissingInstructions } from '../day/MissingInstructions';
 import { Lectern } from './Lectern';
 import type { LecternText } from './lecternText';
-import { LoadingIndicator } from './LoadingIndicator';
 
 function useInstructionText(): LecternText {
   const { day, status } = useDisplayedDay();
@@ -37,19 +33,6 @@ function useInstructionText(): LecternText {
       orderId: day.orderId,
     };
   }, [day, status, language]);
-}
-
-function MissingInstructions() {
-  const { status, retry } = useDisplayedDay();
-  const messages = useMessages(lecternMessages);
-  const retryTitle = useMessages(commonMessages).retry;
-  if (status === 'loading') return <LoadingIndicator />;
-  if (status === 'unpublished') return <EmptyState icon="calendar-times" title={messages.unpublishedTitle} />;
-  return (
-    <EmptyState icon="cloud-download-alt" title={messages.offlineTitle} detail={messages.offlineDetail}>
-      <Button title={retryTitle} onPress={retry} />
-    </EmptyState>
-  );
 }
 
 /** The displayed day's instructions. A link opens the other day in the lectern, and Back returns. */

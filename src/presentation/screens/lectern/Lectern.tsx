@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
@@ -96,7 +97,9 @@ export function Lectern({ text, emptyState, hasOpenSheet = false, onLinkPress, o
             onInput={handleInput}
           />
         ) : (
-          emptyState
+          <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+            {emptyState}
+          </ScrollView>
         )}
       </YStack>
       {split && header}
