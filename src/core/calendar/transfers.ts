@@ -23,6 +23,7 @@ interface MenaionTransfer {
 export interface EditionMenaion {
   listRecords: RecordLister;
   transfers: MenaionTransfer[];
+  movableTransfers: MovableTransfer[];
 }
 
 /** A polyeleos service, or one up to `maxFeastSign`, moves from any of `sourceDays` to `targetDay`. */
@@ -32,7 +33,7 @@ interface MovableTransfer {
   maxFeastSign: number;
 }
 
-function createTransfer(
+export function createTransfer(
   sourceDays: number[],
   targetDay: number,
   maxFeastSign: number = FEAST_SIGN.vigil,
@@ -40,28 +41,19 @@ function createTransfer(
   return { sourceDays, targetDay, maxFeastSign };
 }
 
-const { cleanMonday, crossSunday, greatCanonThursday, akathistSaturday, trinitySaturday } = MOVABLE_DAY;
+const { cleanMonday } = MOVABLE_DAY;
 
-/** The Markov chapters of the Typikon for 30 January, 24 February, 9 March, 23 April and 25 May. */
-const MOVABLE_TRANSFERS = [
-  createTransfer([MOVABLE_DAY.meatfareSaturday], MOVABLE_DAY.meatfareSaturday - 1),
-  createTransfer([MOVABLE_DAY.cheesefareWednesday], MOVABLE_DAY.cheesefareWednesday - 1),
-  createTransfer([MOVABLE_DAY.cheesefareFriday], MOVABLE_DAY.cheesefareFriday - 1),
+/** Both editions move a service out of the first week of Lent and out of the last days before Pascha. */
+export const COMMON_MOVABLE_TRANSFERS = [
   createTransfer([cleanMonday], MOVABLE_DAY.cheesefareSunday),
   createTransfer(
     [cleanMonday + 1, cleanMonday + 2, cleanMonday + 3, cleanMonday + 4],
     MOVABLE_DAY.theodoreSaturday,
   ),
-  createTransfer([crossSunday + 3], crossSunday + 2),
-  createTransfer([greatCanonThursday], greatCanonThursday - 2),
-  createTransfer([akathistSaturday], akathistSaturday + 1),
   createTransfer(
     [MOVABLE_DAY.greatFriday, MOVABLE_DAY.greatSaturday, MOVABLE_DAY.pascha],
     MOVABLE_DAY.pascha + 1,
   ),
-  createTransfer([trinitySaturday, MOVABLE_DAY.pentecost], trinitySaturday - 2),
-  createTransfer([MOVABLE_DAY.holySpiritMonday], MOVABLE_DAY.holySpiritMonday + 1, FEAST_SIGN.polyeleos),
-  createTransfer([MOVABLE_DAY.allSaintsSunday], MOVABLE_DAY.allSaintsSunday - 2, FEAST_SIGN.polyeleos),
 ];
 
 /** By how many days the regular service of `record`, which is listed on `date`, moves; 0 when it stays. */
@@ -79,14 +71,14 @@ export function getServiceShift(
   if (record.date === SAINT_TRYPHON_DAY && date.paschaOffset === MOVABLE_DAY.meatfareSaturday) return -1;
   if (record.feastSign < FEAST_SIGN.polyeleos || isMovableRecord(record)) return 0;
 
-  const transfer = MOVABLE_TRANSFERS.find(({ sourceDays }) => sourceDays.includes(date.paschaOffset));
+  const transfer = menaion.movableTransfers.find(({ sourceDays }) => sourceDays.includes(date.paschaOffset));
   return transfer && record.feastSign <= transfer.maxFeastSign ? transfer.targetDay - date.paschaOffset : 0;
 }
 
 /** The commemorations of other days whose service is sung on `date`. */
 export function listTransferredRecords(menaion: EditionMenaion, date: LiturgicalDate): CommemorationRecord[] {
   const sourceDays =
-    MOVABLE_TRANSFERS.find(({ targetDay }) => targetDay === date.paschaOffset)?.sourceDays ?? [];
+    menaion.movableTransfers.find(({ targetDay }) => targetDay === date.paschaOffset)?.sourceDays ?? [];
   const shifts = sourceDays.map((sourceDay) => date.paschaOffset - sourceDay);
   for (const { targetDay, shift } of menaion.transfers) {
     if (targetDay === date.menaionDay && !shifts.includes(shift)) shifts.push(shift);

@@ -3,6 +3,7 @@ import { getHighestFeastSign } from '../commemoration';
 import type { CommemorationRecord } from '../commemorationRecord';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { createRecordLister, isMovableRecord } from '../menaionRecords';
+import { COMMON_MOVABLE_TRANSFERS } from '../transfers';
 import type { EditionMenaion } from '../transfers';
 import movableRecords from './data/commemorations/movable.json';
 
@@ -56,4 +57,8 @@ function listRecords(date: LiturgicalDate): CommemorationRecord[] {
   );
 }
 
-export const romanianMenaion: EditionMenaion = { listRecords, transfers: [] };
+export const romanianMenaion: EditionMenaion = {
+  listRecords,
+  transfers: [],
+  movableTransfers: COMMON_MOVABLE_TRANSFERS,
+};

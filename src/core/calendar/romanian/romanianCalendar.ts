@@ -2,6 +2,7 @@ import { SUNDAY } from '../../date/dayNumber';
 import { parseIsoDate } from '../../date/isoDate';
 import type { IsoDate } from '../../date/isoDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
+import type { PrintedSign } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
 import { buildDayFacts } from '../buildDayFacts';
 import { NEW_STYLE } from '../calendarStyle';
@@ -23,6 +24,7 @@ import { getWeekTitle } from './weekTitle';
 
 const PASCHAL_RESURRECTION_GOSPELS = [1, 4, 5, 7, 8, 10];
 const PASCHAL_COLOUR = 'white';
+const SYMBOLS_BY_RANK: PrintedSign['symbol'][] = ['(†)', '†)', '†'];
 
 const RANK_NAMES: RankNames = {
   signs: {
@@ -63,18 +65,23 @@ function computeDayFacts(isoDate: IsoDate): DayFacts {
     : facts;
 }
 
-/** The calendar names a day after its saints, not after the forefeast or afterfeast in which it falls. */
-function isInHeading({ kind, printedSign }: Commemoration): boolean {
-  return Boolean(printedSign) || (kind !== 'forefeast' && kind !== 'afterfeast');
+/**
+ * The day's sign stands before the heading, so the commemoration with the highest printed sign is named first.
+ * A day without a sign is named after its saints, not after the forefeast or afterfeast in which it falls.
+ */
+function findHeadingCommemoration(served: Commemoration[]): Commemoration | undefined {
+  const signed = SYMBOLS_BY_RANK.map((symbol) =>
+    served.find(({ printedSign }) => printedSign?.symbol === symbol),
+  );
+  return signed.find(Boolean) ?? served.find(({ kind }) => kind !== 'forefeast' && kind !== 'afterfeast');
 }
 
 function describeDay(facts: DayFacts): DayDescription {
   const date = getLiturgicalDate(NEW_STYLE, parseIsoDate(facts.date));
   const served = listServedCommemorations(facts);
   const feastSign = getHighestFeastSign(served);
-  // The day's sign stands before the heading, so the commemoration that has the sign is named first.
-  const principal =
-    served.find(({ printedSign }) => printedSign) ?? served.find(isInHeading) ?? facts.commemorations[0];
+  const highestRanked = served.filter((commemoration) => commemoration.feastSign === feastSign);
+  const principal = findHeadingCommemoration(served) ?? facts.commemorations[0];
   if (!principal) throw new RangeError(`facts.commemorations of ${facts.date} must not be empty`);
 
   return {
@@ -83,7 +90,7 @@ function describeDay(facts: DayFacts): DayDescription {
     serviceRank: getServiceRank(facts, feastSign, RANK_NAMES),
     feastSign,
     printedSign: principal.printedSign ?? null,
-    colour: getVestmentColour(facts, served, PASCHAL_COLOUR),
+    colour: getVestmentColour(facts, highestRanked, PASCHAL_COLOUR),
     colourNote: null,
     ...getFastRule(date, facts),
   };
