@@ -57,9 +57,9 @@ export const aboutMessages = defineMessages({
         'O cerere către server conține numai ediția și data. Setările și „Sfinții mei” rămân pe dispozitiv.',
     },
     sources: [
-      { title: 'Îndrumările liturgice rusești', summary: '© Editura Patriarhiei Moscovei, patriarchia.ru' },
+      { title: 'Îndrumările tipiconale rusești', summary: '© Editura Patriarhiei Moscovei, patriarchia.ru' },
       {
-        title: 'Calendarul rus și onomasticile',
+        title: 'Calendarul rusesc și onomasticile',
         summary:
           'Date: patriarchia.ru, calendar.rop.ru, pravoslavie.ru, azbyka.ru, bg-calendar (GPL-2.0), Ponomar Project (GPL-3.0)',
       },

@@ -19,7 +19,7 @@ export const appearanceMessages = defineMessages({
     themes: {
       light: { title: 'Luminoasă', summary: 'Pentru lumina zilei' },
       dark: { title: 'Întunecată', summary: 'Pentru seară' },
-      church: { title: 'De biserică', summary: 'Caldă și discretă, nu orbește la slujbă' },
+      church: { title: 'De biserică', summary: 'Caldă și discretă, pentru timpul slujbei' },
     },
     previewLabel: 'Așa arată textul',
     previewText: 'Rânduiala, citirile și notele vor avea această mărime.',

@@ -18,7 +18,7 @@ export const fastSeasonMessages = defineMessages<Record<FastSeasonId, string>>({
     apostlesFast: 'Postul Sfinților Apostoli',
     dormitionFast: 'Postul Adormirii',
     nativityFast: 'Postul Crăciunului',
-    christmastide: 'Zilele Crăciunului',
+    christmastide: 'De la Crăciun la Bobotează',
     publicanWeek: 'Săptămâna Vameșului și a Fariseului',
     cheesefareWeek: 'Săptămâna Brânzei',
     brightWeek: 'Săptămâna Luminată',

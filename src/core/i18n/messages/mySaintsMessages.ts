@@ -63,7 +63,7 @@ export const mySaintsMessages = defineMessages({
     patronSaint: 'Sfântul ocrotitor',
     label: 'Al cui este sfântul',
     labelExample: 'De exemplu, finul Mihai',
-    relation: 'Ce vă este',
+    relation: 'Legătura cu dumneavoastră',
     relations: { family: 'Membru al familiei', godchild: 'Fin sau fină', self: 'Sunt eu' },
     shortRelations: { family: 'Familie', godchild: 'Fini', self: 'Onomastica mea' },
     save: 'Salvează',

@@ -54,7 +54,7 @@ export const paschalionMessages = defineMessages({
     movableFeasts: 'Sărbători cu dată schimbătoare',
     fasts: 'Posturi',
     fastFreePeriods: 'Perioade cu harți',
-    memorialDays: 'Zile de pomenire a morților',
+    memorialDays: 'Pomenirea celor adormiți',
     dayNames: {
       publicanSunday: 'Duminica Vameșului și a Fariseului',
       prodigalSunday: 'Duminica Fiului risipitor',

@@ -17,7 +17,7 @@ export const toolsMessages = defineMessages({
     saints: { title: 'Sfinți', summary: 'După nume și dată' },
     paschalion: 'Pascalia',
     formatNextPascha: (date) => `Paștile — ${date}`,
-    mySaints: { title: 'Sfinții mei', summary: 'Pentru sine, familie și fini' },
+    mySaints: { title: 'Sfinții mei', summary: 'Ai familiei și ai finilor' },
     nameDays: { title: 'Onomastici', summary: 'După nume și ziua nașterii' },
     baptismalName: { title: 'Nume de botez', summary: 'După ziua nașterii' },
     bedside: { title: 'Ecran de noapte', summary: 'Ceasul și ziua care vine' },
