@@ -70,7 +70,15 @@ function TabItem({ name, isSelected, isInRail, width, onPress }: TabItemProps) {
 /** Bottom tabs in a narrow window, a rail in a wide one. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { hasRail, width } = useWindowLayout();
-  const railStyle = { borderRightWidth: 1, paddingTop: insets.top + SPACE.gutter, gap: SPACE.sm };
+  const railStyle = {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: 1,
+    paddingTop: insets.top + SPACE.gutter,
+    gap: SPACE.sm,
+  } as const;
   const barStyle = { borderTopWidth: 1, flexDirection: 'row' } as const;
 
   function pressTab(route: (typeof state.routes)[number]) {
