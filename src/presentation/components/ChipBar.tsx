@@ -12,22 +12,24 @@ interface ChipBarProps {
   label: string;
   titles: readonly string[];
   selectedIndex: number | null;
+  /** The number of consecutive chips that are selected, from `selectedIndex`. */
+  selectedCount?: number;
   onSelect: (index: number) => void;
 }
 
+function scrollToChip(scrollView: ScrollViewInstance | null, chipOffset: number, animated: boolean): void {
+  scrollView?.scrollTo({ x: Math.max(0, chipOffset - SIZE.touchTarget), animated });
+}
+
 /** A full-width row of chips that scrolls sideways and keeps the selected one in view. It has its own gutters. */
-export function ChipBar({ label, titles, selectedIndex, onSelect }: ChipBarProps) {
+export function ChipBar({ label, titles, selectedIndex, selectedCount = 1, onSelect }: ChipBarProps) {
   const { playSelectionHaptic } = useDependencies();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const chipOffsets = useRef<number[]>([]);
 
   useEffect(() => {
-    const chipOffset = chipOffsets.current[selectedIndex ?? 0] ?? 0;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, chipOffset - SIZE.touchTarget),
-      animated: !isMotionReduced,
-    });
+    scrollToChip(scrollViewRef.current, chipOffsets.current[selectedIndex ?? 0] ?? 0, !isMotionReduced);
   }, [selectedIndex, isMotionReduced]);
 
   return (
@@ -46,9 +48,13 @@ export function ChipBar({ label, titles, selectedIndex, onSelect }: ChipBarProps
           role="tab"
           title={title}
           flexGrow={1}
-          isSelected={index === selectedIndex}
+          isSelected={
+            selectedIndex !== null && index >= selectedIndex && index < selectedIndex + selectedCount
+          }
           onLayout={(event) => {
-            chipOffsets.current[index] = event.nativeEvent.layout.x;
+            const { x } = event.nativeEvent.layout;
+            chipOffsets.current[index] = x;
+            if (index === selectedIndex) scrollToChip(scrollViewRef.current, x, false);
           }}
           onPress={() => {
             playSelectionHaptic();

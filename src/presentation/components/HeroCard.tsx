@@ -9,9 +9,10 @@ const CIRCLE_OFFSET = -42;
 /** The main card of a screen, marked with the liturgical colour by a stripe and a corner circle. */
 export function HeroCard({ children, ...cardProps }: YStackProps) {
   return (
-    <Card paddingTop="$lg" gap="$sm" {...cardProps}>
+    <Card paddingTop="$lg" gap="$sm" zIndex={0} {...cardProps}>
       <View
         position="absolute"
+        zIndex={-1}
         top={CIRCLE_OFFSET}
         right={CIRCLE_OFFSET}
         width={CIRCLE_SIZE}
