@@ -25,7 +25,7 @@ export interface ScrollGeometry {
 type ScrollPosition = Pick<ReadingPosition, 'anchor' | 'section' | 'scrollOffset'>;
 
 export const TOP_TARGET: ScrollTarget = { kind: 'essentials', offset: 0 };
-const DEFAULT_GAP = 8;
+const DEFAULT_GAP = 10;
 
 export function getPartTarget(part: DayPart): ScrollTarget {
   return typeof part === 'number' ? { kind: 'section', sectionIndex: part } : { kind: part, offset: 0 };
@@ -41,7 +41,7 @@ export function getTargetPart(target: ScrollTarget, layout: DocumentLayout | nul
 
 export function getTargetAtOffset(offset: number, { documentTop, layout }: ScrollGeometry): ScrollTarget {
   const documentOffset = offset - documentTop;
-  if (!layout || documentOffset < -DEFAULT_GAP) return { kind: 'essentials', offset };
+  if (!layout || offset === 0 || documentOffset < -DEFAULT_GAP) return { kind: 'essentials', offset };
   if (documentOffset >= layout.height) return { kind: 'saints', offset: documentOffset - layout.height };
   const anchor = getAnchorAtOffset(layout, documentOffset);
   return { kind: 'anchor', anchor, gap: getAnchorOffset(layout, anchor) - documentOffset };
@@ -52,7 +52,8 @@ export function getTargetOffset(
   target: ScrollTarget,
   { documentTop, layout }: ScrollGeometry,
 ): number | null {
-  if (target.kind === 'essentials') return target.offset;
+  // The essentials can have become shorter, or have moved to their own pane.
+  if (target.kind === 'essentials') return Math.min(target.offset, documentTop);
   if (!layout) return null;
   switch (target.kind) {
     case 'section':

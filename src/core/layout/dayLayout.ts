@@ -6,7 +6,8 @@ import type { WindowLayout } from './windowLayout';
 export const CONTENTS_PANE_WIDTH = 176;
 /** From the preferred width a day's cell is a full touch target. */
 const CALENDAR_PANE_WIDTH = { min: 272, preferred: 320, max: 340 };
-const ESSENTIALS_PANE_WIDTH = 330;
+const MIN_CALENDAR_GUTTER = 6;
+const MAX_ESSENTIALS_PANE_WIDTH = 360;
 const MIN_TEXT_PANE_WIDTH = 310;
 const PHONE_WIDTH = 390;
 /** From this width the text pane has margin footnotes and a header of one row. */
@@ -39,15 +40,14 @@ function chooseArrangement({ width, height, contentWidth }: WindowLayout): Arran
   const widthBesideCalendar = contentWidth - CALENDAR_PANE_WIDTH.min;
   if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH + CONTENTS_PANE_WIDTH) return 'threePanes';
   if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH) return 'sharedColumn';
-  if (width > height)
-    return contentWidth >= ESSENTIALS_PANE_WIDTH + MIN_TEXT_PANE_WIDTH ? 'sideBySide' : 'single';
+  if (width > height) return contentWidth >= 2 * MIN_TEXT_PANE_WIDTH ? 'sideBySide' : 'single';
   return widthBesideCalendar >= MIN_TEXT_PANE_WIDTH ? 'sharedColumn' : 'single';
 }
 
 /** The calendar yields its width to margin footnotes, and to a text column that would be narrower than a phone. */
 function getLeftPaneWidth(arrangement: Arrangement, availableWidth: number): number {
   if (arrangement === 'single') return 0;
-  if (arrangement === 'sideBySide') return ESSENTIALS_PANE_WIDTH;
+  if (arrangement === 'sideBySide') return Math.min(MAX_ESSENTIALS_PANE_WIDTH, availableWidth / 2);
   const { min, preferred, max } = CALENDAR_PANE_WIDTH;
   if (availableWidth - min >= WIDE_TEXT_PANE_WIDTH)
     return Math.min(max, availableWidth - WIDE_TEXT_PANE_WIDTH);
@@ -68,7 +68,7 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
   return {
     arrangement,
     leftPaneWidth,
-    calendarGutter: leftPaneWidth < CALENDAR_PANE_WIDTH.max ? SPACE.xs : SPACE.md,
+    calendarGutter: leftPaneWidth < CALENDAR_PANE_WIDTH.max ? MIN_CALENDAR_GUTTER : SPACE.md,
     hasContents: arrangement === 'sharedColumn' || arrangement === 'threePanes',
     textPaneWidth,
     isTextPaneWide,

@@ -68,7 +68,7 @@ function Heading({ day, rowWidth, isCompact, onToggle }: HeadingProps) {
 }
 
 /** The top bar of a pane. It extends under the status bar. */
-export function HeaderBar({ children }: { children: ReactNode }) {
+function HeaderBar({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <YStack
@@ -82,6 +82,12 @@ export function HeaderBar({ children }: { children: ReactNode }) {
       {children}
     </YStack>
   );
+}
+
+/** The text pane's header when the date is in another pane. */
+export function ChipHeader({ chips }: { chips: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return chips ? <HeaderBar>{chips}</HeaderBar> : <View height={top} />;
 }
 
 /** It has the same height whether compact or not, so the text beneath it never shifts. */

@@ -13,7 +13,7 @@ import { useWakeLock } from '../../hooks/useWakeLock';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { CalendarPane } from '../calendar/CalendarPane';
 import { DayContents } from './DayContents';
-import { DayHeader, HeaderBar } from './DayHeader';
+import { ChipHeader, DayHeader } from './DayHeader';
 import { DayLinkBar } from './DayLinkBar';
 import { DayScrollView } from './DayScrollView';
 import { DayEssentials } from './essentials/DayEssentials';
@@ -51,7 +51,7 @@ export function DayScreen() {
   const essentials = (
     <DayEssentials
       day={day}
-      width={isSideBySide ? leftPaneWidth : layout.columnWidth}
+      width={(isSideBySide ? leftPaneWidth : layout.columnWidth) - 2 * SPACE.gutter}
       onPartPress={tracker.jumpToPart}
     />
   );
@@ -63,7 +63,8 @@ export function DayScreen() {
       onOpenLectern={openLectern}
     />
   );
-  const chips = !hasContents && day.sections.length > 0 && (
+  const hasChips = !hasContents && day.sections.some(({ kinds }) => kinds.length > 0);
+  const chips = hasChips && (
     <SectionChips sections={day.sections} currentPart={currentPart} onSelect={tracker.jumpToPart} />
   );
 
@@ -72,7 +73,7 @@ export function DayScreen() {
       {isSideBySide && (
         <SidePane
           width={leftPaneWidth}
-          gutter={SPACE.md}
+          gutter={SPACE.gutter}
           borderRightWidth={1}
           header={<DayHeader day={day} width={leftPaneWidth} onOpenLectern={openLectern} />}
         >
@@ -82,13 +83,13 @@ export function DayScreen() {
       {hasContents && (
         <SidePane width={leftPaneWidth} gutter={layout.calendarGutter} borderRightWidth={1}>
           <CalendarPane hasFeastList={hasThreePanes} />
-          {!hasThreePanes && contents}
+          {!hasThreePanes && <View paddingHorizontal={SPACE.md - layout.calendarGutter}>{contents}</View>}
         </SidePane>
       )}
 
       <YStack flex={1}>
         {isSideBySide ? (
-          <HeaderBar>{chips}</HeaderBar>
+          <ChipHeader chips={chips} />
         ) : (
           <DayHeader
             day={day}

@@ -49,6 +49,7 @@ export function DayScrollView({
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
         tracker.handleScroll(contentOffset.y, contentSize.height - layoutMeasurement.height)
       }
+      onScrollBeginDrag={tracker.handleDragStart}
       onLayout={tracker.restoreOffset}
       onContentSizeChange={tracker.restoreOffset}
     >

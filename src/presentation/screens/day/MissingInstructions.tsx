@@ -27,6 +27,7 @@ function ProvisionalOrderButton({ day }: { day: DayId }) {
   return (
     <Button
       variant="secondary"
+      paddingHorizontal="$md"
       title={messages.showProvisionalOrder}
       onPress={() => dispatch(showProvisionalOrder())}
     />

@@ -1,50 +1,28 @@
 import { memo, useMemo } from 'react';
-import { View, XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
-import { FEAST_SIGN } from '../../../../core/day/dayEntry';
 import { listFurtherCommemorations } from '../../../../core/day/listFurtherCommemorations';
 import type { OrderedDay } from '../../../../core/day/orders';
 import type { DayPart } from '../../../../core/document/scrollTarget';
 import { dayMessages } from '../../../../core/i18n/messages/dayMessages';
-import { TEXT_STYLES } from '../../../../core/theme/typography';
+import { SPACE } from '../../../../core/theme/metrics';
 import { AppText } from '../../../components/AppText';
-import { FeastSignIcon } from '../../../components/FeastSignIcon';
 import { HeroCard } from '../../../components/HeroCard';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useInterfaceScale } from '../../../hooks/useInterfaceScale';
 import { useMessages } from '../../../hooks/useMessages';
 import { DayBadges } from './DayBadges';
+import { FeastTitle } from './FeastTitle';
 import { OrderSwitch } from './OrderSwitch';
 import { ReadingLinks } from './ReadingLinks';
 
-/** A longer title is set in a smaller size, so that the rest of the card stays in view. */
-const LONG_TITLE = { characterCount: 70, fontSize: 18 };
 /** At 100% text. */
-const MIN_TWO_COLUMN_WIDTH = 340;
-
-function FeastTitle({ day }: { day: OrderedDay }) {
-  const scale = useInterfaceScale();
-  const { fontSize } =
-    day.feastTitle.length > LONG_TITLE.characterCount ? LONG_TITLE : TEXT_STYLES.feastTitle;
-  const hasSign = day.edition === 'ro' ? day.printedSign !== null : day.feastSign !== FEAST_SIGN.none;
-  return (
-    <XStack alignItems="flex-start" gap="$sm">
-      {hasSign && (
-        <View height={fontSize * TEXT_STYLES.feastTitle.lineHeight * scale} justifyContent="center">
-          <FeastSignIcon feast={day} size={20} />
-        </View>
-      )}
-      <AppText variant="feastTitle" role="heading" baseSize={fontSize} flex={1}>
-        {day.feastTitle}
-      </AppText>
-    </XStack>
-  );
-}
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 interface DayEssentialsProps {
   day: OrderedDay;
-  /** The width of the column in dp, with its gutters. */
+  /** Of the card, in dp. */
   width: number;
   onPartPress: (part: DayPart) => void;
 }
@@ -62,7 +40,7 @@ export const DayEssentials = memo(function DayEssentials({ day, width, onPartPre
             {day.weekTitle}
           </AppText>
         )}
-        <FeastTitle day={day} />
+        <FeastTitle day={day} width={width - 2 * SPACE.gutter} />
         {furtherCommemorations.length > 0 && (
           <Touchable
             role="link"

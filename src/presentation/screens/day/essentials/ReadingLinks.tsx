@@ -38,19 +38,20 @@ function ReadingLink({ reading, title, detail }: { reading: Reading; title: stri
 }
 
 function GroupLinks({ readings }: { readings: readonly Reading[] }) {
-  const { formatMoreReadings } = useMessages(dayMessages);
+  const { formatMoreReadings, paremia } = useMessages(dayMessages);
   const { formatPericope } = useMessages(readingsMessages);
   const listedCount = readings.length > MAX_LISTED_COUNT ? 1 : readings.length;
   const nextReading = readings[listedCount];
+
+  function formatDetail({ kind, pericopeNumber, label }: Reading): string | null {
+    if (kind === 'oldTestament') return paremia;
+    return pericopeNumber === null ? label : formatPericope(pericopeNumber);
+  }
+
   return (
     <>
       {readings.slice(0, listedCount).map((reading, index) => (
-        <ReadingLink
-          key={index}
-          reading={reading}
-          title={reading.ref}
-          detail={reading.pericopeNumber === null ? reading.label : formatPericope(reading.pericopeNumber)}
-        />
+        <ReadingLink key={index} reading={reading} title={reading.ref} detail={formatDetail(reading)} />
       ))}
       {nextReading && (
         <ReadingLink

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../../../core/date/isoDate';
 import { getDayKey } from '../../../../core/day/dayKey';
+import { hasInstructions } from '../../../../core/day/hasInstructions';
 import type { OrderedDay } from '../../../../core/day/orders';
 import { getReadingPositionKey } from '../../../../core/day/readingPosition';
 import type { ReadingPosition, ReadingPositionId } from '../../../../core/day/readingPosition';
@@ -17,7 +18,6 @@ import {
 } from '../../../../core/document/scrollTarget';
 import type { DayPart, ScrollGeometry, ScrollTarget } from '../../../../core/document/scrollTarget';
 import { SIZE } from '../../../../core/theme/metrics';
-import { hasInstructions } from '../../../../core/day/hasInstructions';
 import { ScrollDriver } from './ScrollDriver';
 import type { Scrollable } from './ScrollDriver';
 
@@ -90,8 +90,6 @@ export class PositionTracker {
 
   setDocumentTop(documentTop: number): void {
     this.geometry.documentTop = documentTop;
-    // The essentials have become shorter, or have moved to their own pane.
-    if (this.target.kind === 'essentials' && this.target.offset > documentTop) this.target = TOP_TARGET;
     this.restoreOffset();
   }
 
@@ -102,6 +100,8 @@ export class PositionTracker {
     this.driver.scrollTo(offset);
     this.reportViewport();
   };
+
+  readonly handleDragStart = (): void => this.driver.cancelCommand();
 
   handleScroll(offset: number, maxOffset: number): void {
     const isUserScroll = this.driver.recordScroll(offset, maxOffset);

@@ -13,17 +13,19 @@ function isSameOffset(first: number, second: number): boolean {
 
 /**
  * Moves a scroll view and distinguishes the user's scrolling from the events that this causes.
- * Drag events cannot do that: a mouse wheel, a keyboard and a screen reader scroll without them.
+ * Drag events alone cannot do that: a mouse wheel, a keyboard and a screen reader scroll without them.
  */
 export class ScrollDriver {
   private scrollView: Scrollable | null = null;
   private reportedOffset = 0;
-  /** The current offset, then the requested ones whose events have not arrived, oldest first. */
-  private expectedOffsets = [0];
+  /** The last offset that the user reached or `scrollTo` requested. It can exceed the content. */
+  private expectedOffset = 0;
+  /** True until an event confirms a command. Other events are stale: momentum, or an earlier command. */
+  private isCommandPending = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   attach(scrollView: Scrollable | null): void {
-    clearTimeout(this.retryTimer);
+    this.cancelCommand();
     this.scrollView = scrollView;
   }
 
@@ -32,29 +34,38 @@ export class ScrollDriver {
   }
 
   /**
-   * Repeats the command until an event confirms `offset`. Android runs a view command before the pending
+   * Repeats the command until an event reports `offset`. Android runs a view command before the pending
    * layout changes of the same frame, and both platforms clamp it to the content height at that moment.
    */
-  scrollTo(offset: number, retryCount = MAX_RETRY_COUNT): void {
+  scrollTo(offset: number): void {
     clearTimeout(this.retryTimer);
-    const y = Math.max(0, offset);
-    if (this.expectedOffsets.at(-1) !== y) this.expectedOffsets.push(y);
-    this.scrollView?.scrollTo({ y, animated: false });
-    if (retryCount === 0 || isSameOffset(y, this.reportedOffset)) return;
-    this.retryTimer = setTimeout(() => this.scrollTo(y, retryCount - 1), RETRY_INTERVAL_MS);
+    this.expectedOffset = Math.max(0, offset);
+    this.isCommandPending ||= !isSameOffset(this.expectedOffset, this.reportedOffset);
+    this.sendCommand(this.isCommandPending ? MAX_RETRY_COUNT : 0);
   }
 
-  /** Records a scroll event. False when `scrollTo` caused it, or a clamp to a smaller `maxOffset`. */
+  cancelCommand(): void {
+    clearTimeout(this.retryTimer);
+    this.isCommandPending = false;
+  }
+
+  /** Records a scroll event, and returns true if the user caused it. */
   recordScroll(eventOffset: number, maxOffset: number): boolean {
     // iOS reports offsets beyond both ends while it bounces.
     const clampOffset = (offset: number) => Math.max(0, Math.min(offset, maxOffset));
     this.reportedOffset = clampOffset(eventOffset);
-    const matchIndex = this.expectedOffsets.findIndex((offset) =>
-      isSameOffset(clampOffset(offset), this.reportedOffset),
-    );
-    const isUserScroll = matchIndex < 0;
-    if (isUserScroll) clearTimeout(this.retryTimer);
-    this.expectedOffsets = isUserScroll ? [this.reportedOffset] : this.expectedOffsets.slice(matchIndex);
+    const isExpected = isSameOffset(this.reportedOffset, clampOffset(this.expectedOffset));
+    const isUserScroll = !isExpected && !this.isCommandPending;
+    if (isExpected) this.isCommandPending = false;
+    if (isUserScroll) this.expectedOffset = this.reportedOffset;
+    if (isSameOffset(this.reportedOffset, this.expectedOffset)) this.cancelCommand();
     return isUserScroll;
+  }
+
+  private sendCommand(retryCount: number): void {
+    this.scrollView?.scrollTo({ y: this.expectedOffset, animated: false });
+    if (retryCount > 0)
+      this.retryTimer = setTimeout(() => this.sendCommand(retryCount - 1), RETRY_INTERVAL_MS);
+    else this.isCommandPending = false;
   }
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { OrderedDay } from '../../../../core/day/orders';
@@ -35,6 +35,8 @@ export function useReadingPosition(day: OrderedDay) {
   }
 
   useLayoutEffect(() => tracker.setDay(day), [tracker, day]);
+
+  useScrollToTop(useRef({ scrollToTop: () => tracker.jumpToPart('essentials') }));
 
   useFocusEffect(
     useCallback(() => {

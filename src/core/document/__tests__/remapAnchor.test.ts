@@ -1,0 +1,34 @@
+import type { Section } from '../../day/dayEntry';
+import { remapAnchor } from '../remapAnchor';
+
+/** Paragraph 0 is the section's heading. */
+function createText(...paragraphs: string[]) {
+  const section: Section = {
+    kinds: ['vespers'],
+    servedOn: 'eve',
+    html: paragraphs.map((html) => `<p>${html}</p>`).join(''),
+  };
+  return { preambleHtml: null, sections: [section] };
+}
+
+describe('remapAnchor', () => {
+  it.each([
+    ['a paragraph is inserted before it', ['A', 'B', 'C'], ['A', 'B', 'new', 'C'], 4],
+    ['a paragraph is removed before it', ['A', 'B', 'C'], ['B', 'C'], 2],
+    ['a paragraph is inserted after it', ['A', 'B', 'C'], ['A', 'B', 'C', 'new'], 3],
+    ['it is itself corrected', ['A', 'B', 'C'], ['new', 'A', 'B', 'corrected'], 4],
+    ['its text occurs twice', ['A', 'B', 'A'], ['new', 'A', 'B', 'A'], 4],
+    [
+      'its footnote is renumbered',
+      ['A', 'B', 'C<a data-footnote="1">1</a>'],
+      ['A', 'B', 'new', 'C<a data-footnote="2">2</a>'],
+      4,
+    ],
+  ])('follows paragraph 3 when %s', (_change, previous, corrected, expectedIndex) => {
+    const anchor = { paragraphIndex: 3, characterOffset: 40 };
+    expect(remapAnchor(anchor, createText(...previous), createText(...corrected))).toEqual({
+      paragraphIndex: expectedIndex,
+      characterOffset: 40,
+    });
+  });
+});
