@@ -2,6 +2,6 @@ const path = require('node:path');
 const { createMetroConfig } = require('../scripts/createMetroConfig');
 
 const config = createMetroConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '../src')];
+config.watchFolders = ['../src', '../widgets'].map((directory) => path.resolve(__dirname, directory));
 
 module.exports = config;

@@ -56,6 +56,7 @@ export function buildPromptContent(options: ContentOptions): WidgetContent {
     weekTitle: appName,
     title: openApp,
     shortTitle: openApp,
+    shortTitleScale: 1,
     weekLines: [openApp],
     accessibilityLabel: `${appName}. ${openApp}`,
     url: formatLink('day/today'),

@@ -11,16 +11,25 @@ import type { Language } from '../settings/settings';
 import type { WidgetDay } from './widgetTimeline';
 
 /** Two lines of the medium widget. */
-const MAX_TITLE_LENGTH = 52;
-const MAX_GROUP_READING_COUNT = 2;
+const MAX_TITLE_LENGTH = 46;
+/** One line of the medium widget. */
+const MAX_READINGS_LENGTH = 50;
+/** One line of the small widget. */
+const MAX_WORD_LENGTH = 15;
 
-/** The first Epistles and Gospels of the Liturgy; without a Liturgy, the first readings of each service. */
+/** The Liturgy's readings, or without a Liturgy the other services'. A long list keeps the first of each group. */
 function formatReadings(readings: readonly Reading[]): string {
   const liturgyReadings = readings.filter(({ service }) => service === 'liturgy');
-  return groupReadings(liturgyReadings.length > 0 ? liturgyReadings : readings, getReadingGroupId)
-    .flatMap((group) => group.readings.slice(0, MAX_GROUP_READING_COUNT))
-    .map(({ ref }) => ref)
-    .join(' · ');
+  const groups = groupReadings(liturgyReadings.length > 0 ? liturgyReadings : readings, getReadingGroupId);
+  const fullText = groups.flatMap((group) => group.readings.map(({ ref }) => ref)).join(' · ');
+  return fullText.length <= MAX_READINGS_LENGTH
+    ? fullText
+    : groups.map((group) => group.readings[0]?.ref).join(' · ');
+}
+
+function getShortTitleScale(shortTitle: string): number {
+  const maxWordLength = Math.max(...shortTitle.split(/[\s-]/).map((word) => word.length));
+  return Math.min(1, MAX_WORD_LENGTH / maxWordLength);
 }
 
 /** `day` is `today` or the day after it. */
@@ -46,6 +55,7 @@ export function describeWidgetDay(day: DayEntry, today: IsoDate, language: Langu
       : relativeDay,
     title: signPrefix + (day.feastTitle.length <= MAX_TITLE_LENGTH ? day.feastTitle : shortTitle),
     shortTitle: signPrefix + shortTitle,
+    shortTitleScale: getShortTitleScale(shortTitle),
     feastSign: isRussianEdition && isListedFeast(day, day.edition) ? day.feastSign : 0,
     colourName,
     fast: day.fast,

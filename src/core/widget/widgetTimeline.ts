@@ -16,6 +16,8 @@ export interface WidgetDay {
   oldStyleLine: string;
   title: string;
   shortTitle: string;
+  /** Below 1 when the small widget must reduce `shortTitle` to fit its longest word on a line. */
+  shortTitleScale: number;
   /** The Typikon sign from polyeleos upwards, else 0. A Romanian sign is part of the titles instead. */
   feastSign: number;
   colourName: string;
