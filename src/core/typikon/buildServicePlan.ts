@@ -1,6 +1,7 @@
 import type { Commemoration } from '../calendar/commemoration';
 import { listServedCommemorations } from '../calendar/dayFacts';
 import type { DayFacts } from '../calendar/dayFacts';
+import { FEAST_SIGN } from '../day/dayEntry';
 import { findAlternativeFacts } from './alternativeOrder';
 import { MEMORIAL_CASE_ID } from './cases/saturdayCases';
 import { hasOwnService } from './celebration';
@@ -54,6 +55,13 @@ function listSungCommemorations(day: ServiceDay): Commemoration[] {
   );
 }
 
+function listUnsungCommemorations({ commemorations }: DayFacts, orders: PlannedOrder[]): Commemoration[] {
+  const sungIds = orders.flatMap(({ servedCommemorations }) => servedCommemorations.map(({ id }) => id));
+  return commemorations
+    .filter(hasOwnService)
+    .filter(({ id, feastSign }) => feastSign >= FEAST_SIGN.polyeleos && !sungIds.includes(id));
+}
+
 function buildOrder(day: ServiceDay, previousDay: ServiceDay | null): PlannedOrder {
   return {
     caseId: day.typikonCase.id,
@@ -87,10 +95,8 @@ export function buildServicePlan(
   const alternativeFacts = findAlternativeFacts(day);
   const alternativeOrder =
     alternativeFacts && buildOrder(createServiceDay(alternativeFacts, usage), previousDay);
-  return {
-    weekday: facts.weekday,
-    orders: alternativeOrder?.servedCommemorations.some(hasOwnService)
-      ? [defaultOrder, alternativeOrder]
-      : [defaultOrder],
-  };
+  const orders: ServicePlan['orders'] = alternativeOrder?.servedCommemorations.some(hasOwnService)
+    ? [defaultOrder, alternativeOrder]
+    : [defaultOrder];
+  return { weekday: facts.weekday, unsungCommemorations: listUnsungCommemorations(facts, orders), orders };
 }

@@ -55,6 +55,23 @@ function applyMenaionCounts(
   };
 }
 
+function reduceToKontakion(saint: Celebration): Celebration {
+  const noStichera = { tones: [], glory: null };
+  return {
+    ...saint,
+    rank: FEAST_SIGN.doxology,
+    book: {
+      ...saint.book,
+      lordIHaveCried: noStichera,
+      aposticha: noStichera,
+      praises: noStichera,
+      troparion: null,
+      hasExapostilarion: false,
+      hasBeatitudes: false,
+    },
+  };
+}
+
 export function citeMenaionDay(menaionDay: MenaionDay): Citation {
   return {
     chapter: 48,
@@ -69,7 +86,9 @@ export function createServiceDay(facts: DayFacts, usage: Usage): ServiceDay {
   const { chapter, printedUnder, isAnalogy } = typikonCase;
   const menaionDay = getMenaionDay(facts);
   const { feast } = candidates;
-  const saints = candidates.saints.slice(0, countSaints(typikonCase));
+  const saints = candidates.saints
+    .slice(0, countSaints(typikonCase))
+    .map((saint) => (typikonCase.isSaintKontakionOnly ? reduceToKontakion(saint) : saint));
   const rank = typikonCase.rank ?? Math.max(feast?.rank ?? 0, ...saints.map((saint) => saint.rank));
   const isGreatFeast = feast?.phase === 'feast';
   const isSunday = facts.weekday === SUNDAY && !(isGreatFeast && feast.subject === 'lord');
@@ -96,13 +115,23 @@ export function resolveShares({ feast, saints }: ServiceDay, shares: Shares): Sh
     if (role !== 'feast' && role !== 'saint' && role !== 'secondSaint')
       return [{ source: role, celebration: null, count }];
     const celebration = { feast, saint: saints[0], secondSaint: saints[1] }[role];
-    return celebration && count > 0 ? [{ source: celebration.source, celebration, count }] : [];
+    return celebration ? [{ source: celebration.source, celebration, count }] : [];
   });
 }
 
 /** The feast, if there is one, and then the saints. */
 export function listAllCelebrations({ feast, saints }: ServiceDay): Celebration[] {
   return feast ? [feast, ...saints] : saints;
+}
+
+/** The saints for whom `hasHymn` holds. A festive weekday has no other source, so its first saint always counts. */
+export function listSaintsWithHymn(
+  day: ServiceDay,
+  hasHymn: (saint: Celebration) => boolean | undefined,
+): Celebration[] {
+  const isOnlySource = day.hasGreatDoxology && !day.isSunday && !day.feast;
+  const saints = day.saints.filter(hasHymn);
+  return isOnlySource && saints.length === 0 ? day.saints.slice(0, 1) : saints;
 }
 
 export function listPolyeleosCelebrations(day: ServiceDay): Celebration[] {

@@ -90,7 +90,8 @@ export type SourceListId =
   | 'alternatingTroparia'
   | 'alternatingKontakia'
   | 'alleluiaVerses'
-  | 'matinsGospel';
+  | 'matinsGospel'
+  | 'apostleAndGospel';
 
 export interface SticheraGroup {
   source: Source;
@@ -178,6 +179,8 @@ export interface PlannedOrder {
 /** The services of one day, in no language: only labels and opening words quoted from the Menaion are text. */
 export interface ServicePlan {
   weekday: Weekday;
+  /** Commemorations with a polyeleos or more that neither order sings. */
+  unsungCommemorations: Commemoration[];
   /** The default order, then the alternative if the day has one. */
   orders: [PlannedOrder] | [PlannedOrder, PlannedOrder];
 }

@@ -47,6 +47,16 @@ describe.each<[string, DayOptions, number[], number[]]>([
   ['an afterfeast', AFTERFEAST, [3, 3], [8, 4]],
   ['an afterfeast with a polyeleos', { ...AFTERFEAST, ...POLYELEOS }, [3, 5], [6, 8]],
   ['a Sunday in an afterfeast', { ...ON_SUNDAY, ...AFTERFEAST }, [4, 3, 3], [4, 2, 4, 4]],
+  [
+    'a polyeleos saint on a date with a case of its own',
+    {
+      ...POLYELEOS,
+      menaionDate: { month: 12, day: 22 },
+      festalPeriod: { feast: 'nativity', phase: 'forefeast' },
+    },
+    [3, 5],
+    [6, 8],
+  ],
   ['a leavetaking', LEAVETAKING, [6], [8, 6]],
   ['a leavetaking on Sunday', { ...ON_SUNDAY, ...LEAVETAKING }, [4, 6], [4, 2, 8]],
   ['a great feast of the Theotokos', DORMITION, [8], [8, 8]],

@@ -3,8 +3,7 @@ import fc from 'fast-check';
 import { computeDayFacts } from '../../calendar/computeDay';
 import { formatIsoDate, listDates, parseIsoDate } from '../../date/isoDate';
 import type { IsoDate } from '../../date/isoDate';
-import { dayEntrySchema } from '../../day/dayEntry';
-import type { Edition } from '../../day/dayEntry';
+import { dayEntrySchema, EDITIONS } from '../../day/dayEntry';
 import { buildServicePlan } from '../buildServicePlan';
 import { generateDay } from '../generateDay';
 import { hasServicePlan } from '../hasServicePlan';
@@ -20,7 +19,7 @@ const ANY_DATE = fc
   .map(formatIsoDate);
 const BROKEN_TEXT = /undefined|null|NaN|\[object| {2}| [.,;:]|\(\)|^[a-zа-я]|[^.]\.\.$|\.{4}|[şţŞŢ]/m;
 
-describe.each<Edition>(['ru'])('edition %s', (edition) => {
+describe.each(EDITIONS)('edition %s', (edition) => {
   const plans = new Map<IsoDate, ServicePlan>();
 
   beforeAll(() => {
@@ -61,6 +60,14 @@ describe.each<Edition>(['ru'])('edition %s', (edition) => {
     expect(listDistinctTotals((order) => listSteps(order, 'canons').map(({ canons }) => canons))).toEqual([
       12, 14, 16,
     ]);
+  });
+
+  it('sings Praises before every Great Doxology', () => {
+    const hasPraises = (order: PlannedOrder) =>
+      listSteps(order, 'stichera').some(({ slot }) => slot === 'praises');
+    const hasDoxology = (order: PlannedOrder) =>
+      listSteps(order, 'rubric').some(({ id }) => id === 'greatDoxology');
+    expect(listDatesFailing(({ orders }) => orders.filter(hasDoxology).every(hasPraises))).toEqual([]);
   });
 
   it('renders Vespers, Matins, the Hours and the Liturgy in every order', () => {

@@ -64,6 +64,19 @@ describe('Romanian usage', () => {
   });
 });
 
+it('points to the Menaion for the readings of a polyeleos saint that the calendar lacks', () => {
+  const commemorations = [createSaint({ feastSign: FEAST_SIGN.polyeleos })];
+  expect(renderText({ edition: 'ro', commemorations })).toContain(
+    'Pentru Apostolul și Evanghelia mucenicului, vezi în Minei.',
+  );
+});
+
+it('names a polyeleos saint whom no order sings', () => {
+  const commemorations = [createSaint({ title: 'Sf. Mucenic', feastSign: FEAST_SIGN.polyeleos })];
+  const plan = createPlan({ commemorations, festalPeriod: { feast: 'dormition', phase: 'feast' } });
+  expect(renderServicePlan(plan, 'ro').preambleHtml).toContain('le poate muta în altă zi: Sf. Mucenic.');
+});
+
 it('says that the text is generated and unofficial', () => {
   expect(renderServicePlan(createPlan(ROMANIAN_SUNDAY), 'ro').preambleHtml).toMatch(
     /generată de program.*Nu este un text oficial/,

@@ -1,8 +1,6 @@
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { TypikonCase } from './typikonCase';
 
-export const SYNAXIS_OF_THEOTOKOS_CASE_ID = 'synaxisOfTheotokos';
-
 /** Monday to Saturday: the dates for which chapter 48 prints an arrangement of their own. */
 // prettier-ignore
 export const DATED_CASES: TypikonCase[] = [
@@ -28,29 +26,28 @@ export const DATED_CASES: TypikonCase[] = [
   },
   {
     id: 'forefeastOfEntry', chapter: 48,
-    when: { menaionDays: ['11-20'] },
+    when: { menaionDays: ['11-20'], isBelowPolyeleos: true },
     stichera: [['feast', 3], ['saint', 3]],
     canons: [['feast', 6], ['saint', 4], ['secondSaint', 4]],
   },
   {
     id: 'leavetakingOfEntry', chapter: 48,
-    when: { menaionDays: ['11-25'] },
+    when: { menaionDays: ['11-25'], isBelowPolyeleos: true },
     stichera: [['feast', 3], ['saint', 3]],
     canons: [['feast', 6], ['saint', 4], ['secondSaint', 4]],
   },
   {
     id: 'martyrsInForefeastOfNativity', chapter: 48,
-    when: { menaionDays: ['12-22', '12-23'] },
+    when: { menaionDays: ['12-22', '12-23'], isBelowPolyeleos: true },
     stichera: [['feast', 3], ['saint', 3]],
     canons: [['feast', 8], ['saint', 6]],
   },
   {
-    // The Synaxis has only its kontakion; everything else is of the Nativity.
-    id: SYNAXIS_OF_THEOTOKOS_CASE_ID, chapter: 48,
+    id: 'synaxisOfTheotokos', chapter: 48,
     when: { menaionDays: ['12-26'] },
-    stichera: [['feast', 6], ['saint', 0]],
+    stichera: [['feast', 6]],
     canons: [['feast', 8], ['feast', 8]],
-    rank: FEAST_SIGN.doxology, principal: 'saint',
+    rank: FEAST_SIGN.doxology, principal: 'saint', isSaintKontakionOnly: true,
   },
   {
     id: 'circumcision', chapter: 48,

@@ -1,6 +1,7 @@
 import type { DayFacts } from '../../calendar/dayFacts';
 import { SATURDAY, SUNDAY } from '../../date/dayNumber';
 import type { Weekday } from '../../date/dayNumber';
+import { FEAST_SIGN } from '../../day/dayEntry';
 import { getMenaionDay } from '../celebration';
 import type { Celebration, Celebrations } from '../celebration';
 import { DATED_CASES } from './datedCases';
@@ -30,7 +31,7 @@ export function hasRole({ stichera, canons }: TypikonCase, role: Role): boolean 
 
 export function countSaints(typikonCase: TypikonCase): number {
   if (hasRole(typikonCase, 'secondSaint')) return 2;
-  return hasRole(typikonCase, 'saint') ? 1 : 0;
+  return hasRole(typikonCase, 'saint') || typikonCase.isSaintKontakionOnly ? 1 : 0;
 }
 
 function hasRank(celebration: Celebration | null | undefined, lowestRank: number | undefined): boolean {
@@ -45,6 +46,7 @@ function meetsCondition(when: CaseCondition, facts: DayFacts, { feast, saints }:
     (when.phases?.some((phase) => phase === feast?.phase) ?? true) &&
     (when.feastSubject === undefined || when.feastSubject === feast?.subject) &&
     (when.hasTwoCanons === undefined || (feast ?? saints[0])?.book.hasTwoCanons === true) &&
+    !(when.isBelowPolyeleos && hasRank(saints[0], FEAST_SIGN.polyeleos)) &&
     hasRank(feast, when.feastRank) &&
     hasRank(saints[0], when.saintRank) &&
     hasRank(saints[1], when.secondSaintRank)

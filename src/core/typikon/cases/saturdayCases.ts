@@ -6,6 +6,20 @@ export const MEMORIAL_CASE_ID = 'memorialSaturday';
 // prettier-ignore
 export const SATURDAY_CASES: TypikonCase[] = [
   {
+    id: 'saturdayWithPolyeleosAndRankedSaints', chapter: 15, isAnalogy: true,
+    when: { saintRank: FEAST_SIGN.polyeleos, secondSaintRank: FEAST_SIGN.sixStichera },
+    stichera: [['saint', 4], ['secondSaint', 4]],
+    canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
+    canonsWithDedication: [['dedication', 4], ['saint', 6], ['secondSaint', 4]],
+  },
+  {
+    id: 'saturdayWithPolyeleosAndSecondSaint', chapter: 15, isAnalogy: true,
+    when: { saintRank: FEAST_SIGN.polyeleos },
+    stichera: [['saint', 5], ['secondSaint', 3]],
+    canons: [['theotokos', 4], ['saint', 6], ['secondSaint', 4]],
+    canonsWithDedication: [['dedication', 4], ['saint', 6], ['secondSaint', 4]],
+  },
+  {
     id: 'saturdayWithPolyeleosSaint', chapter: 15,
     when: { saintRank: FEAST_SIGN.polyeleos },
     stichera: [['saint', 8]],

@@ -22,6 +22,8 @@ export interface CaseCondition {
   feastRank?: number;
   saintRank?: number;
   secondSaintRank?: number;
+  /** Excludes a first saint with a polyeleos, as a local calendar may have on the same date. */
+  isBelowPolyeleos?: true;
   /** Of the feast if there is one, otherwise of the first saint. */
   hasTwoCanons?: true;
 }
@@ -46,4 +48,6 @@ export interface TypikonCase {
   /** Whose kontakion follows ode 6, when the general rule does not decide it. */
   principal?: 'feast' | 'saint';
   hasParemias?: true;
+  /** The saint has no share in the stichera or canons, only a kontakion and the propers of the Liturgy. */
+  isSaintKontakionOnly?: true;
 }

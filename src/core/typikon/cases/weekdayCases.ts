@@ -32,7 +32,7 @@ export const WEEKDAY_CASES: TypikonCase[] = [
   },
   {
     id: 'weekdayOnSynaxisOfGabriel', chapter: 48,
-    when: { menaionDays: ['07-13'] },
+    when: { menaionDays: ['07-13'], isBelowPolyeleos: true },
     stichera: [['saint', 3], ['secondSaint', 3]],
     canons: [['octoechos', 4], ['saint', 6], ['secondSaint', 4]],
   },

@@ -51,6 +51,8 @@ export interface Rubrics {
   /** Precedes the citation of a chapter that applies by analogy. */
   compare: string;
   chapterTitles: Record<Chapter, string>;
+  /** Introduces the ranked commemorations that no order sings. */
+  unsungServices: string;
   notice: string;
 }
 

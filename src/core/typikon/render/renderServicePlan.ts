@@ -1,5 +1,6 @@
 import { encode } from 'html-entities';
 
+import type { Commemoration } from '../../calendar/commemoration';
 import type { Weekday } from '../../date/dayNumber';
 import type { Edition, Footnote, Section } from '../../day/dayEntry';
 import { FOOTNOTE_ATTRIBUTE } from '../../day/instructionMarkup';
@@ -97,18 +98,28 @@ function renderService({ id, paragraphs }: PlannedService, context: RenderContex
   return { ...SECTION_PROPERTIES[id], html: html.join('') };
 }
 
+function joinTitles(commemorations: Commemoration[]): string {
+  return commemorations.map(({ title }) => encode(title)).join('; ');
+}
+
 function renderOrderSummary(order: PlannedOrder, orderIndex: number | null, phrases: PhraseBook): string {
-  const titles = order.servedCommemorations.map(({ title }) => encode(title)).join('; ');
+  const titles = joinTitles(order.servedCommemorations);
   return `<p>${phrases.describeOrder(order, orderIndex)}${titles && `: ${titles}`}.</p>`;
 }
 
 /** Words `plan` in the rubrical style of `language`, in the markup of `instructionMarkup.ts`. */
-export function renderServicePlan({ orders, weekday }: ServicePlan, language: Edition): RenderedPlan {
+export function renderServicePlan(
+  { orders, weekday, unsungCommemorations }: ServicePlan,
+  language: Edition,
+): RenderedPlan {
   const phrases = PHRASE_BOOKS[language];
   const context: RenderContext = { phrases, weekday, footnotes: [] };
   const summaries = orders.map((order, index) =>
     renderOrderSummary(order, orders.length > 1 ? index : null, phrases),
   );
+  if (unsungCommemorations.length > 0) {
+    summaries.push(`<p>${phrases.unsungServices}: ${joinTitles(unsungCommemorations)}.</p>`);
+  }
   return {
     preambleHtml: `${summaries.join('')}<aside><p>${phrases.notice}</p></aside>`,
     orders: orders.map(({ services }) => services.map((service) => renderService(service, context))),

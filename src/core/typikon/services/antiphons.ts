@@ -1,6 +1,6 @@
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
-import { listAllCelebrations } from '../serviceDay';
+import { listSaintsWithHymn } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
 import type { BeatitudesGroup, Step } from '../servicePlan';
 
@@ -11,8 +11,7 @@ function hasBeatitudes({ book, rank }: Celebration): boolean {
 /** The first owner reads ode 3 and the second ode 6; an afterfeast takes its odes in turn and ends with ode 9. */
 function listOdeGroups(day: ServiceDay): BeatitudesGroup[] {
   const { feast } = day;
-  return listAllCelebrations(day)
-    .filter((celebration) => celebration === feast || hasBeatitudes(celebration))
+  return [...(feast ? [feast] : []), ...listSaintsWithHymn(day, hasBeatitudes)]
     .slice(0, 2)
     .map((owner, index): BeatitudesGroup => {
       const group = { source: owner.source, count: 4 };

@@ -2,7 +2,7 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Shares } from '../cases/typikonCase';
 import { GREAT_FEASTS } from '../greatFeasts';
 import type { Hymn, HymnSequence } from '../hymn';
-import { resolveShares } from '../serviceDay';
+import { listSaintsWithHymn, resolveShares } from '../serviceDay';
 import type { ServiceDay, Share } from '../serviceDay';
 import type { Canon, Paragraph, RubricId, Step } from '../servicePlan';
 import { buildKatavasia } from './katavasia';
@@ -89,13 +89,13 @@ function hasMagnificat({ isSunday, feast, menaionDay }: ServiceDay): boolean {
 
 /** Typikon, chapter 16. */
 function buildExapostilaria(day: ServiceDay): HymnSequence {
-  const saintHymns = day.saints
-    .filter(({ book }) => book.hasExapostilarion !== false)
-    .map(({ source, book, rank }): Hymn => ({
+  const saintHymns = listSaintsWithHymn(day, ({ book }) => book.hasExapostilarion !== false).map(
+    ({ source, book, rank }): Hymn => ({
       kind: 'exapostilarion',
       source,
       isUncertain: !book.hasExapostilarion && rank === FEAST_SIGN.none,
-    }));
+    }),
+  );
   const festalHymn: Hymn | null = day.feast && { kind: 'exapostilarion', source: day.feast.source };
   if (day.isSunday) {
     const gospelNumber = day.facts.resurrectionGospel ?? undefined;

@@ -1,7 +1,6 @@
 import { THURSDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Dedication } from '../../settings/settings';
-import { SYNAXIS_OF_THEOTOKOS_CASE_ID } from '../cases/datedCases';
 import type { Hymn } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
 import type { Paragraph, Step } from '../servicePlan';
@@ -69,7 +68,7 @@ function getFestalArrangement(
   { feast, isSunday, typikonCase }: ServiceDay,
   dedication: Dedication,
 ): Arrangement {
-  if (typikonCase.id === SYNAXIS_OF_THEOTOKOS_CASE_ID) return SYNAXIS_OF_THEOTOKOS;
+  if (typikonCase.isSaintKontakionOnly) return SYNAXIS_OF_THEOTOKOS;
   const { feastOfLord, feastOfTheotokos } = ARRANGEMENTS;
   const withoutDedication = feastOfLord.lord;
   const fillsTheService =

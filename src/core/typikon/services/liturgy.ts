@@ -5,7 +5,7 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
 import { GREAT_FEASTS } from '../greatFeasts';
 import type { FeastTextId, Hymn, Source } from '../hymn';
-import { listAllCelebrations } from '../serviceDay';
+import { listAllCelebrations, listPolyeleosCelebrations } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
 import type { Paragraph, PlannedService, RubricId, Step } from '../servicePlan';
 import { buildAntiphons } from './antiphons';
@@ -127,6 +127,16 @@ export function listReadingSteps(
   return readings.length > 0 ? [{ type: 'readings', kind, readings }] : [];
 }
 
+/** A polyeleos saint has proper readings even where the calendar does not list them. */
+function listMissingReadingSteps(day: ServiceDay, propers: Propers[]): Step[] {
+  const listedIds = listReadings(day, 'liturgy').map(({ commemorationId }) => commemorationId);
+  const sources = listPolyeleosCelebrations(day)
+    .filter(({ commemorationId }) => commemorationId !== undefined && !listedIds.includes(commemorationId))
+    .map(({ source }) => source)
+    .filter((source) => propers.some((proper) => proper.source === source));
+  return sources.length > 0 ? [{ type: 'sources', id: 'apostleAndGospel', sources }] : [];
+}
+
 /** From the Trisagion to the communion hymn. */
 export function listParagraphsAfterEntrance(day: ServiceDay, propers: Propers[]): Paragraph[] {
   const createStep = (kind: 'prokeimenon' | 'communionHymn') =>
@@ -136,7 +146,7 @@ export function listParagraphsAfterEntrance(day: ServiceDay, propers: Propers[])
     { steps: [createStep('prokeimenon')] },
     { steps: listReadingSteps(day, 'liturgy', 'apostle') },
     { steps: [{ type: 'sources', id: 'alleluiaVerses', sources: propers.map(({ source }) => source) }] },
-    { steps: listReadingSteps(day, 'liturgy', 'gospel') },
+    { steps: [...listReadingSteps(day, 'liturgy', 'gospel'), ...listMissingReadingSteps(day, propers)] },
     { steps: [createHymnToTheotokos(day)] },
     { steps: [createStep('communionHymn')] },
   ];

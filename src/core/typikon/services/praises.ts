@@ -1,7 +1,7 @@
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
 import type { Hymn } from '../hymn';
-import { listAllCelebrations } from '../serviceDay';
+import { listAllCelebrations, listSaintsWithHymn } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
 import type { Step, SticheraGroup } from '../servicePlan';
 import { createFixedHymn, createRubrics } from './steps';
@@ -50,7 +50,7 @@ function buildSundayPraises(day: ServiceDay): Step[] {
 
 function buildWeekdayPraises(day: ServiceDay): Step[] {
   const { feast } = day;
-  const saints = day.saints.filter((saint) => hasOwnStichera(saint, 'praises'));
+  const saints = listSaintsWithHymn(day, (saint) => hasOwnStichera(saint, 'praises'));
   const hasFestalPraises =
     feast &&
     (day.hasPolyeleos || hasOwnStichera(feast, 'praises') || (day.hasGreatDoxology && saints.length === 0));

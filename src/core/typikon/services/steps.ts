@@ -1,4 +1,5 @@
-import type { Reading } from '../../day/dayEntry';
+import type { AppointedReading } from '../../calendar/dayFacts';
+import type { ServiceKind } from '../../day/dayEntry';
 import { DEDICATIONS } from '../../settings/settings';
 import type { Dedication } from '../../settings/settings';
 import { hasOwnService } from '../celebration';
@@ -59,7 +60,7 @@ export function branchByDedication(createStep: (dedication: Dedication) => Step)
 }
 
 /** The calendar's readings at `service`, without those of commemorations that this order does not serve. */
-export function listReadings({ facts }: ServiceDay, service: Reading['service']): Reading[] {
+export function listReadings({ facts }: ServiceDay, service: ServiceKind): AppointedReading[] {
   const unserved = facts.commemorations.filter(
     (commemoration) => hasOwnService(commemoration) && !facts.servedIds.includes(commemoration.id),
   );

@@ -84,6 +84,8 @@ const SOURCE_LISTS: Record<SourceListId, (sources: Source[]) => string> = {
   alternatingTroparia: (sources) => `<i>Slavă...</i>, pe rând, troparul ${joinOwners('al', sources)}`,
   alternatingKontakia: (sources) => `se citesc pe rând condacul ${joinOwners('al', sources)}`,
   alleluiaVerses: (sources) => `<i>Aliluia</i>, cu stihurile ${joinOwners('ale', sources)}`,
+  apostleAndGospel: (sources) =>
+    `pentru Apostolul și Evanghelia ${joinOwners('ale', sources)}, vezi în Minei`,
   matinsGospel: (sources) => `Evanghelia ${joinOwners('a', sources)} (vezi în Minei)`,
 };
 

@@ -108,6 +108,7 @@ export const ROMANIAN_RUBRICS: Rubrics = {
     47: 'semnele sărbătorilor și numărul stihirilor',
     52: 'troparele și condacele după Vohod',
   },
+  unsungServices: 'Slujbe necuprinse în această rânduială, pe care preotul le poate muta în altă zi',
   notice:
     'Rânduială generată de program după Tipicul Sfântului Sava (capitolele sunt cele ale ediției slavone). Nu este un text oficial și nu înlocuiește Anuarul liturgic și tipiconal: verificați-o în cărțile de strană și cu preotul slujitor.',
 };

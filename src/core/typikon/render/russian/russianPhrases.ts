@@ -40,6 +40,7 @@ const SOURCE_LISTS: Record<SourceListId, (owners: string) => string> = {
   alternatingTroparia: (owners) => `«Слава» – тропари ${owners} читаются попеременно`,
   alternatingKontakia: (owners) => `кондаки ${owners} читаются попеременно`,
   alleluiaVerses: (owners) => `аллилуиарий – ${owners}`,
+  apostleAndGospel: (owners) => `Апостол и Евангелие ${owners} см. в Минее`,
   matinsGospel: (owners) => `Евангелие – ${owners} (см. в Минее)`,
 };
 
