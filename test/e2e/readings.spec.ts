@@ -65,6 +65,13 @@ test('a heading has the reference, label, pericope number and condition', async 
   await expect(page.getByRole('button', { name: 'К Ефесянам 4:2 Прп. Если служба бденная.' })).toBeVisible();
 });
 
+test('the essentials card opens its reading', async ({ app, page }) => {
+  await app.launch({ days: [createDayFixture({ readings: [EPISTLE, GOSPEL] })] });
+  await page.getByRole('link', { name: GOSPEL.ref }).click();
+
+  await expect(page.getByTestId('verse').first()).toContainText('Коне́цъ главы̀');
+});
+
 test('the choice of the Russian text survives a relaunch', async ({ app, page }) => {
   await openReadings(app);
   await page.getByRole('radio', { name: 'Русский' }).click();

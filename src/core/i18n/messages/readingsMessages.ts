@@ -53,7 +53,7 @@ export const readingsMessages = defineMessages({
     notBundled: 'Aplicația nu conține textul acestei citiri. Căutați-l în carte după trimitere.',
     referencesOnlyTitle: 'Sunt afișate doar trimiterile',
     referencesOnlyDetail: 'Această versiune a aplicației nu conține textele acestor citiri.',
-    romanianNotice: 'Sunt afișate doar trimiterile. Textul se citește din Apostol și din Evanghelie.',
+    romanianNotice: 'Sunt afișate doar trimiterile. Textul se găsește în cărțile de cult.',
     loadFailed: 'Textul nu s-a putut deschide',
     emptyTitle: 'Nu sunt indicate citiri pentru această zi',
     emptyDetail: 'Alegeți altă zi cu săgețile sau din calendar.',

@@ -18,7 +18,7 @@ export function ReadingHeading({ reading, showsKind = false }: { reading: Readin
   const { readingKinds } = useMessages(liturgyMessages);
   const titleWidth = MIN_TITLE_WIDTH * useInterfaceScale();
   const { kind, label, note, pericopeNumber } = reading;
-  const kindName = showsKind && !label?.includes(readingKinds[kind]) && readingKinds[kind];
+  const kindName = showsKind && readingKinds[kind];
   const summary = [kindName, label && formatReadingLabel(label)].filter(Boolean).join(' · ');
   return (
     <YStack flex={1} gap="$sm">

@@ -35,7 +35,7 @@ function ReferenceList({ day }: { day: OrderedDay }) {
           {readings.map((reading, index) => (
             <XStack key={index} alignItems="center" gap={14} padding={14}>
               <IconTile icon={KIND_ICONS[reading.kind]} />
-              <ReadingHeading reading={reading} showsKind />
+              <ReadingHeading reading={reading} showsKind={id === 'liturgy' || reading.label === null} />
             </XStack>
           ))}
         </RowGroup>
