@@ -44,7 +44,7 @@ const READING_LABELS: ReadingLabels = {
 };
 
 const ORDINARY_LABEL = 'De rând';
-const TYPIKON_NOTE = 'După Tipic; verificați în cărțile de slujbă.';
+const TYPIKON_NOTE = 'După Tipicul slavon.';
 const TRANSFIGURATION = '08-06';
 
 /** The 28th Sunday is that of the Forefathers, which reads the Epistle of the 29th; the 29th reads that of the 28th. */

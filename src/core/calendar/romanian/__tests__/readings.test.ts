@@ -83,7 +83,7 @@ describe('weekdays', () => {
     const gospels = computeDay('ro', '2026-11-13').readings.filter(
       ({ service, kind }) => service === 'liturgy' && kind === 'gospel',
     );
-    expect(gospels.map(({ note }) => note)).toEqual([null, 'După Tipic; verificați în cărțile de slujbă.']);
+    expect(gospels.map(({ note }) => note)).toEqual([null, 'După Tipicul slavon.']);
   });
 
   it('does not number the pericopes', () => {
