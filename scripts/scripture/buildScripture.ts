@@ -42,7 +42,7 @@ export async function buildScriptureAssets(): Promise<void> {
   try {
     await buildScripture(pinnedSources, SCRIPTURE_ASSET_DIRECTORY, {
       referenceDataDirectory: REFERENCE_DATA_DIRECTORY,
-      isOffline: /^(1|true)$/i.test(process.env.EXPO_OFFLINE ?? ''),
+      isOffline: /^(1|true)$/i.test(String(process.env.EXPO_OFFLINE)),
       idleTimeoutMs: DOWNLOAD_IDLE_TIMEOUT_MS,
     });
   } finally {
