@@ -1,6 +1,6 @@
 import { getMaxColumnWidth, MARGIN_COLUMN_WIDTH } from '../document/documentMetrics';
 import { SPACE } from '../theme/metrics';
-import { TEXT_STYLES } from '../theme/typography';
+import { getInterfaceScale, TEXT_STYLES } from '../theme/typography';
 import type { WindowLayout } from './windowLayout';
 
 export const CONTENTS_PANE_WIDTH = 176;
@@ -26,6 +26,8 @@ export interface DayLayout {
   arrangement: Arrangement;
   leftPaneWidth: number;
   calendarGutter: number;
+  /** The month's feasts follow the calendar. */
+  hasFeastList: boolean;
   /** A contents list replaces the section chips. */
   hasContents: boolean;
   textPaneWidth: number;
@@ -69,6 +71,8 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
     arrangement,
     leftPaneWidth,
     calendarGutter: leftPaneWidth < CALENDAR_PANE_WIDTH.max ? MIN_CALENDAR_GUTTER : SPACE.md,
+    hasFeastList:
+      arrangement === 'threePanes' && leftPaneWidth >= CALENDAR_PANE_WIDTH.min * getInterfaceScale(textScale),
     hasContents: arrangement === 'sharedColumn' || arrangement === 'threePanes',
     textPaneWidth,
     isTextPaneWide,

@@ -25,6 +25,13 @@ describe('getDayLayout', () => {
     expect(getLayout(1180, 820)).toMatchObject({ leftPaneWidth: 276, isTextPaneWide: true });
   });
 
+  it.each([
+    [100, true],
+    [200, false],
+  ])('at %i%% text in a narrow calendar pane, hasFeastList is %s', (textScale, expected) => {
+    expect(getLayout(1180, 820, textScale).hasFeastList).toBe(expected);
+  });
+
   it('centres a column of limited width, together with its margin', () => {
     expect(getLayout(1600, 1000)).toMatchObject({ textPaneWidth: 996, columnWidth: 670, columnLeft: 63 });
   });

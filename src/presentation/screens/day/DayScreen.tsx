@@ -82,7 +82,7 @@ export function DayScreen() {
       )}
       {hasContents && (
         <SidePane width={leftPaneWidth} gutter={layout.calendarGutter} borderRightWidth={1}>
-          <CalendarPane hasFeastList={hasThreePanes} />
+          <CalendarPane hasFeastList={layout.hasFeastList} />
           {!hasThreePanes && <View paddingHorizontal={SPACE.md - layout.calendarGutter}>{contents}</View>}
         </SidePane>
       )}

@@ -8,7 +8,8 @@ import { useNameDays } from '../../hooks/useNameDays';
 /** Returns a function that names the user's name days on `date`, limited to `personIds` if given; null for none. */
 export function useFormatNameDays(date: IsoDate): (personIds?: readonly string[]) => string | null {
   const { formatNameDay } = useMessages(mySaintsMessages);
-  const entries = useNameDays(useMemo(() => [date], [date])).get(date) ?? [];
+  const dates = useMemo(() => [date], [date]);
+  const entries = useNameDays(dates).get(date) ?? [];
   return (personIds) => {
     const labels = entries
       .filter(({ saintId }) => personIds?.includes(saintId) ?? true)

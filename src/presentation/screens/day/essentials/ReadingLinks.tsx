@@ -12,6 +12,7 @@ import { Divider } from '../../../components/surfaces';
 import { Touchable } from '../../../components/Touchable';
 import { useInterfaceScale } from '../../../hooks/useInterfaceScale';
 import { useMessages } from '../../../hooks/useMessages';
+import { useSetting } from '../../../hooks/useSetting';
 
 /** A larger group lists its first reading and the number of the others. */
 const MAX_LISTED_COUNT = 3;
@@ -40,18 +41,21 @@ function ReadingLink({ reading, title, detail }: { reading: Reading; title: stri
 function GroupLinks({ readings }: { readings: readonly Reading[] }) {
   const { formatMoreReadings, paremia } = useMessages(dayMessages);
   const { formatPericope } = useMessages(readingsMessages);
+  const edition = useSetting('edition');
   const listedCount = readings.length > MAX_LISTED_COUNT ? 1 : readings.length;
   const nextReading = readings[listedCount];
 
-  function formatDetail({ kind, pericopeNumber, label }: Reading): string | null {
-    if (kind === 'oldTestament') return paremia;
-    return pericopeNumber === null ? label : formatPericope(pericopeNumber);
+  function formatLines({ kind, ref, pericopeNumber }: Reading): { title: string; detail: string | null } {
+    // A Romanian reference has no pericope number, and its unabbreviated book name takes the first line.
+    if (edition === 'ro') return { title: ref.replace(/ (?=\d)/, '\n'), detail: null };
+    if (kind === 'oldTestament') return { title: ref, detail: paremia };
+    return { title: ref, detail: pericopeNumber === null ? null : formatPericope(pericopeNumber) };
   }
 
   return (
     <>
       {readings.slice(0, listedCount).map((reading, index) => (
-        <ReadingLink key={index} reading={reading} title={reading.ref} detail={formatDetail(reading)} />
+        <ReadingLink key={index} reading={reading} {...formatLines(reading)} />
       ))}
       {nextReading && (
         <ReadingLink
@@ -73,7 +77,7 @@ export function ReadingLinks({ readings }: { readings: readonly Reading[] }) {
   return (
     <>
       <Divider marginVertical="$xs" />
-      <XStack flexWrap="wrap" columnGap="$sm" rowGap="$xs" marginBottom={-SPACE.sm}>
+      <XStack flexWrap="wrap" columnGap="$sm" rowGap="$xs" marginBottom={-SPACE.xs}>
         {groupReadings(readings, getReadingGroupId).map((group) => (
           <YStack key={group.id} flexBasis={minColumnWidth} flexGrow={1}>
             <AppText variant="label" baseSize={11} letterSpacing={0.4} color="$secondaryText">
