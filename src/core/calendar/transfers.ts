@@ -1,4 +1,3 @@
-import { SUNDAY } from '../date/dayNumber';
 import type { Weekday } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import type { MenaionDay } from './calendarStyle';

@@ -37,8 +37,9 @@ export function generateDay(edition: Edition, date: IsoDate): DayEntry | null {
     footnotes,
     orders: [defaultSections = [], alternativeSections = []],
   } = renderServicePlan(plan, edition);
-  const day = { ...buildDayEntry(facts, describeDay(facts)), preambleHtml, footnotes };
   const [defaultOrder, alternativeOrder] = plan.orders;
+  const servedIds = defaultOrder.servedCommemorations.map(({ id }) => id);
+  const day = { ...buildDayEntry({ ...facts, servedIds }, describeDay(facts)), preambleHtml, footnotes };
   if (!alternativeOrder) return { ...day, sections: defaultSections };
   return {
     ...day,

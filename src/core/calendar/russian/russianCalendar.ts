@@ -1,6 +1,5 @@
 import { parseIsoDate } from '../../date/isoDate';
 import type { IsoDate } from '../../date/isoDate';
-import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
 import { buildDayFacts } from '../buildDayFacts';
 import { OLD_STYLE } from '../calendarStyle';

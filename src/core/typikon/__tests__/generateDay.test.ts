@@ -75,3 +75,12 @@ it.each(['0001-01-01', '9999-12-31'])('generates the limit date %s', (date) => {
 it('rejects a date that does not exist', () => {
   expect(() => generateDay('ru', '2027-02-30')).toThrow('received "2027-02-30"');
 });
+
+it('does not mark as served a saint whom the instructions omit', () => {
+  const saint = generateDay('ro', '2026-12-26')?.saints.find(({ id }) => id === '12-26-nicodim-cel-sfintit');
+  expect(saint?.served).toBe(false);
+});
+
+it('sings St Stephen on the Romanian Sunday after the Nativity', () => {
+  expect(generateDay('ro', '2026-12-27')?.sections[0]?.html).toContain('4 ale Sfântului Ștefan');
+});

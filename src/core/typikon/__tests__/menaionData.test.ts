@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { loadMonthRecords } from '../../calendar/romanian/menaion';
 import { loadAllCommemorations } from '../../calendar/russian/loadCommemorations';
 import { EDITIONS, FEAST_SIGN } from '../../day/dayEntry';
 import type { Edition } from '../../day/dayEntry';
@@ -60,8 +61,22 @@ it.each(EDITIONS)('has well-formed Menaion facts in edition %s', (edition) => {
   expect(result.error?.issues).toBeUndefined();
 });
 
+function listUnknownKeys(edition: Edition, commemorationIds: string[]): string[] {
+  const keys = listVolumes(edition).flatMap((volume) => Object.keys(volume));
+  return keys.filter((key) => !commemorationIds.includes(key) && !/^(\d\d-\d\d|sunday\w+)$/.test(key));
+}
+
 it('keys every Russian service by a commemoration, a date or a special Sunday', () => {
-  const ids = new Set(['all-russian-saints-sunday', ...loadAllCommemorations().map(({ id }) => id)]);
-  const keys = listVolumes('ru').flatMap((volume) => Object.keys(volume));
-  expect(keys.filter((key) => !ids.has(key) && !/^(\d\d-\d\d|sunday\w+)$/.test(key))).toEqual([]);
+  const ids = ['all-russian-saints-sunday', ...loadAllCommemorations().map(({ id }) => id)];
+  expect(listUnknownKeys('ru', ids)).toEqual([]);
+});
+
+it('keys every Romanian service by a commemoration, a date or a special Sunday', () => {
+  const records = Array.from({ length: 12 }, (_, index) => loadMonthRecords(index + 1)).flat();
+  expect(
+    listUnknownKeys(
+      'ro',
+      records.map(({ id }) => id),
+    ),
+  ).toEqual([]);
 });

@@ -98,6 +98,14 @@ export const SPECIAL_SUNDAY_CASES: TypikonCase[] = [
     principal: 'feast',
   },
   {
+    // The Romanian calendar gives St Stephen a polyeleos and appoints his readings on this Sunday too.
+    id: 'sundayAfterNativityWithStephen', chapter: 48, isAnalogy: true, printedUnder: '12-21',
+    when: { specialDays: ['sundayAfterNativity'], menaionDays: ['12-27'], secondSaintRank: FEAST_SIGN.polyeleos },
+    stichera: [['resurrection', 3], ['saint', 3], ['secondSaint', 4]],
+    canons: [['resurrection', 4], ['secondSaint', 4], ['saint', 6]],
+    principal: 'saint',
+  },
+  {
     id: 'sundayAfterNativity', chapter: 48, printedUnder: '12-26',
     when: { specialDays: ['sundayAfterNativity'] },
     stichera: [['resurrection', 3], ['feast', 4], ['saint', 3]],
