@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { editionSchema } from '../day/dayEntry';
+import { TEXT_SCALE } from './textScale';
 
 export const LANGUAGES = ['ru', 'ro'] as const;
 export const SERVER_IDS = ['europe', 'russia'] as const;
@@ -8,9 +9,6 @@ export const SERVER_CHOICES = ['auto', ...SERVER_IDS] as const;
 export const THEME_NAMES = ['light', 'dark', 'church'] as const;
 export const SCRIPTURE_TEXTS = ['slavonic', 'russian'] as const;
 export const DEDICATIONS = ['lord', 'theotokos', 'saint'] as const;
-
-/** Percent. */
-export const TEXT_SCALE = { min: 100, max: 200, step: 10 } as const;
 
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGES),

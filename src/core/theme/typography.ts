@@ -1,4 +1,4 @@
-import { TEXT_SCALE } from '../settings/settings';
+import { TEXT_SCALE } from '../settings/textScale';
 
 export type FontName =
   'thin' | 'regular' | 'semiBold' | 'bold' | 'serif' | 'serifBold' | 'serifItalic' | 'slavonic';

@@ -1,7 +1,7 @@
 import { XStack, YStack } from 'tamagui';
 
 import { commonMessages } from '../../core/i18n/messages/commonMessages';
-import { TEXT_SCALE } from '../../core/settings/settings';
+import { TEXT_SCALE } from '../../core/settings/textScale';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
