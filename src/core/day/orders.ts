@@ -24,6 +24,7 @@ export function applyOrder(day: DayEntry, requestedOrderId: OrderId | null): Ord
   if (!selected) return { ...day, orderId: null };
 
   const { id: orderId, order } = selected;
+  const principalSaint = day.saints.find(({ id }) => id === order.servedSaintIds[0]);
   return {
     ...day,
     orderId,
@@ -31,6 +32,7 @@ export function applyOrder(day: DayEntry, requestedOrderId: OrderId | null): Ord
     shortTitle: order.shortTitle,
     serviceRank: order.serviceRank,
     feastSign: order.feastSign,
+    printedSign: orderId === day.defaultOrder ? day.printedSign : (principalSaint?.printedSign ?? null),
     colour: order.colour,
     sections: order.sections,
     readings: day.readings.filter((reading) => reading.orderIds?.includes(orderId) ?? true),

@@ -58,3 +58,9 @@ it("omits another order's readings", () => {
 it("marks the order's saints as served", () => {
   expect(applyOrder(DAY, 'A').saints.map(({ served }) => served)).toEqual([true, false]);
 });
+
+it("does not show the default order's printed sign on another order", () => {
+  const day: DayEntry = { ...DAY, printedSign: { symbol: '†)', colour: 'blue' } };
+
+  expect(applyOrder(day, 'A').printedSign).toBeNull();
+});
