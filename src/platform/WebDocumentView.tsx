@@ -27,7 +27,9 @@ export function WebDocumentView({
     <WebView<object>
       ref={webViewRef}
       source={source}
-      style={{ backgroundColor }}
+      // An opaque colour would make the WKWebView opaque, and then it is white until its first paint.
+      style={{ backgroundColor: 'transparent' }}
+      containerStyle={{ backgroundColor }}
       accessibilityLabel={accessibilityLabel}
       originWhitelist={ORIGIN_WHITELIST}
       onShouldStartLoadWithRequest={isInlineDocument}
