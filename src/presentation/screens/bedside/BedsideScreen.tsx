@@ -77,7 +77,7 @@ export function BedsideScreen() {
         <Touchable
           position="absolute"
           top={-SPACE.md}
-          right={0}
+          left={0}
           justifyContent="center"
           paddingHorizontal="$sm"
           onPress={() => navigation.goBack()}
