@@ -27,7 +27,10 @@ const SHORTCUT_ICONS = Object.fromEntries(
   ]),
 );
 
-const { isDevelopment, serverUrls } = readBuildEnvironment(process.env, findScriptureAssetError());
+const { isDevelopment, serverUrls, appleTeamId } = readBuildEnvironment(
+  process.env,
+  findScriptureAssetError(),
+);
 
 const config: ExpoConfig = {
   name: 'Canonarch',
@@ -44,7 +47,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
-    appleTeamId: process.env.CANONARCH_APPLE_TEAM_ID,
+    appleTeamId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {

@@ -6,6 +6,7 @@ interface BuildEnvironment {
   isDevelopment: boolean;
   /** A development build can lack them, because it takes its configuration from Metro. */
   serverUrls: Record<ServerId, string | undefined>;
+  appleTeamId: string | undefined;
 }
 
 function isHttpsUrl(text: string): boolean {
@@ -32,5 +33,5 @@ export function readBuildEnvironment(
     russia: readServerUrl('CANONARCH_RUSSIA_URL'),
   };
   if (!isDevelopment && scriptureAssetError !== null) throw new Error(scriptureAssetError);
-  return { isDevelopment, serverUrls };
+  return { isDevelopment, serverUrls, appleTeamId: variables.CANONARCH_APPLE_TEAM_ID };
 }

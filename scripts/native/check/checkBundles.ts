@@ -4,35 +4,33 @@ import path from 'node:path';
 import { assertEqual, assertIncludes, assertTrue } from './assertions';
 import { PROJECT_ROOT, runExpo } from './runExpo';
 
-/** The bytecode of an app that has the same libraries and next to no code of its own. */
+/** The bytecode of the same libraries with no app, exported without source maps. */
 const BASELINE_MEGABYTES = 6.2;
 const MAX_MEGABYTES = 1.5 * BASELINE_MEGABYTES;
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|scripts|server)\/|\/__tests__\/|\/react-native-web\//;
-const PLATFORM_NAMES = { ios: 'iOS', android: 'Android' };
 
 interface ExportMetadata {
-  fileMetadata: Record<string, { bundle: string }>;
+  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
 }
 
-export function checkBundles(outputDirectory: string): void {
-  runExpo(PROJECT_ROOT, [
-    'export',
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory,
-  ]);
+function exportBundles(outputDirectory: string, flags: string[]) {
+  runExpo(PROJECT_ROOT, ['export', '--output-dir', outputDirectory, ...flags]);
   const { fileMetadata } = JSON.parse(
     readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'),
   ) as ExportMetadata;
+  return [
+    { name: 'iOS', platform: 'ios', bundlePath: path.join(outputDirectory, fileMetadata.ios.bundle) },
+    {
+      name: 'Android',
+      platform: 'android',
+      bundlePath: path.join(outputDirectory, fileMetadata.android.bundle),
+    },
+  ];
+}
 
-  for (const [platform, name] of Object.entries(PLATFORM_NAMES)) {
-    const bundlePath = path.join(outputDirectory, fileMetadata[platform]?.bundle ?? '');
+export function checkBundleSources(outputDirectory: string): void {
+  for (const { name, platform, bundlePath } of exportBundles(outputDirectory, ['--source-maps'])) {
     const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
-    const megabytes = statSync(bundlePath).size / 1e6;
     assertIncludes(`${name}: the bundle has the app and its widgets`, sources, [
       '/src/App.tsx',
       `/widgets/${platform}/${platform}WidgetHost.ts`,
@@ -42,6 +40,13 @@ export function checkBundles(outputDirectory: string): void {
       sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
       [],
     );
+  }
+}
+
+/** Needs its own export: with source maps Hermes omits debug information, which the baseline includes. */
+export function checkBytecodeSize(outputDirectory: string): void {
+  for (const { name, bundlePath } of exportBundles(outputDirectory, [])) {
+    const megabytes = statSync(bundlePath).size / 1e6;
     assertTrue(
       `${name}: Hermes bytecode is ${megabytes.toFixed(2)} MB, limit ${MAX_MEGABYTES.toFixed(2)} MB`,
       megabytes <= MAX_MEGABYTES,

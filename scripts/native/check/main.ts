@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkAutolinking } from './checkAutolinking';
-import { checkBundles } from './checkBundles';
+import { checkBundleSources, checkBytecodeSize } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
 import { prebuildCopy } from './prebuildCopy';
 import { APP_VARIANT, PROJECT_ROOT } from './runExpo';
@@ -19,7 +19,8 @@ async function checkNative(): Promise<void> {
   checkIosProject(OUTPUT_DIRECTORY);
   await checkAndroidProject(OUTPUT_DIRECTORY);
   checkAutolinking();
-  checkBundles(path.join(OUTPUT_DIRECTORY, 'export'));
+  checkBundleSources(path.join(OUTPUT_DIRECTORY, 'javascript'));
+  checkBytecodeSize(path.join(OUTPUT_DIRECTORY, 'bytecode'));
 }
 
 void checkNative();
