@@ -91,7 +91,7 @@ export const SWIFT_UI_GLOBALS = {
     fontSize: size,
     fontFamily: getFontFamily(weight, design),
   }),
-  frame: ({ width = '100%', height }: CSSProperties) => ({ width, height }),
+  frame: (size: CSSProperties) => ({ ...size, maxWidth: 'none' }),
   padding: ({ all = 0, top = all, bottom = all, horizontal = all }: Record<string, number | undefined>) => ({
     padding: `${top}px ${horizontal}px ${bottom}px`,
   }),
