@@ -1,0 +1,37 @@
+import { calendarMessages } from '../../../src/core/i18n/messages/calendarMessages';
+import { yearMessages } from '../../../src/core/i18n/messages/yearMessages';
+import type { Scene } from '../scene';
+import { SCENE_DATES } from '../sceneContent';
+
+const openCalendar: Scene['open'] = async (driver, language) => {
+  await driver.openTab('Calendar');
+  await driver.waitForText(calendarMessages[language].feasts);
+};
+
+const openMonthPicker: Scene['open'] = async (driver, language) => {
+  await driver.openTab('Calendar');
+  await driver.pressControl(calendarMessages[language].chooseMonth);
+  await driver.findByRole('dialog').waitFor();
+};
+
+export const CALENDAR_SCENES: Scene[] = [
+  { name: 'calendar-month', date: SCENE_DATES.greatFeast, open: openCalendar },
+  {
+    name: 'calendar-feasts',
+    date: SCENE_DATES.greatFriday,
+    async open(driver, language) {
+      await openCalendar(driver, language);
+      await driver.scrollToText(calendarMessages[language].feasts);
+    },
+  },
+  { name: 'calendar-outside-edition', date: '2027-01-07', settings: { edition: 'ro' }, open: openCalendar },
+  { name: 'calendar-month-picker', open: openMonthPicker },
+  {
+    name: 'calendar-year-picker',
+    isTextVariant: true,
+    async open(driver, language) {
+      await openMonthPicker(driver, language);
+      await driver.pressControl(new RegExp(`^${yearMessages[language].year} 2026`));
+    },
+  },
+];

@@ -1,0 +1,86 @@
+import { commonMessages } from '../../../src/core/i18n/messages/commonMessages';
+import { lecternMessages } from '../../../src/core/i18n/messages/lecternMessages';
+import { liturgyMessages } from '../../../src/core/i18n/messages/liturgyMessages';
+import { readingsMessages } from '../../../src/core/i18n/messages/readingsMessages';
+import type { Scene } from '../scene';
+import { ROMANIAN_DATE, SCENE_DATES } from '../sceneContent';
+
+const openApostle: Scene['open'] = async (driver, language) => {
+  await driver.openTab('Readings');
+  await driver.pressControl(liturgyMessages[language].readingKinds.apostle, 'tab');
+};
+
+const waitForFirstPage: Scene['open'] = async (driver, language) => {
+  await driver.findByRole('button', lecternMessages[language].close).waitFor();
+  await driver.waitForDocument();
+};
+
+const openLectern: Scene['open'] = async (driver, language) => {
+  await driver.waitForDocument();
+  await driver.pressControl(lecternMessages[language].lectern);
+  await waitForFirstPage(driver, language);
+};
+
+export const READING_SCENES: Scene[] = [
+  { name: 'readings-slavonic', open: openApostle },
+  {
+    name: 'readings-russian',
+    settings: { scriptureText: 'russian' },
+    isTextVariant: true,
+    open: openApostle,
+  },
+  {
+    name: 'readings-great-friday',
+    date: SCENE_DATES.greatFriday,
+    open: (driver) => driver.openTab('Readings'),
+  },
+  {
+    name: 'readings-romanian',
+    date: ROMANIAN_DATE,
+    settings: { edition: 'ro' },
+    async open(driver, language) {
+      await driver.openTab('Readings');
+      await driver.waitForText(readingsMessages[language].romanianNotice);
+    },
+  },
+  {
+    name: 'readings-options',
+    async open(driver, language) {
+      await driver.openTab('Readings');
+      await driver.pressControl(readingsMessages[language].textOptions);
+      await driver.findByRole('dialog').waitFor();
+    },
+  },
+  { name: 'lectern-instructions', open: openLectern },
+  {
+    name: 'lectern-sections',
+    async open(driver, language) {
+      await openLectern(driver, language);
+      await driver.pressControl(lecternMessages[language].jumpToSection);
+      await driver.findByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'lectern-text-size',
+    async open(driver, language) {
+      await openLectern(driver, language);
+      await driver.pressControl(commonMessages[language].textSize);
+      await driver.findByRole('button', commonMessages[language].decreaseTextSize).waitFor();
+    },
+  },
+  {
+    name: 'lectern-half-folded',
+    async open(driver, language) {
+      await openLectern(driver, language);
+      await driver.page.keyboard.press('F8');
+    },
+  },
+  {
+    name: 'lectern-read-aloud',
+    async open(driver, language) {
+      await openApostle(driver, language);
+      await driver.pressControl(readingsMessages[language].readAloud);
+      await waitForFirstPage(driver, language);
+    },
+  },
+];
