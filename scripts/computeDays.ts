@@ -4,6 +4,7 @@ import { Command } from 'commander';
 
 import { createEditionOption, getDateRange, parseDateArgument } from '../server/cli/options';
 import { runCommand } from '../server/cli/runCommand';
+import { hasErrorCode } from '../server/storage/files';
 import { computeDay } from '../src/core/calendar/computeDay';
 import { listDates } from '../src/core/date/isoDate';
 import type { IsoDate } from '../src/core/date/isoDate';
@@ -25,10 +26,16 @@ function* formatDays(dates: IsoDate[], { edition, withInstructions }: Options): 
   yield '\n]\n';
 }
 
+/** A reader such as `head` closes the pipe before the output ends. */
+function ignoreClosedPipe(error: unknown): void {
+  if (!hasErrorCode(error, 'EPIPE')) throw error;
+}
+
 async function printDays(options: Options, command: Command): Promise<void> {
   const range = getDateRange(command);
   if (!range) command.error('error: --from and --to are required');
-  await pipeline(formatDays(listDates(range.firstDate, range.lastDate), options), process.stdout);
+  const dates = listDates(range.firstDate, range.lastDate);
+  await pipeline(formatDays(dates, options), process.stdout).catch(ignoreClosedPipe);
 }
 
 void runCommand(

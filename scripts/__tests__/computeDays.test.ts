@@ -1,14 +1,16 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 
 import { dayEntrySchema } from '../../src/core/day/dayEntry';
 import { applyOrder } from '../../src/core/day/orders';
 
+function listNodeArguments(flags: string): string[] {
+  return ['--import', 'tsx', path.join(__dirname, '../computeDays.ts'), ...flags.split(' ')];
+}
+
 function runComputeDays(flags: string) {
-  const scriptPath = path.join(__dirname, '../computeDays.ts');
-  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...flags.split(' ')], {
-    encoding: 'utf8',
-  });
+  return spawnSync(process.execPath, listNodeArguments(flags), { encoding: 'utf8' });
 }
 
 function readDays(flags: string) {
@@ -28,6 +30,16 @@ describe('compute:days', () => {
     expect(days.flatMap((day) => applyOrder(day, null).sections).flatMap(({ kinds }) => kinds)).toContain(
       'liturgy',
     );
+  });
+
+  it('exits 0 when the reader closes the pipe early', async () => {
+    const child = spawn(
+      process.execPath,
+      listNodeArguments('--edition ru --from 2026-01-01 --to 2030-12-31'),
+    );
+    child.stdout.destroy();
+    await once(child, 'exit');
+    expect(child.exitCode).toBe(0);
   });
 
   it.each([

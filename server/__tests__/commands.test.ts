@@ -52,6 +52,16 @@ describe('publish:days', () => {
     expect(output.listDates()).toEqual(['2026-11-22']);
   });
 
+  it('publishes the rest of a range whose first three dates have status 500', async () => {
+    const sendReply = source.handleRequest;
+    source.handleRequest = (response, requestPath) => {
+      if (requestPath === '/v1/events/2026-11-09') sendReply(response, requestPath);
+      else response.writeHead(500).end();
+    };
+    await waitForExit(startPublisher('--edition ru --from 2026-11-19 --to 2026-11-22'));
+    expect(output.listDates()).toEqual(['2026-11-22']);
+  });
+
   it('stops after three dates when the source is unavailable', async () => {
     source.handleRequest = (response) => response.destroy();
     const result = await waitForExit(startPublisher('--edition ru'));
@@ -83,6 +93,7 @@ describe('publish:days', () => {
     ['--edition ru --request-interval-ms 1s', 'Expected an integer'],
     ['--edition ru --source-url not-a-url', 'Expected an http or https URL'],
     ['--edition ru --import-dir missing-directory', 'Expected an existing directory'],
+    ['--edition ru --import-dir package.json/pages', 'Expected an existing directory'],
     ['--edition ro --watch', 'require --edition ru'],
   ])('exits 2 on %s', async (flags, expectedMessage) => {
     const result = await waitForExit(startPublisher(flags));

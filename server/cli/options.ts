@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 
 import { InvalidArgumentError, Option } from 'commander';
 import type { Command } from 'commander';
@@ -42,7 +42,7 @@ export function parseNonEmptyArgument(text: string): string {
 }
 
 export function parseExistingDirectory(text: string): string {
-  if (!statSync(text, { throwIfNoEntry: false })?.isDirectory()) {
+  if (!existsSync(text) || !statSync(text).isDirectory()) {
     throw new InvalidArgumentError('Expected an existing directory.');
   }
   return text;

@@ -1,3 +1,5 @@
+import { HTTPError } from 'ky';
+
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { getErrorMessage } from '../getErrorMessage';
 import { InvalidReplyError } from './officialReply';
@@ -13,13 +15,18 @@ export class SourceUnavailableError extends Error {
   }
 }
 
-const MAX_REQUEST_FAILURE_COUNT = 3;
-/** Higher, because an invalid reply usually concerns one day; a maintenance page concerns all of them. */
+const MAX_NETWORK_FAILURE_COUNT = 3;
+/** Higher, because an error status or an invalid reply can concern a few days only. */
 const MAX_FAILURE_COUNT = 10;
 
+function isNetworkFailure(error: unknown): boolean {
+  return !(error instanceof HTTPError || error instanceof InvalidReplyError);
+}
+
 function hasReachedFailureLimit(errors: unknown[]): boolean {
-  const requestFailureCount = errors.filter((error) => !(error instanceof InvalidReplyError)).length;
-  return requestFailureCount >= MAX_REQUEST_FAILURE_COUNT || errors.length >= MAX_FAILURE_COUNT;
+  return (
+    errors.filter(isNetworkFailure).length >= MAX_NETWORK_FAILURE_COUNT || errors.length >= MAX_FAILURE_COUNT
+  );
 }
 
 /**

@@ -51,6 +51,14 @@ function getRetryAfterMs(response: Response): number {
   return (/^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now()) || 0;
 }
 
+function isTransientError(error: Error): boolean {
+  if (error instanceof HTTPError) {
+    const { status } = error.response;
+    return status === 408 || status === 429 || status >= 500;
+  }
+  return !(error instanceof InvalidReplyError || error instanceof SourceUnavailableError);
+}
+
 export function createOfficialClient(options: OfficialClientOptions): FetchReply {
   const { sourceUrl, requestIntervalMs, timeoutMs = REQUEST_TIMEOUT_MS } = options;
   let nextRequestTime = 0;
@@ -68,7 +76,7 @@ export function createOfficialClient(options: OfficialClientOptions): FetchReply
     }
   }
 
-  /** ky applies `Retry-After` to the retries of one date; this also applies it to the following dates. */
+  /** `Retry-After` delays the retries of this date and the following dates alike. */
   async function fetchRateLimited(request: RequestInfo | URL): Promise<Response> {
     assertShortDelay();
     if (getRequestDelayMs() > 0) await sleep(getRequestDelayMs());
@@ -86,13 +94,7 @@ export function createOfficialClient(options: OfficialClientOptions): FetchReply
     headers: { Accept: 'application/json', 'User-Agent': 'Canonarch-Publisher/1.0' },
     timeout: false,
     fetch: fetchRateLimited,
-    retry: {
-      limit: RETRY_LIMIT,
-      maxRetryAfter: MAX_RETRY_AFTER_MS,
-      // `undefined` selects ky's rules: network errors, 408, 429 and transient 5xx.
-      shouldRetry: ({ error }) =>
-        error instanceof InvalidReplyError || error instanceof SourceUnavailableError ? false : undefined,
-    },
+    retry: { limit: RETRY_LIMIT, shouldRetry: ({ error }) => isTransientError(error) },
   });
 
   return async (date) => {

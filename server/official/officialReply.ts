@@ -1,3 +1,4 @@
+import { decode } from 'html-entities';
 import { z } from 'zod';
 
 const MAX_REPLY_BYTES = 2 * 1024 * 1024;
@@ -22,7 +23,7 @@ export function assertReplySize(byteCount: number): void {
 }
 
 export function hasVisibleText(html: string | null | undefined): html is string {
-  return /\S/.test(html?.replace(/<[^<>]*>|&nbsp;/g, '') ?? '');
+  return /[^\s\p{Format}]/u.test(decode(html?.replace(/<[^<>]*>/g, '')));
 }
 
 function parseJsonBody(body: ArrayBuffer): unknown {

@@ -13,7 +13,7 @@ async function findUnavailableDate(fetchReply: FetchReply): Promise<string | nul
   return null;
 }
 
-it('opens on the third consecutive request failure', async () => {
+it('opens on the third consecutive network failure', async () => {
   expect(await findUnavailableDate(() => Promise.reject(new Error('refused')))).toBe('2026-03-03');
 });
 

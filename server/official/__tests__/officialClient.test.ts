@@ -44,13 +44,18 @@ describe('replies', () => {
     expect(await createClient()(DATE)).toBeNull();
   });
 
-  it.each(['', 'null', '{}', '{"content":null}', '{"content":" "}', '{"content":"<p>&nbsp;</p>"}'])(
-    'treats the body %j as unpublished',
-    async (body) => {
-      source.handleRequest = (response) => response.end(body);
-      expect(await createClient()(DATE)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'null',
+    '{}',
+    '{"content":null}',
+    '{"content":" "}',
+    '{"content":"<p>&nbsp;</p>"}',
+    '{"content":"<p>&#160;&#x200b;</p>"}',
+  ])('treats the body %j as unpublished', async (body) => {
+    source.handleRequest = (response) => response.end(body);
+    expect(await createClient()(DATE)).toBeNull();
+  });
 
   it.each([
     ['<html>Maintenance</html>', 'not valid JSON'],
@@ -76,8 +81,18 @@ describe('replies', () => {
 });
 
 describe('retries', () => {
-  it('retries after a server error', async () => {
-    failFirstRequest((response) => response.writeHead(502).end());
+  it.each([408, 429, 502, 520])('retries after status %i', async (statusCode) => {
+    failFirstRequest((response) => response.writeHead(statusCode).end());
+    expect(await createClient()(DATE)).toEqual(REPLY);
+  });
+
+  it('does not retry after status 403', async () => {
+    failFirstRequest((response) => response.writeHead(403).end());
+    await expect(createClient()(DATE)).rejects.toThrow('403');
+  });
+
+  it('ignores a Retry-After that is neither seconds nor a date', async () => {
+    failFirstRequest((response) => response.writeHead(429, { 'Retry-After': 'soon' }).end());
     expect(await createClient()(DATE)).toEqual(REPLY);
   });
 
