@@ -37,6 +37,11 @@ it('serves a sample with its four services', async () => {
   expect(sections.flatMap((section) => section.kinds)).toEqual(['vespers', 'matins', 'hours', 'liturgy']);
 });
 
+it('serves the Typika and the vesperal Liturgy of a Royal Hours sample', async () => {
+  const [day] = await runPipeline('2030-01-18');
+  expect(day?.sections.slice(-2).map(({ kinds }) => kinds)).toEqual([['typika'], ['vespers', 'liturgy']]);
+});
+
 it('publishes up to 48 days ahead', async () => {
   const days = await runPipeline('2030-12-30', '2031-01-02');
   expect(days.map((day) => day.date)).toEqual(['2030-12-30', '2030-12-31']);

@@ -37,6 +37,17 @@ describe('buildOfficialDay', () => {
   });
 
   it.each([
+    ['no full stop after its number', '<p>3 Понедельник.</p>'],
+    ['a month', '<p>3 ноября, понедельник.</p>'],
+    ['an invisible first character', '<p>\u20603. Понедельник.</p>'],
+    ['a title with the civil date before it', '<h2>16 ноября.</h2><p>3. Понедельник.</p>'],
+    ['a feast that is named after a weekday', '<p>3. Воскресенье словущее.</p>'],
+    ['a transferred Sunday', '<p>3. Неделя святых отцов (переносится на понедельник).</p>'],
+  ])('accepts a header with %s', (_, headerHtml) => {
+    expect(parseContent(headerHtml + VESPERS).sections).toHaveLength(1);
+  });
+
+  it.each([
     [
       'another day number',
       `<p>16. Понедельник.</p>${VESPERS}`,
@@ -56,6 +67,11 @@ describe('buildOfficialDay', () => {
       'unbounded nesting',
       `<p>3. Понедельник.</p>${'<b>'.repeat(600_000)}`,
       'malformed HTML: elements are nested',
+    ],
+    [
+      '400,000 line breaks',
+      `<p>3. Понедельник.</p>${'а<br>'.repeat(400_000)}`,
+      'malformed HTML: it has more than 100000 elements',
     ],
   ])('rejects content with %s, naming the date and the cause', (_, content, expectedCause) => {
     expect(() => parseContent(content)).toThrow(`2026-11-16: ${expectedCause}`);

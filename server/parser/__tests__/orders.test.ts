@@ -89,6 +89,25 @@ describe('order essentials', () => {
     expect(parseDayFixture(lines, { header }).orders?.B).toMatchObject({ label: 'Прп. Авиву', feastSign: 3 });
   });
 
+  it.each([
+    ['the same paragraph', ' '],
+    ['the next paragraph', '</p><p>'],
+  ])('makes an unlettered regular service the default when %s adds order Б', (_, separator) => {
+    const rankHtml = `Служба мч. Вавилы шестеричная.${separator}Приводим также порядок полиелейной службы прп. Авива (Б).`;
+    expect(parseDayFixture([rankHtml, ...SERVICE_LINES, ...createOrderLines('Б')], { header })).toMatchObject(
+      {
+        defaultOrder: 'A',
+        orders: { A: { feastSign: 1 }, B: { feastSign: 3 } },
+      },
+    );
+  });
+
+  it('reads a declared Latin B as the Cyrillic letter of the third order', () => {
+    const rankLine = 'Служба мч. Вавилы (А), служба прп. Авива (Б) или бденная служба прп. Авива (B).';
+    const lines = [rankLine, ...TWO_ORDERS, ...createOrderLines('В')];
+    expect(parseDayFixture(lines, { header }).orders?.C?.feastSign).toBe(4);
+  });
+
   it('names the rank of an Alleluia order', () => {
     const lines = ['Аллилуйная служба (мч. Вавилы) (Б) или служба с «Бог Господь» (А).', ...TWO_ORDERS];
     expect(parseDayFixture(lines, { header }).orders?.B.serviceRank).toBe('Аллилуйная служба');

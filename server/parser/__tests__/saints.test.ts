@@ -43,6 +43,19 @@ describe('the list of saints', () => {
     expect(day.saints[1]?.id).toBe('01-24-kseniya-peterburgskaya');
   });
 
+  it('divides the persons of a computed group among the items that print it', () => {
+    const day = parseDayFixture(SERVICE_LINES, {
+      date: '2026-11-24',
+      header: 'Вторник.',
+      calendarText: '<p>Вмч. Мины (IV). Мчч. Виктора и Стефаниды (II). Мч. Мины Нового Заморского (XX).</p>',
+    });
+    expect(day.saints.map(({ personIds }) => personIds)).toEqual([
+      ['mina-kotuanskiy', 'vikentiy-avgustopolskiy'],
+      ['viktor-11-11', 'stefanida-11-11'],
+      [],
+    ]);
+  });
+
   it('is computed for a day without calendar text', () => {
     const day = parseDayFixture(SERVICE_LINES, { date: '2026-12-19', header: 'Суббота.' });
     expect(day.saints.map(({ id }) => id)).toContain('12-06-nikolay-chudotvorets');

@@ -5,6 +5,7 @@ import { matchCommemoration } from '../../../src/core/saints/matchCommemoration'
 import { splitCommemorations } from '../../../src/core/saints/splitCommemorations';
 import { normalizeWording } from '../markup/normalizeWording';
 import { WEEKDAY_SOURCE } from '../structure/weekdayNames';
+import { dividePersons } from './dividePersons';
 import { linkItems } from './linkItems';
 import { capitalise, listSubjects } from './saintNames';
 
@@ -102,13 +103,14 @@ function isRedundant(itemText: string, facts: DayFacts): boolean {
 function listCalendarItems(calendarLines: string[], facts: DayFacts): ListedCommemoration[] {
   const printedNames = splitCalendarItems(calendarLines).map(capitalise);
   const links = linkItems(printedNames, facts.commemorations);
-  return printedNames.flatMap((printedName, index) => {
+  const items = printedNames.flatMap((printedName, index) => {
     const link = links[index];
     if (link) return { ...link, printedName };
     return isRedundant(printedName, facts)
       ? []
       : createUnlinkedCommemoration(printedName, `calendar-${index}`);
   });
+  return dividePersons(items);
 }
 
 /** Null for a notice, which can have any wording: «Аллилуия», «Заговенье на Петров пост». */

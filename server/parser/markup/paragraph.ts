@@ -56,7 +56,7 @@ export function isNumberedAnchor(run: TextRun): boolean {
 }
 
 /**
- * Replaces each match of the global `pattern` in unlinked text with the run that `createRun` returns.
+ * Replaces each match of the global `pattern` with the run that `createRun` returns.
  * A match for which it returns null stays as it is. `offset` is the match's index in the joined text.
  */
 export function replaceInRuns(
@@ -64,17 +64,16 @@ export function replaceInRuns(
   pattern: RegExp,
   createRun: (match: RegExpExecArray, run: TextRun, offset: number) => TextRun | null,
 ): TextRun[] {
+  if (!runs.some(({ text }) => text.search(pattern) >= 0)) return runs;
   const outputRuns: TextRun[] = [];
   let runOffset = 0;
   for (const run of runs) {
     let consumedLength = 0;
-    if (run.link === null && run.text.search(pattern) >= 0) {
-      for (const match of run.text.matchAll(pattern)) {
-        const replacement = createRun(match, run, runOffset + match.index);
-        if (!replacement) continue;
-        outputRuns.push({ ...run, text: run.text.slice(consumedLength, match.index) }, replacement);
-        consumedLength = match.index + match[0].length;
-      }
+    for (const match of run.text.matchAll(pattern)) {
+      const replacement = createRun(match, run, runOffset + match.index);
+      if (!replacement) continue;
+      outputRuns.push({ ...run, text: run.text.slice(consumedLength, match.index) }, replacement);
+      consumedLength = match.index + match[0].length;
     }
     outputRuns.push(consumedLength === 0 ? run : { ...run, text: run.text.slice(consumedLength) });
     runOffset += run.text.length;

@@ -2,6 +2,8 @@ import { Parser } from 'htmlparser2';
 
 /** htmlparser2 spends time proportional to the depth on every tag, so unbounded nesting is quadratic. */
 const MAX_NESTING_DEPTH = 512;
+/** Far above any real day. Memory use grows with the element count, not with the length of the text. */
+const MAX_ELEMENT_COUNT = 100_000;
 const SENTINEL_TAG = 'end-of-input';
 
 export type Attributes = Partial<Record<string, string>>;
@@ -19,12 +21,17 @@ export interface HtmlVisitor {
  */
 export function walkHtml(html: string, visitor: HtmlVisitor): void {
   let depth = 0;
+  let elementCount = 0;
   let lastTagName = '';
   new Parser({
     onopentag(tagName, attributes) {
       depth += 1;
       if (depth > MAX_NESTING_DEPTH) {
         throw new Error(`malformed HTML: elements are nested more than ${MAX_NESTING_DEPTH} levels deep`);
+      }
+      elementCount += 1;
+      if (elementCount > MAX_ELEMENT_COUNT) {
+        throw new Error(`malformed HTML: it has more than ${MAX_ELEMENT_COUNT} elements`);
       }
       lastTagName = tagName;
       visitor.openElement(tagName, attributes);

@@ -21,9 +21,10 @@ function isInside(paragraph: Paragraph, ancestor: Container | null): boolean {
 function linkMarkers(runs: TextRun[], isFootnoteId: (id: string) => boolean): TextRun[] {
   const createMarker = (id: string | null | undefined): TextRun | null =>
     id && isFootnoteId(id) ? { ...createPlainRun(id), link: { kind: 'footnote', id } } : null;
-  return replaceInRuns(runs, BRACKETED_MARKER, (match) => createMarker(match[1])).map((run) =>
+  const linkedRuns = runs.map((run) =>
     isNumberedAnchor(run) ? (createMarker(getNumberLabel(run)) ?? run) : run,
   );
+  return replaceInRuns(linkedRuns, BRACKETED_MARKER, ([, id], { link }) => (link ? null : createMarker(id)));
 }
 
 function listMarkerIds(runs: TextRun[]): string[] {

@@ -16,8 +16,10 @@ export interface Header {
 /** A page title or a quotation can precede the header. */
 const MAX_HEADER_INDEX = 5;
 const MAX_HEADER_PARAGRAPH_COUNT = 8;
-const DAY_NUMBER = /^(\d{1,2})(?: [а-я]{2,7}[ая])? ?\. ?(?!\d)/;
-const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_SOURCE}`, 'i');
+/** «3. Среда», «3 Среда» or «3 ноября, среда», but not a page title such as «16 ноября.» or «16.11.2026». */
+const DAY_NUMBER = /^(\d{1,2})(?: ?\.(?!\d) ?| (?=[А-Я])| [а-я]{2,7}[ая][.,] )/;
+/** «Воскресенье словущее» is a feast with a fixed date. */
+const WEEKDAY = new RegExp(`(?<![а-я])${WEEKDAY_SOURCE}(?! словущ)`, 'gi');
 const TONE = /Глас ([1-8])/;
 const BODY_WORDING = /служб|соверша|бдение|^[АБВГAB]\./i;
 
@@ -28,9 +30,13 @@ function assertHeaderDate(dayText: string, firstLine: string, date: IsoDate): vo
     throw new Error(`wrong date: the header has old-style day ${dayText}, expected ${expectedDay}`);
   }
   // The day number alone does not reveal a reply from the book of another year.
-  const weekdayName = LEADING_WEEKDAY.exec(firstLine)?.[1];
-  if (weekdayName && parseWeekday(weekdayName) !== getWeekday(dayNumber)) {
-    throw new Error(`wrong date: the header's weekday "${weekdayName}" is not the weekday of the date`);
+  const weekdayMatches = [...firstLine.matchAll(WEEKDAY)];
+  const leadingName = weekdayMatches.find(({ index }) => index === 0)?.[1];
+  const namesExpectedWeekday = weekdayMatches.some(
+    ([, name = '']) => parseWeekday(name) === getWeekday(dayNumber),
+  );
+  if (leadingName && !namesExpectedWeekday) {
+    throw new Error(`wrong date: the header's weekday "${leadingName}" is not the weekday of the date`);
   }
 }
 

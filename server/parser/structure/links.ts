@@ -18,7 +18,7 @@ const WEB_ADDRESS = /https?:\/\/[\w\-./?=&%#~+:@]*[\w/=]/g;
 const CONTEXT_LENGTH = 160;
 /** The words from «см.» to the date. A book's name or «в службе…» between them does not match. */
 const REFERENCE_LEAD =
-  /(?:см|ср)\.(?:[:,]| также| например| выше| ниже| подробнее| об этом| под| примечани[ея]| сноску| указания| во? (?:недел|понедельн|вторн|сред|четвер|пятн|суббот)[а-я]*(?: [\dа-я-]+){0,2}| \d+ [а-я]+(?: и|,))* $/i;
+  /(?:см|ср)\.(?:[:,]| также| например| выше| ниже| подробнее| об этом| под| примечани[ея]| сноску| указания| во? (?:недел|понедельн|вторн|сред|четвер|пятн|суббот)[а-я]*(?: [\dа-я-]+){0,2}| \d+ [а-я]+(?: и|,|, а))* $/i;
 /** What the instructions of another day explain. After a hymn, «(см. 6 января)» cites the Menaion. */
 const INSTRUCTION_TOPIC =
   /поряд|изложени|особенност|примечани|сноск|указани|окончани|об этом|подробн|по чину|переносится|вариант|^Об? |см\. во? /i;
@@ -57,10 +57,8 @@ function linkDates(runs: TextRun[], date: IsoDate): TextRun[] {
 
 /** Links references to the instructions of other days, and web addresses printed as text. */
 export function addLinks(paragraph: Paragraph, date: IsoDate): Paragraph {
-  const runs = replaceInRuns(linkDates(paragraph.runs, date), WEB_ADDRESS, ([url], run) => ({
-    ...run,
-    text: url,
-    link: { kind: 'external', url },
-  }));
-  return { ...paragraph, runs };
+  const runs = replaceInRuns(linkDates(paragraph.runs, date), WEB_ADDRESS, ([url], run) =>
+    run.link ? null : { ...run, text: url, link: { kind: 'external', url } },
+  );
+  return runs === paragraph.runs ? paragraph : { ...paragraph, runs };
 }

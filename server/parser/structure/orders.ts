@@ -17,14 +17,20 @@ interface OrderedText {
   orders: [SourceOrder, ...SourceOrder[]];
 }
 
-/** The printed letters are Cyrillic: «В» is the third order, although it looks like the second id. */
-export const ORDER_LETTERS: Record<OrderId, string> = { A: 'А', B: 'Б', C: 'В', D: 'Г' };
+/**
+ * The printed letters are Cyrillic, or their Latin homoglyphs by misprint.
+ * «В» is the third order, although it looks like the second id.
+ */
+const PRINTED_LETTERS: Record<OrderId, string[]> = { A: ['А', 'A'], B: ['Б'], C: ['В', 'B'], D: ['Г'] };
 
 export const LEADING_LETTER = /^([АБВГAB]) ?[.)] ?/;
-const LETTERS_BY_HOMOGLYPH: Record<string, string> = { A: 'А', B: 'В' };
 /** «А. В храме Господском…» is an item of a list inside the Liturgy. */
 const DEDICATION_ITEM = /^(?:Если |В )храм/;
 const SERVICE_TITLE = /^(?:Порядок |Совершается )?(?:\S+(?:ая|ой|ния) )?служб[аы]/i;
+
+export function parseOrderLetter(letter: string): OrderId | undefined {
+  return ORDER_IDS.find((id) => PRINTED_LETTERS[id].includes(letter));
+}
 
 function removeLetter(paragraph: Paragraph): Paragraph {
   return { ...paragraph, wording: paragraph.wording.replace(LEADING_LETTER, '') };
@@ -33,7 +39,7 @@ function removeLetter(paragraph: Paragraph): Paragraph {
 /** How surely a paragraph starts the order: 0 if it does not. */
 function scoreOrderStart(paragraph: Paragraph, id: OrderId, isDeclared: boolean): number {
   const letter = LEADING_LETTER.exec(paragraph.wording)?.[1] ?? '';
-  if ((LETTERS_BY_HOMOGLYPH[letter] ?? letter) !== ORDER_LETTERS[id] || paragraph.note) return 0;
+  if (parseOrderLetter(letter) !== id || paragraph.note) return 0;
   const link = paragraph.runs[0]?.link;
   if (link?.kind === 'anchor' && link.name === `ln-nav-${id}`) return 3;
   const { wording } = removeLetter(paragraph);

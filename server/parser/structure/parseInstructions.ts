@@ -39,8 +39,10 @@ export function parseInstructions(content: string, date: IsoDate): Instructions 
   const { introduction, orders } = splitOrders(body, [...declarations.keys()]);
 
   function getDeclaration({ id, sections }: SourceOrder): string {
+    const declaration = declarations.get(id);
+    if (declaration) return declaration;
     const firstParagraphs = sections[0]?.paragraphs.slice(0, 1) ?? [];
-    return declarations.get(id) ?? findRankWording([...(id === 'A' ? introduction : []), ...firstParagraphs]);
+    return findRankWording([...(id === 'A' ? introduction : []), ...firstParagraphs]);
   }
 
   return {

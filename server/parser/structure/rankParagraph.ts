@@ -1,15 +1,18 @@
-import { ORDER_IDS } from '../../../src/core/day/dayEntry';
 import type { OrderId } from '../../../src/core/day/dayEntry';
 import type { Paragraph } from '../markup/paragraph';
-import { LEADING_LETTER, ORDER_LETTERS } from './orders';
+import { LEADING_LETTER, parseOrderLetter } from './orders';
 import { matchOpening } from './serviceOpenings';
 
 const RANK_WORDING = /^(?!На )[^:«]{0,120}(?:служб[аы]|бдение)/i;
 const SHARED_WORDS = /(?:[а-я]{1,15} )?служб[аы]?/i;
-const DECLARED_LETTER = /\(([АБВГA])\)/;
+const DECLARED_LETTER = /\(([АБВГAB])\)/;
+const FURTHER_ORDER_LEAD = 'Приводим также';
 
-function parseOrderLetter(letter: string): OrderId {
-  return ORDER_IDS.find((id) => ORDER_LETTERS[id] === letter) ?? 'A';
+/** In «Служба … шестеричная. Приводим также … (Б)», the regular service is order А without its letter. */
+function addOmittedLetter(wording: string): string {
+  const leadIndex = wording.indexOf(FURTHER_ORDER_LEAD);
+  const isOmitted = leadIndex >= 0 && wording.search(DECLARED_LETTER) > leadIndex && !wording.includes('(А)');
+  return isOmitted ? `${wording.slice(0, leadIndex)}(А). ${wording.slice(leadIndex)}` : wording;
 }
 
 /** In «полиелейных служб свт. N (Б) и прп. M (В)», the second clause shares the first one's words. */
@@ -29,10 +32,10 @@ export function readDeclarations(body: Paragraph[]): Map<OrderId, string> {
     // From the first service on, a letter in parentheses is an order of another day.
     if (LEADING_LETTER.test(wording) || matchOpening(wording)?.form === 'rubric') break;
     // The parts alternate: clause, letter, clause, letter.
-    const parts = wording.split(DECLARED_LETTER);
+    const parts = addOmittedLetter(wording).split(DECLARED_LETTER);
     for (let index = 1; index < parts.length; index += 2) {
       const id = parseOrderLetter(parts[index] ?? '');
-      if (declarations.has(id)) continue;
+      if (!id || declarations.has(id)) continue;
       declarations.set(id, completeClause(parts[index - 1] ?? '', [...declarations.values()].at(-1) ?? ''));
     }
   }

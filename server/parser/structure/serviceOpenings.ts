@@ -33,7 +33,9 @@ const NOUN_BY_KIND = new RegExp(
 );
 const ADJECTIVE = '(?:велик|мал|вседневн|великопостн|пасхальн|царск|божественн|воскресн|субботн)[а-я]{2,3} ';
 const HOUR_NUMBERS = '(?:\\d-м(?:,| и)? ){1,4}';
-const SERVICE = `(?:${ADJECTIVE}|${HOUR_NUMBERS})?${NOUN}`;
+/** What can follow a name in a list: «часы 3-й и 6-й (см. в Триоди) и изобразительны». */
+const QUALIFIER = '(?:(?:,| и)? \\d-й){0,4}(?: \\(см\\. [^()]*\\))?';
+const SERVICE = `(?:${ADJECTIVE}|${HOUR_NUMBERS})?${NOUN}${QUALIFIER}`;
 const SERVICE_LIST = `${SERVICE}(?:(?:,| и| и на| \\(?(?:в соединении |соединяется )?с) ${SERVICE}){0,6}`;
 const NOMINATIVE = `(?=(?:${ADJECTIVE})?(?:вечерн[яю]|повечерие|полунощниц[ау]|утрен[яю]|часы|изобразительны|литургия))`;
 
@@ -47,8 +49,10 @@ const OPENING_PATTERNS = (
     ['heading', `^Подробное изложение (?:общего )?порядка (?:богослужения )?(${SERVICE_LIST})`],
     [
       'narrative',
-      `^(?:Перед началом|После начального возгласа|Порядок(?: тропарей и кондаков)?) (${SERVICE})`,
+      `^(?:Начало|Перед началом|После начального возгласа|Порядок(?: тропарей и кондаков)?) (${SERVICE})`,
     ],
+    ['narrative', `^(?:Затем|По 9-м часе) (?:сразу )?(?:– )?${NOMINATIVE}(${SERVICE_LIST})`],
+    ['narrative', `^Во? Велик\\S+ \\S+ ${NOMINATIVE}(${SERVICE_LIST}) соверша`],
     ['narrative', `состо(?:ит|ящее) из (${SERVICE})`],
     [
       'narrative',
