@@ -6,7 +6,7 @@ import type { DayFacts, FixedFeastId } from './dayFacts';
 import { MOVABLE_DAY } from './movableDays';
 
 /** What the colour rule reads of a served commemoration. */
-type ColourSource = Pick<Commemoration, 'subject' | 'feastSign'>;
+type ColourSource = Pick<Commemoration, 'kind' | 'subject' | 'feastSign'>;
 
 /** The colour of a Sunday, an afterfeast or a season. */
 interface SeasonColour {
@@ -104,7 +104,9 @@ function getSeasonColour(
 
   const colour = getMovableCycleColour(facts, served, paschalColour) ?? getFestalColour(facts);
   if (colour) return { colour, minFeastSign: FEAST_SIGN.twelveGreat };
-  return facts.weekday === SUNDAY ? { colour: 'gold', minFeastSign: FEAST_SIGN.vigil } : null;
+  if (facts.weekday !== SUNDAY) return null;
+  const isNamedSunday = served.some(({ kind }) => kind === 'sunday');
+  return { colour: 'gold', minFeastSign: isNamedSunday ? FEAST_SIGN.vigil : FEAST_SIGN.polyeleos };
 }
 
 /**

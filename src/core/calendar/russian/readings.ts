@@ -45,13 +45,22 @@ function getOrdinaryLabel(date: LiturgicalDate, { liturgyType }: ServiceFacts): 
   return isFromTriodion ? 'Триоди' : 'Рядовое';
 }
 
-/** One of the Twelve Feasts is read first, except on an ordinary Sunday; so is a saint on an ordinary Saturday. */
+/** By the published calendars of 2019 and 2024, and the Markov chapters of the Typikon for 25 March. */
+function isAnnunciationReadFirst(date: LiturgicalDate): boolean {
+  if (date.weekday !== SUNDAY)
+    return !isInMovableRange(date, MOVABLE_DAY.greatThursday, MOVABLE_DAY.greatSaturday);
+  return date.paschaOffset === MOVABLE_DAY.crossSunday || date.paschaOffset === MOVABLE_DAY.palmSunday;
+}
+
+/** One of the Twelve Feasts is read first, except on a Sunday; so is a saint on an ordinary Saturday. */
 function precedesOrdinaryReadings(
   { feastSign, kind }: Commemoration,
   date: LiturgicalDate,
   { readOnly }: RankedCommemorations,
 ): boolean {
-  if (feastSign === FEAST_SIGN.twelveGreat) return date.weekday !== SUNDAY || date.menaionDay === '03-25';
+  if (feastSign === FEAST_SIGN.twelveGreat) {
+    return date.menaionDay === '03-25' ? isAnnunciationReadFirst(date) : date.weekday !== SUNDAY;
+  }
   return (
     date.weekday === SATURDAY &&
     kind !== 'memorial' &&

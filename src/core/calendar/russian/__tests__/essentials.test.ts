@@ -94,6 +94,8 @@ describe('colour', () => {
     ['a martyr on a weekday', '2026-11-18', 'red'],
     ['a minor martyr on a Sunday', '2026-11-15', 'gold'],
     ['a martyr on a Sunday in the afterfeast of the Dormition', '2026-08-30', 'blue'],
+    ['an icon of the Theotokos with a polyeleos on a Sunday', '2027-07-25', 'blue'],
+    ['martyrs with a polyeleos on the Sunday of the Forefathers', '2027-12-26', 'gold'],
     ['a monastic saint', '2026-10-08', 'green'],
     ['the Circumcision', '2026-01-14', 'white'],
     ['the Beheading of the Forerunner', '2026-09-11', 'red'],

@@ -106,3 +106,23 @@ describe('days without a Liturgy', () => {
     );
   });
 });
+
+describe('the Annunciation', () => {
+  it.each([
+    ['after the fourth Sunday of Lent', '2019-04-07', 'Евр. 6:13–20'],
+    ['after Great Saturday', '2029-04-07', 'Рим. 6:3–11'],
+    ['after Pascha', '2075-04-07', 'Деян. 1:1–8'],
+    ['before the Sunday of the Cross', '2024-04-07', 'Евр. 2:11–18'],
+    ['before Palm Sunday', '2058-04-07', 'Евр. 2:11–18'],
+  ])('is read %s', (_, date, expectedFirstReference) => {
+    expect(listReferences(date)[0]).toBe(expectedFirstReference);
+  });
+});
+
+it('lists the Old Testament readings at Vespers of the Dormition', () => {
+  expect(listReferences('2027-08-28', 'vespers')).toEqual([
+    'Быт. 28:10–17',
+    'Иез. 43:27–44:4',
+    'Притч. 9:1–11',
+  ]);
+});
