@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-/** An optional local copy of third-party data. It is read in place and never committed. */
+/** Holds the third-party sources of docs/data-sources.md. It may be absent, and is never committed. */
 export const REFERENCE_DATA_DIRECTORY = path.resolve(
   process.env.REFERENCE_DATA_DIR ?? path.join(__dirname, '../../shared/data'),
 );

@@ -14,7 +14,7 @@ function selectRouteColour(state: RootState, routeName: string): Colour {
   return DISPLAYED_DAY_ROUTES.includes(routeName) ? selectDisplayedColour(state) : selectTodayColour(state);
 }
 
-/** The accent is the displayed day's liturgical colour on screens that show that day, and today's elsewhere. */
+/** Provides the colour of the displayed day to the routes that show it, and today's colour to the others. */
 export function RouteAccent({ routeName, children }: { routeName: string; children: ReactNode }) {
   const colour = useAppSelector((state) => selectRouteColour(state, routeName));
   return <AccentProvider colour={colour}>{children}</AccentProvider>;
