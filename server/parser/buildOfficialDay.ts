@@ -1,4 +1,4 @@
-import { buildDayEntry } from '../../src/core/calendar/buildDayEntry';
+import { buildDayEntry, pickReadingFields } from '../../src/core/calendar/buildDayEntry';
 import type { DayDescription } from '../../src/core/calendar/buildDayEntry';
 import { computeDayFacts, describeDay } from '../../src/core/calendar/computeDay';
 import type { DayFacts } from '../../src/core/calendar/dayFacts';
@@ -81,11 +81,6 @@ function buildSaints({ all }: DayCommemorations, defaultOrder: ServedOrder): Day
     feastSign,
     printedSign: null,
   }));
-}
-
-function pickReadingFields(reading: Reading): Reading {
-  const { kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges } = reading;
-  return { kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges };
 }
 
 function parseDay({ date, content, calendarText }: OfficialDaySource): DayEntry {

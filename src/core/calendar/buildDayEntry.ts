@@ -17,6 +17,12 @@ export type DayDescription = Pick<
   | 'fastNote'
 >;
 
+/** Removes the fields that are not part of the wire format. */
+export function pickReadingFields(reading: Reading): Reading {
+  const { kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges } = reading;
+  return { kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges };
+}
+
 /** A pericope that two commemorations share is read once. */
 function listDistinctReadings({ readings }: DayFacts): Reading[] {
   return readings
@@ -24,16 +30,7 @@ function listDistinctReadings({ readings }: DayFacts): Reading[] {
       ({ service, ref }, index) =>
         readings.findIndex((other) => other.service === service && other.ref === ref) === index,
     )
-    .map(({ kind, service, ref, pericopeNumber, label, note, orderIds, verseRanges }) => ({
-      kind,
-      service,
-      ref,
-      pericopeNumber,
-      label,
-      note,
-      orderIds,
-      verseRanges,
-    }));
+    .map(pickReadingFields);
 }
 
 /** A computed day: the essentials, saints and readings, without instructions. */
