@@ -19,8 +19,8 @@ const TAB_ICONS: Record<keyof TabParamList, string> = {
   Tools: 'th-large',
 };
 
-/** The width that the longest label needs at 100% text. */
-const LABEL_WIDTH = 79;
+/** The width that the longest label needs at 100% text, with a margin on each side. */
+const LABEL_WIDTH = 86;
 
 interface TabItemProps {
   name: keyof TabParamList;
@@ -58,7 +58,8 @@ function TabItem({ name, isSelected, isInRail, width, onPress }: TabItemProps) {
       <AppText
         variant="tab"
         color={`$${color}`}
-        maxScale={Math.min(1.3, Math.max(1, width / LABEL_WIDTH))}
+        maxScale={Math.min(1.3, width / LABEL_WIDTH)}
+        letterSpacing={-0.15}
         numberOfLines={1}
       >
         {tabs[name]}

@@ -16,3 +16,11 @@ export function findHyphenOffsets(text: string, minLetterCount: number): number[
     Array.from(word[0].matchAll(SYLLABLE_BOUNDARY_PATTERN), ({ index }) => word.index + index),
   );
 }
+
+/** `text` with a soft hyphen at each of its `findHyphenOffsets`. */
+export function insertSoftHyphens(text: string, minLetterCount: number): string {
+  // Most texts have no long word, and this test is far cheaper than compiling the pattern.
+  if (text.split(' ').every((word) => word.length < minLetterCount)) return text;
+  const offsets = [0, ...findHyphenOffsets(text, minLetterCount)];
+  return offsets.map((offset, index) => text.slice(offset, offsets[index + 1])).join('\u00ad');
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
+import { useHasShortLines } from '../hooks/useHasShortLines';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { BORDERED_SURFACE } from './surfaces';
@@ -16,9 +17,11 @@ interface BannerProps {
 /** A status message with a coloured edge. */
 export function Banner({ icon, title, detail, isError = false, trailing }: BannerProps) {
   const color = isError ? 'rubricText' : 'accent';
+  const hasShortLines = useHasShortLines();
   return (
     <XStack
       {...BORDERED_SURFACE}
+      borderColor={isError ? '$rubricText' : '$border'}
       role={isError ? 'alert' : 'status'}
       aria-live="polite"
       alignItems="center"
@@ -31,7 +34,7 @@ export function Banner({ icon, title, detail, isError = false, trailing }: Banne
       overflow="hidden"
     >
       <View position="absolute" left={0} top={0} bottom={0} width={4} backgroundColor={`$${color}`} />
-      <Icon name={icon} color={color} />
+      {!hasShortLines && <Icon name={icon} color={color} />}
       <YStack flex={1}>
         <AppText variant="control">{title}</AppText>
         {detail !== undefined && (

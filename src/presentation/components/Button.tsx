@@ -1,3 +1,4 @@
+import { useHasShortLines } from '../hooks/useHasShortLines';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { BORDERED_SURFACE } from './surfaces';
@@ -19,6 +20,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({ title, icon, variant = 'primary', ...touchableProps }: ButtonProps) {
   const { surface, color } = BUTTON_VARIANTS[variant];
+  const hasShortLines = useHasShortLines();
   return (
     <Touchable
       label={title}
@@ -27,13 +29,13 @@ export function Button({ title, icon, variant = 'primary', ...touchableProps }: 
       justifyContent="center"
       gap="$sm"
       minHeight="$button"
-      paddingHorizontal="$lg"
+      paddingHorizontal={hasShortLines ? '$md' : '$lg'}
       paddingVertical="$sm"
       borderRadius="$button"
       {...surface}
       {...touchableProps}
     >
-      {icon !== undefined && <Icon name={icon} size={15} color={color} />}
+      {icon !== undefined && !hasShortLines && <Icon name={icon} size={15} color={color} />}
       <AppText variant="button" color={`$${color}`} textAlign="center" flexShrink={1}>
         {title}
       </AppText>

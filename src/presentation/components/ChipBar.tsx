@@ -39,6 +39,9 @@ export function ChipBar({ label, titles, selectedIndex, selectedCount = 1, onSel
       showsHorizontalScrollIndicator={false}
       role="tablist"
       aria-label={label}
+      onLayout={() =>
+        scrollToChip(scrollViewRef.current, chipOffsets.current[selectedIndex ?? 0] ?? 0, false)
+      }
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: SPACE.gutter }}
     >

@@ -10,10 +10,11 @@ import { useSetting } from '../hooks/useSetting';
 import { AppText } from './AppText';
 
 const TILE_SIZE = 48;
+const MAX_TILE_SCALE = 1.15;
 
 export function DateTile({ date }: { date: IsoDate | MonthDay }) {
   const language = useSetting('language');
-  const size = TILE_SIZE * useInterfaceScale();
+  const size = TILE_SIZE * Math.min(useInterfaceScale(), MAX_TILE_SCALE);
   const { month, day } = typeof date === 'string' ? splitIsoDate(date) : date;
   return (
     <YStack
@@ -28,10 +29,17 @@ export function DateTile({ date }: { date: IsoDate | MonthDay }) {
       borderWidth={1}
       borderRadius="$tile"
     >
-      <AppText variant="label" baseSize={11} letterSpacing={0.2} color="$rubricText" marginBottom={-3}>
+      <AppText
+        variant="label"
+        baseSize={11}
+        maxScale={MAX_TILE_SCALE}
+        letterSpacing={0.2}
+        color="$rubricText"
+        marginBottom={-3}
+      >
         {dateMessages[language].shortMonths[month - 1]}
       </AppText>
-      <AppText variant="title" baseSize={20}>
+      <AppText variant="title" baseSize={20} maxScale={MAX_TILE_SCALE}>
         {day}
       </AppText>
     </YStack>

@@ -4,6 +4,8 @@ import { YStack } from 'tamagui';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
+const ACTION_WIDTH = 290;
+
 interface EmptyStateProps {
   icon: string;
   /** The true reason why there is nothing to show. */
@@ -32,7 +34,7 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps) {
           {detail}
         </AppText>
       )}
-      <YStack gap="$sm" marginTop="$gutter" minWidth={180} maxWidth="100%">
+      <YStack gap="$sm" marginTop="$gutter" width="100%" maxWidth={ACTION_WIDTH}>
         {children}
       </YStack>
     </YStack>

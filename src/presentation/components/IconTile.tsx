@@ -8,14 +8,21 @@ const TILE_SIZES = {
   large: { boxSize: 56, glyphSize: 22, radius: 20 },
 };
 
-export function IconTile({ icon, size = 'medium' }: { icon: string; size?: keyof typeof TILE_SIZES }) {
+interface IconTileProps {
+  icon: string;
+  size?: keyof typeof TILE_SIZES;
+  /** True on a selected surface, which has the tile's usual colour. */
+  isOnTint?: boolean;
+}
+
+export function IconTile({ icon, size = 'medium', isOnTint = false }: IconTileProps) {
   const { boxSize, glyphSize, radius } = TILE_SIZES[size];
   return (
     <View
       width={boxSize}
       height={boxSize}
       borderRadius={radius}
-      backgroundColor="$accentTint"
+      backgroundColor={isOnTint ? '$cardBackground' : '$accentTint'}
       alignItems="center"
       justifyContent="center"
     >

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, YStack } from 'tamagui';
 
+import { useHasShortLines } from '../hooks/useHasShortLines';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -15,6 +17,9 @@ export const ROW_LAYOUT = {
   paddingVertical: 10,
 } as const;
 
+/** The gutters, padding, leading tile and trailing icon of a row. */
+const NON_TEXT_WIDTH = 164;
+
 interface ListRowProps {
   title: string;
   /** Above the title: the name of a value that `title` states. */
@@ -22,7 +27,7 @@ interface ListRowProps {
   /** Below the title: the current value, or a detail. */
   summary?: string;
   icon?: string;
-  /** Replaces the icon tile. */
+  /** Instead of `icon`. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. It must not be a control: screen readers cannot reach it there. */
   trailing?: ReactNode;
@@ -40,18 +45,23 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps) {
+  const hasShortLines = useHasShortLines();
+  const minLineWidth = useWindowLayout().minPaneWidth - NON_TEXT_WIDTH;
   const content = (
     <>
-      {icon === undefined ? leading : <IconTile icon={icon} />}
+      {leading}
+      {icon !== undefined && !hasShortLines && <IconTile icon={icon} isOnTint={isSelected} />}
       <YStack flex={1}>
         {caption !== undefined && (
-          <AppText variant="summary" color="$secondaryText">
+          <AppText variant="summary" color="$secondaryText" minLineWidth={minLineWidth}>
             {caption}
           </AppText>
         )}
-        <AppText variant="row">{title}</AppText>
+        <AppText variant="row" minLineWidth={minLineWidth}>
+          {title}
+        </AppText>
         {summary !== undefined && (
-          <AppText variant="summary" color="$secondaryText">
+          <AppText variant="summary" color="$secondaryText" minLineWidth={minLineWidth}>
             {summary}
           </AppText>
         )}

@@ -18,14 +18,21 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, actions, onBack }: ScreenHeaderProps) {
   const messages = useMessages(commonMessages);
   return (
-    <XStack alignItems="center" gap="$md" minHeight={68} paddingHorizontal="$gutter" paddingVertical="$sm">
+    <XStack
+      alignItems="center"
+      gap="$md"
+      minHeight={68}
+      paddingHorizontal="$gutter"
+      paddingTop="$sm"
+      paddingBottom="$md"
+    >
       {onBack && <IconButton icon="arrow-left" label={messages.back} onPress={onBack} />}
       <YStack flex={1}>
         <AppText variant="title" role="heading" baseSize={onBack ? 21 : undefined} maxScale={1.2}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="summary" color="$secondaryText">
+          <AppText variant="summary" color="$secondaryText" maxScale={1.2}>
             {subtitle}
           </AppText>
         )}

@@ -4,6 +4,11 @@ import { useDependencies } from '../hooks/useDependencies';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const SELECTED_COLOURS = {
+  solid: { background: '$accent', text: '$onAccent' },
+  tinted: { background: '$accentTint', text: '$primaryText' },
+} as const;
+
 interface SegmentedControlProps<Value> {
   /** For screen readers. */
   label: string;
@@ -15,6 +20,8 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
   /** A lower growth limit for titles in a narrow control. */
   maxTextScale?: number;
+  /** `tinted` is for a control directly beneath a solid one. */
+  variant?: keyof typeof SELECTED_COLOURS;
 }
 
 export function SegmentedControl<Value>({
@@ -24,6 +31,7 @@ export function SegmentedControl<Value>({
   onChange,
   columnCount = options.length,
   maxTextScale,
+  variant = 'solid',
 }: SegmentedControlProps<Value>) {
   const { playSelectionHaptic } = useDependencies();
   return (
@@ -57,13 +65,13 @@ export function SegmentedControl<Value>({
               paddingHorizontal="$xs"
               paddingVertical="$xs"
               borderRadius="$segment"
-              backgroundColor={isSelected ? '$accent' : '$pageBackground'}
+              backgroundColor={isSelected ? SELECTED_COLOURS[variant].background : '$pageBackground'}
             >
               <AppText
                 variant="control"
                 maxScale={maxTextScale}
                 textAlign="center"
-                color={isSelected ? '$onAccent' : '$secondaryText'}
+                color={isSelected ? SELECTED_COLOURS[variant].text : '$secondaryText'}
               >
                 {option.title}
               </AppText>

@@ -47,6 +47,7 @@ export function TextField({ label, icon, actions, error, ...inputProps }: TextFi
           alignItems="center"
           gap={10}
           paddingLeft={14}
+          paddingRight={inputProps.value === '' ? 14 : 0}
         >
           {icon !== undefined && <Icon name={icon} size={15} />}
           <TextInput

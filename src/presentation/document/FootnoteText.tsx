@@ -3,7 +3,9 @@ import { Text } from 'react-native';
 import type { DocumentLink } from '../../core/document/documentLink';
 import { parseTextRuns } from '../../core/document/parseTextRuns';
 import type { TextRun } from '../../core/document/parseTextRuns';
+import { SPACE } from '../../core/theme/metrics';
 import { AppText } from '../components/AppText';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 
 const FONT_SIZE = 17;
 const SUPERSCRIPT_FONT_SIZE = 12;
@@ -20,6 +22,8 @@ function getFontFamily({ isBold, isItalic }: TextRun) {
 
 /** A footnote's paragraphs as native text. */
 export function FootnoteText({ html, onLinkPress }: FootnoteTextProps) {
+  const minLineWidth = useWindowLayout().width - 2 * SPACE.lg;
+
   function renderRun(run: TextRun, index: number) {
     const { link } = run;
     const text = (
@@ -29,6 +33,7 @@ export function FootnoteText({ html, onLinkPress }: FootnoteTextProps) {
         baseSize={run.isSuperscript ? SUPERSCRIPT_FONT_SIZE : FONT_SIZE}
         // On a phone, the line height of nested text replaces that of its paragraph.
         lineHeight={undefined}
+        minLineWidth={minLineWidth}
         fontFamily={getFontFamily(run)}
         color={link ? '$accent' : '$primaryText'}
         textDecorationLine={link ? 'underline' : 'none'}

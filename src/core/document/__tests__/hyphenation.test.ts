@@ -1,4 +1,4 @@
-import { findHyphenOffsets } from '../hyphenation';
+import { findHyphenOffsets, insertSoftHyphens } from '../hyphenation';
 
 function hyphenateText(text: string): string {
   const offsets = [0, ...findHyphenOffsets(text, 9)];
@@ -18,4 +18,10 @@ it.each([
 
 it('leaves shorter words whole, not counting their stress marks', () => {
   expect(hyphenateText('прокиме́н и преподобной')).toBe('прокиме́н и пре-по-доб-ной');
+});
+
+describe('insertSoftHyphens', () => {
+  it('changes only the words of at least minLetterCount letters', () => {
+    expect(insertSoftHyphens('Собор Богородицы', 9)).toBe('Собор Бо\u00adго\u00adро\u00adди\u00adцы');
+  });
 });

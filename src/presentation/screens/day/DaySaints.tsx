@@ -12,17 +12,26 @@ import { RowGroup } from '../../components/RowGroup';
 import { Touchable } from '../../components/Touchable';
 import { useMessages } from '../../hooks/useMessages';
 import { useOpenSaint } from '../../hooks/useOpenSaint';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { NameDayBadge } from './NameDayBadge';
 import { useFormatNameDays } from './useFormatNameDays';
+
+/** The gutters, padding, sign and chevron of a row. */
+const NON_TEXT_WIDTH = 120;
 
 /** A commemoration can list dozens of names, so it is set as running text and not as a row title. */
 function SaintRow({ saint, nameDays }: { saint: DaySaint; nameDays: string | null }) {
   const messages = useMessages(dayMessages);
   const openSaint = useOpenSaint();
+  const minLineWidth = useWindowLayout().minPaneWidth - NON_TEXT_WIDTH;
   const content = (
     <>
       <YStack flex={1} gap={6}>
-        <AppText baseSize={15} fontFamily={saint.served ? '$semiBold' : '$regular'}>
+        <AppText
+          baseSize={15}
+          minLineWidth={minLineWidth}
+          fontFamily={saint.served ? '$semiBold' : '$regular'}
+        >
           {saint.name}
         </AppText>
         {(saint.served || nameDays !== null) && (

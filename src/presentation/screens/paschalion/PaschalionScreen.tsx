@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { XStack } from 'tamagui';
 
 import { getCivilDate, getJulianDate } from '../../../core/date/dayNumber';
 import { splitIsoDate } from '../../../core/date/isoDate';
@@ -35,10 +36,12 @@ function PaschaCard({ paschalion: { year, pascha } }: { paschalion: Paschalion }
         <AppText variant="label" color="$accent">
           {messages.formatPaschaLabel(year)}
         </AppText>
-        <AppText variant="feastTitle" baseSize={30} role="heading">
-          {formatMonthDay(getCivilDate(pascha), language)}{' '}
+        <XStack role="heading" accessible flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+          <AppText variant="feastTitle" baseSize={30}>
+            {formatMonthDay(getCivilDate(pascha), language)}
+          </AppText>
           <AppText color="$secondaryText">{messages.newStyle}</AppText>
-        </AppText>
+        </XStack>
         <AppText color="$secondaryText">
           {dateMessages[language].formatOldStyle(formatMonthDay(getJulianDate(pascha), language))}
         </AppText>

@@ -10,6 +10,7 @@ export function ScriptureTextControl() {
   const updateSettings = useUpdateSettings();
   return (
     <SegmentedControl
+      variant="tinted"
       label={messages.chooseText}
       options={SCRIPTURE_TEXTS.map((value) => ({ value, title: messages.texts[value] }))}
       value={useSetting('scriptureText')}

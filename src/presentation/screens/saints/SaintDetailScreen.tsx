@@ -5,6 +5,7 @@ import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import { describePerson, formatPersonName, getSanctityTitle } from '../../../core/saints/describePerson';
 import { findPerson } from '../../../core/saints/loadPersons';
 import { listNextMemorials } from '../../../core/saints/memorialDates';
+import { SPACE } from '../../../core/theme/metrics';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +14,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useMessages } from '../../hooks/useMessages';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectToday } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectMySaints } from '../../store/mySaintsSlice';
@@ -21,6 +23,7 @@ import { MemorialRow } from './MemorialRow';
 
 export function SaintDetailScreen({ route: { params } }: ScreenProps<'SaintDetail'>) {
   const navigation = useNavigation();
+  const minLineWidth = useWindowLayout().minPaneWidth - 4 * SPACE.gutter;
   const messages = useMessages(saintsMessages);
   const { addToMySaints, inMySaints, relations } = useMessages(mySaintsMessages);
   const today = useAppSelector(selectToday);
@@ -50,10 +53,12 @@ export function SaintDetailScreen({ route: { params } }: ScreenProps<'SaintDetai
         <AppText variant="label" color="$accent">
           {getSanctityTitle(person)}
         </AppText>
-        <AppText variant="feastTitle" role="heading" maxScale={1}>
+        <AppText variant="feastTitle" role="heading" minLineWidth={minLineWidth}>
           {formatPersonName(person)}
         </AppText>
-        <AppText color="$secondaryText">{describePerson(person)}</AppText>
+        <AppText color="$secondaryText" minLineWidth={minLineWidth}>
+          {describePerson(person)}
+        </AppText>
       </HeroCard>
       {entries.length > 0 && (
         <RowGroup label={inMySaints}>

@@ -34,7 +34,7 @@ function ToolTile({ icon, title, summary, isSelected, onPress }: ToolTileProps) 
       isSelected={isSelected}
       onPress={onPress}
     >
-      <IconTile icon={icon} />
+      <IconTile icon={icon} isOnTint={isSelected} />
       <AppText variant="button" baseSize={17} maxScale={1.2} marginTop="$sm">
         {title}
       </AppText>

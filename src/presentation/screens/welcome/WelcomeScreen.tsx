@@ -91,7 +91,7 @@ export function WelcomeScreen() {
         </ScrollView>
         <YStack gap="$md" padding="$gutter">
           <Button title={messages.continue} onPress={() => updateSettings({ welcomeDone: true })} />
-          <AppText variant="caption" color="$secondaryText" textAlign="center">
+          <AppText variant="caption" maxScale={1.1} color="$secondaryText" textAlign="center">
             {messages.disclaimer}
           </AppText>
         </YStack>
