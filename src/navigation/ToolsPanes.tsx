@@ -5,21 +5,26 @@ import type { ReactNode } from 'react';
 import { View, XStack } from 'tamagui';
 
 import { FirstBackIndexContext } from '../presentation/components/Screen';
+import { useSetting } from '../presentation/hooks/useSetting';
 import { useWindowLayout } from '../presentation/hooks/useWindowLayout';
 import { ToolList } from '../presentation/screens/tools/ToolList';
 import { ConsumedInset } from './ConsumedInset';
-import { loadRegionScreen } from './screenLoaders';
+import { loadAppearanceScreen, loadPaschalionScreen } from './screenLoaders';
 
-const LIST_PANE_WIDTH = 330;
+const MAX_LIST_PANE_WIDTH = 390;
 
-/** What the detail pane shows until a tool is selected. */
-const DEFAULT_DETAIL = { name: 'Region', loadScreen: loadRegionScreen };
+/** What the detail pane shows in each edition until a tool is selected. */
+const DEFAULT_DETAILS = {
+  ru: { name: 'Paschalion', loadScreen: loadPaschalionScreen },
+  ro: { name: 'Appearance', loadScreen: loadAppearanceScreen },
+};
 
 /** The root of the Tools stack: the list in a narrow window, the default detail beside the list in a wide one. */
 export function ToolsHomeScreen() {
   const navigation = useNavigation();
   const { hasDetailPane } = useWindowLayout();
-  if (hasDetailPane) return createElement(DEFAULT_DETAIL.loadScreen());
+  const defaultDetail = DEFAULT_DETAILS[useSetting('edition')];
+  if (hasDetailPane) return createElement(defaultDetail.loadScreen());
   return <ToolList selectedTool={null} onOpen={(toolName) => navigation.navigate(toolName)} />;
 }
 
@@ -32,6 +37,7 @@ interface ToolsPanesProps {
 /** The layout of the Tools stack. The stack stays mounted when the list pane appears or disappears. */
 export function ToolsPanes({ state, navigation, children }: ToolsPanesProps) {
   const { hasDetailPane } = useWindowLayout();
+  const defaultDetail = DEFAULT_DETAILS[useSetting('edition')];
 
   function replaceDetail(name: string) {
     navigation.dispatch(CommonActions.reset({ index: 1, routes: [{ name: 'ToolsHome' }, { name }] }));
@@ -40,9 +46,9 @@ export function ToolsPanes({ state, navigation, children }: ToolsPanesProps) {
   return (
     <XStack flex={1}>
       {hasDetailPane && (
-        <View width={LIST_PANE_WIDTH} borderRightWidth={1} borderColor="$border">
+        <View width="47%" maxWidth={MAX_LIST_PANE_WIDTH} borderRightWidth={1} borderColor="$border">
           <ConsumedInset edge="right">
-            <ToolList selectedTool={state.routes[1]?.name ?? DEFAULT_DETAIL.name} onOpen={replaceDetail} />
+            <ToolList selectedTool={state.routes[1]?.name ?? defaultDetail.name} onOpen={replaceDetail} />
           </ConsumedInset>
         </View>
       )}

@@ -4,14 +4,13 @@ import { getInterfaceScale, TEXT_STYLES } from '../theme/typography';
 import type { WindowLayout } from './windowLayout';
 
 export const CONTENTS_PANE_WIDTH = 176;
-/** From the preferred width a day's cell is a full touch target. */
-const CALENDAR_PANE_WIDTH = { min: 272, preferred: 320, max: 340 };
+/** `grid` holds seven touch targets, two gutters and the pane's border. */
+const CALENDAR_PANE_WIDTH = { min: 272, grid: 321, max: 340 };
 const MIN_CALENDAR_GUTTER = 6;
 const MAX_ESSENTIALS_PANE_WIDTH = 360;
 const MIN_TEXT_PANE_WIDTH = 310;
-const PHONE_WIDTH = 390;
 /** From this width the text pane has margin footnotes and a header of one row. */
-const WIDE_TEXT_PANE_WIDTH = 640;
+const WIDE_TEXT_PANE_WIDTH = 595;
 
 /**
  * - `single`: essentials above the text
@@ -26,6 +25,8 @@ export interface DayLayout {
   arrangement: Arrangement;
   leftPaneWidth: number;
   calendarGutter: number;
+  /** False when the calendar is one scrolling row of days. */
+  hasMonthGrid: boolean;
   /** The month's feasts follow the calendar. */
   hasFeastList: boolean;
   /** A contents list replaces the section chips. */
@@ -39,21 +40,21 @@ export interface DayLayout {
 }
 
 function chooseArrangement({ width, height, contentWidth }: WindowLayout): Arrangement {
-  const widthBesideCalendar = contentWidth - CALENDAR_PANE_WIDTH.min;
-  if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH + CONTENTS_PANE_WIDTH) return 'threePanes';
-  if (widthBesideCalendar >= WIDE_TEXT_PANE_WIDTH) return 'sharedColumn';
+  const widthBesideGrid = contentWidth - CALENDAR_PANE_WIDTH.grid;
+  if (widthBesideGrid >= WIDE_TEXT_PANE_WIDTH + CONTENTS_PANE_WIDTH) return 'threePanes';
+  if (widthBesideGrid >= WIDE_TEXT_PANE_WIDTH) return 'sharedColumn';
   if (width > height) return contentWidth >= 2 * MIN_TEXT_PANE_WIDTH ? 'sideBySide' : 'single';
-  return widthBesideCalendar >= MIN_TEXT_PANE_WIDTH ? 'sharedColumn' : 'single';
+  return contentWidth - CALENDAR_PANE_WIDTH.min >= MIN_TEXT_PANE_WIDTH ? 'sharedColumn' : 'single';
 }
 
-/** The calendar yields its width to margin footnotes, and to a text column that would be narrower than a phone. */
+/** The calendar yields its width to margin footnotes, and to a text column that would be too narrow. */
 function getLeftPaneWidth(arrangement: Arrangement, availableWidth: number): number {
   if (arrangement === 'single') return 0;
   if (arrangement === 'sideBySide') return Math.min(MAX_ESSENTIALS_PANE_WIDTH, availableWidth / 2);
-  const { min, preferred, max } = CALENDAR_PANE_WIDTH;
-  if (availableWidth - min >= WIDE_TEXT_PANE_WIDTH)
+  const { min, grid, max } = CALENDAR_PANE_WIDTH;
+  if (availableWidth - grid >= WIDE_TEXT_PANE_WIDTH)
     return Math.min(max, availableWidth - WIDE_TEXT_PANE_WIDTH);
-  return availableWidth - preferred >= PHONE_WIDTH ? preferred : min;
+  return availableWidth - grid >= MIN_TEXT_PANE_WIDTH ? grid : min;
 }
 
 export function getDayLayout(windowLayout: WindowLayout, textScale: number): DayLayout {
@@ -71,6 +72,7 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
     arrangement,
     leftPaneWidth,
     calendarGutter: leftPaneWidth < CALENDAR_PANE_WIDTH.max ? MIN_CALENDAR_GUTTER : SPACE.md,
+    hasMonthGrid: leftPaneWidth >= CALENDAR_PANE_WIDTH.grid,
     hasFeastList:
       arrangement === 'threePanes' && leftPaneWidth >= CALENDAR_PANE_WIDTH.min * getInterfaceScale(textScale),
     hasContents: arrangement === 'sharedColumn' || arrangement === 'threePanes',

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { View, YStack } from 'tamagui';
 
 import type { IsoDate } from '../../../core/date/isoDate';
+import type { DayLayout } from '../../../core/layout/dayLayout';
 import { useMonthSummaries } from '../../hooks/useMonthSummaries';
 import { selectDisplayedDate } from '../../store/dateSlice';
 import { showDate } from '../../store/dayThunks';
@@ -9,10 +10,13 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { MonthFeastList } from './MonthFeastList';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
+import { MonthStrip } from './MonthStrip';
 import { useVisibleMonth } from './useVisibleMonth';
 
+type CalendarPaneProps = Pick<DayLayout, 'hasMonthGrid' | 'hasFeastList'>;
+
 /** The month beside the day's text in a wide window. Pressing a day changes the displayed date. */
-export const CalendarPane = memo(function CalendarPane({ hasFeastList = false }: { hasFeastList?: boolean }) {
+export const CalendarPane = memo(function CalendarPane({ hasMonthGrid, hasFeastList }: CalendarPaneProps) {
   const dispatch = useAppDispatch();
   const displayedDate = useAppSelector(selectDisplayedDate);
   const visibleMonth = useVisibleMonth();
@@ -23,13 +27,17 @@ export const CalendarPane = memo(function CalendarPane({ hasFeastList = false }:
       <View>
         <MonthHeader visibleMonth={visibleMonth} isCompact />
       </View>
-      <MonthGrid
-        days={days}
-        selectedDate={displayedDate}
-        onDayPress={selectDate}
-        onMonthStep={visibleMonth.stepMonth}
-      />
-      {hasFeastList && <MonthFeastList days={days} hasShortTitles onDayPress={selectDate} />}
+      {hasMonthGrid ? (
+        <MonthGrid
+          days={days}
+          selectedDate={displayedDate}
+          onDayPress={selectDate}
+          onMonthStep={visibleMonth.stepMonth}
+        />
+      ) : (
+        <MonthStrip days={days} selectedDate={displayedDate} onDayPress={selectDate} />
+      )}
+      {hasFeastList && <MonthFeastList days={days} onDayPress={selectDate} />}
     </YStack>
   );
 });

@@ -19,6 +19,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectToday } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
+import { MIN_TITLED_CELL_WIDTH } from './DayCell';
 import { MonthFeastList } from './MonthFeastList';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
@@ -27,6 +28,9 @@ import { useVisibleMonth } from './useVisibleMonth';
 
 /** Below this width the grid extends into the gutters, so that its seven cells stay 44 dp wide. */
 const MIN_GUTTERED_WIDTH = 364;
+/** The screen's gutters and the card's padding and border. */
+const GRID_INSETS = 54;
+const MAX_FEAST_PANE_WIDTH = 390;
 const SCROLL_CONTENT_STYLE = { gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xl };
 
 function OutsideEditionBanner({ days }: { days: DaySummary[] }) {
@@ -50,7 +54,11 @@ export function CalendarScreen() {
   const days = useMonthSummaries(visibleMonth.month);
   const openDay = useOpenDay();
   const isNarrow = contentWidth < MIN_GUTTERED_WIDTH;
-  const feastList = <MonthFeastList days={days} hasShortTitles={!hasDetailPane} onDayPress={openDay} />;
+  const feastPaneWidth = hasDetailPane
+    ? Math.min(MAX_FEAST_PANE_WIDTH, contentWidth - MIN_GUTTERED_WIDTH)
+    : 0;
+  const hasTitles = (contentWidth - feastPaneWidth - GRID_INSETS) / 7 >= MIN_TITLED_CELL_WIDTH;
+  const feastList = <MonthFeastList days={days} onDayPress={openDay} />;
   return (
     <XStack
       flex={1}
@@ -59,7 +67,7 @@ export function CalendarScreen() {
       paddingLeft={insets.left}
       paddingRight={insets.right}
     >
-      <YStack flex={1.1} flexBasis={0}>
+      <YStack flex={1} flexBasis={0}>
         <View paddingHorizontal="$gutter" paddingBottom="$md">
           <MonthHeader visibleMonth={visibleMonth} isCompact={isNarrow} />
         </View>
@@ -70,7 +78,12 @@ export function CalendarScreen() {
             paddingHorizontal={isNarrow ? 3 : 10}
             marginHorizontal={isNarrow ? SPACE.xxs - SPACE.gutter : 0}
           >
-            <MonthGrid days={days} onDayPress={openDay} onMonthStep={visibleMonth.stepMonth} />
+            <MonthGrid
+              days={days}
+              hasTitles={hasTitles}
+              onDayPress={openDay}
+              onMonthStep={visibleMonth.stepMonth}
+            />
             <MonthLegend days={days} />
           </Card>
           {visibleMonth.month !== currentMonth && (
@@ -85,7 +98,7 @@ export function CalendarScreen() {
         </ScrollView>
       </YStack>
       {hasDetailPane && (
-        <View flex={1} flexBasis={0}>
+        <View width={feastPaneWidth}>
           <ScrollView contentContainerStyle={SCROLL_CONTENT_STYLE}>{feastList}</ScrollView>
         </View>
       )}

@@ -12,6 +12,7 @@ import { calendarMessages } from '../../../core/i18n/messages/calendarMessages';
 import { dateMessages } from '../../../core/i18n/messages/dateMessages';
 import { liturgyMessages } from '../../../core/i18n/messages/liturgyMessages';
 import { isListedFeast } from '../../../core/month/monthFeasts';
+import { SPACE } from '../../../core/theme/metrics';
 import { needsSwatchOutline } from '../../../core/theme/palette';
 import { AppText } from '../../components/AppText';
 import { FastIcon } from '../../components/FastIcon';
@@ -21,6 +22,10 @@ import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSetting';
 import { usePalette } from '../../theme/AccentProvider';
 
+export const MIN_TITLED_CELL_WIDTH = 90;
+
+const FILL_PARENT = { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0 } as const;
+
 interface DayCellProps {
   day: DaySummary;
   isToday: boolean;
@@ -28,6 +33,8 @@ interface DayCellProps {
   /** The edition has no instructions for this date, so the cell is grey. */
   isOutsideEdition: boolean;
   hasNameDay: boolean;
+  /** Shows the day's title, which needs `MIN_TITLED_CELL_WIDTH`. */
+  hasTitle?: boolean;
   onPress: (date: IsoDate) => void;
 }
 
@@ -57,7 +64,7 @@ function useCellLabel({ day, isToday, hasNameDay }: DayCellProps): string {
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps) {
-  const { day, isToday, isSelected, isOutsideEdition, hasNameDay, onPress } = props;
+  const { day, isToday, isSelected, isOutsideEdition, hasNameDay, hasTitle, onPress } = props;
   const edition = useSetting('edition');
   const palette = usePalette(day.colour);
   const label = useCellLabel(props);
@@ -66,6 +73,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
     day.printedSign?.colour === 'red' ||
     getWeekday(parseIsoDate(day.date)) === SUNDAY;
   const numberColor = isRedLetterDay ? '$rubricText' : '$primaryText';
+  const hasOutline = needsSwatchOutline(day.colour) && !isOutsideEdition;
   return (
     <Touchable
       label={label}
@@ -90,10 +98,11 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           left={0}
           right={0}
           height={4}
-          borderBottomWidth={needsSwatchOutline(day.colour) && !isOutsideEdition ? 0.5 : 0}
-          borderColor="$secondaryText"
+          borderBottomWidth={hasOutline ? 1 : 0}
+          borderColor="$border"
           style={{ backgroundColor: isOutsideEdition ? palette.border : palette.swatch }}
         />
+        {hasOutline && <View {...FILL_PARENT} borderRadius="$tile" borderWidth={1} borderColor="$border" />}
         <AppText variant="row" maxScale={1.2} color={isOutsideEdition ? '$secondaryText' : numberColor}>
           {splitIsoDate(day.date).day}
         </AppText>
@@ -107,6 +116,21 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           )}
           <FastIcon fast={day.fast} size={10} />
         </XStack>
+        {hasTitle && (
+          <AppText
+            variant="caption"
+            baseSize={11}
+            maxScale={1.1}
+            minLineWidth={MIN_TITLED_CELL_WIDTH - SPACE.md}
+            numberOfLines={3}
+            alignSelf="stretch"
+            textAlign="center"
+            paddingHorizontal="$xs"
+            marginVertical="$xxs"
+          >
+            {day.shortTitle ?? day.feastTitle}
+          </AppText>
+        )}
         {hasNameDay && (
           <View position="absolute" top={6} left={3}>
             <NameDayMark />
@@ -120,11 +144,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       </View>
       {(isToday || isSelected) && (
         <View
-          position="absolute"
-          top={0}
-          bottom={0}
-          left={0}
-          right={0}
+          {...FILL_PARENT}
           borderRadius="$control"
           borderWidth={2}
           borderColor={isToday ? '$primaryText' : '$accent'}

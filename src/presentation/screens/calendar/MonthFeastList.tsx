@@ -11,11 +11,10 @@ import { useSetting } from '../../hooks/useSetting';
 
 interface MonthFeastListProps {
   days: DaySummary[];
-  hasShortTitles?: boolean;
   onDayPress: (date: IsoDate) => void;
 }
 
-export function MonthFeastList({ days, hasShortTitles = false, onDayPress }: MonthFeastListProps) {
+export function MonthFeastList({ days, onDayPress }: MonthFeastListProps) {
   const language = useSetting('language');
   const edition = useSetting('edition');
   const feasts = days.filter((day) => isListedFeast(day, edition));
@@ -26,7 +25,7 @@ export function MonthFeastList({ days, hasShortTitles = false, onDayPress }: Mon
         <ListRow
           key={day.date}
           leading={<DateTile date={day.date} />}
-          title={hasShortTitles ? (day.shortTitle ?? day.feastTitle) : day.feastTitle}
+          title={day.shortTitle ?? day.feastTitle}
           summary={`${formatWeekday(day.date, language)} · ${day.serviceRank}`}
           trailing={<FeastSignIcon feast={day} />}
           onPress={() => onDayPress(day.date)}

@@ -1,48 +1,30 @@
-import { useMemo } from 'react';
 import { View, XStack } from 'tamagui';
 
-import { SUNDAY } from '../../../core/date/dayNumber';
 import type { IsoDate } from '../../../core/date/isoDate';
 import type { DaySummary } from '../../../core/day/daySummary';
-import { isInRange } from '../../../core/day/editionRange';
-import { dateMessages } from '../../../core/i18n/messages/dateMessages';
 import { buildMonthGrid, GRID_WEEKDAYS } from '../../../core/month/monthGrid';
-import { AppText } from '../../components/AppText';
-import { useEditionRange } from '../../hooks/useEditionRange';
-import { useMessages } from '../../hooks/useMessages';
-import { useNameDays } from '../../hooks/useNameDays';
-import { selectToday } from '../../store/dateSlice';
-import { useAppSelector } from '../../store/hooks';
 import { DayCell } from './DayCell';
 import { SwipeArea } from './SwipeArea';
+import { useCellMarks } from './useCellMarks';
+import { WeekdayLabel } from './WeekdayLabel';
 
 interface MonthGridProps {
   days: DaySummary[];
   selectedDate?: IsoDate;
+  hasTitles?: boolean;
   onDayPress: (date: IsoDate) => void;
   onMonthStep: (monthCount: number) => void;
 }
 
-export function MonthGrid({ days, selectedDate, onDayPress, onMonthStep }: MonthGridProps) {
-  const { shortWeekdays } = useMessages(dateMessages);
-  const today = useAppSelector(selectToday);
-  const editionRange = useEditionRange();
-  const nameDays = useNameDays(useMemo(() => days.map(({ date }) => date), [days]));
+export function MonthGrid({ days, selectedDate, hasTitles, onDayPress, onMonthStep }: MonthGridProps) {
+  const getCellMarks = useCellMarks(days);
   return (
     <SwipeArea onSwipe={onMonthStep}>
-      <XStack paddingVertical={6} aria-hidden>
+      <XStack>
         {GRID_WEEKDAYS.map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="label"
-            maxScale={1.2}
-            flex={1}
-            flexBasis={0}
-            textAlign="center"
-            color={weekday === SUNDAY ? '$rubricText' : '$secondaryText'}
-          >
-            {shortWeekdays[weekday]}
-          </AppText>
+          <View key={weekday} flex={1} flexBasis={0}>
+            <WeekdayLabel weekday={weekday} />
+          </View>
         ))}
       </XStack>
       {buildMonthGrid(days).map((week, rowIndex) => (
@@ -52,10 +34,9 @@ export function MonthGrid({ days, selectedDate, onDayPress, onMonthStep }: Month
               {day && (
                 <DayCell
                   day={day}
-                  isToday={day.date === today}
+                  {...getCellMarks(day)}
                   isSelected={day.date === selectedDate}
-                  isOutsideEdition={!isInRange(day.date, editionRange)}
-                  hasNameDay={nameDays.has(day.date)}
+                  hasTitle={hasTitles}
                   onPress={onDayPress}
                 />
               )}

@@ -55,7 +55,7 @@ export function MonthHeader({ visibleMonth, isCompact }: { visibleMonth: Visible
         />
       </XStack>
       {seasonNames.length > 0 && (
-        <AppText variant="summary" color="$secondaryText">
+        <AppText variant="summary" maxScale={1.1} color="$secondaryText">
           {seasonNames.join(' · ')}
         </AppText>
       )}

@@ -82,7 +82,7 @@ export function DayScreen() {
       )}
       {hasContents && (
         <SidePane width={leftPaneWidth} gutter={layout.calendarGutter} borderRightWidth={1}>
-          <CalendarPane hasFeastList={layout.hasFeastList} />
+          <CalendarPane hasMonthGrid={layout.hasMonthGrid} hasFeastList={layout.hasFeastList} />
           {!hasThreePanes && <View paddingHorizontal={SPACE.md - layout.calendarGutter}>{contents}</View>}
         </SidePane>
       )}
@@ -110,7 +110,7 @@ export function DayScreen() {
           onDayLinkPress={links.followLink}
         >
           {!isSideBySide && (
-            <YStack gap="$md" paddingTop="$md" paddingBottom="$xs">
+            <YStack gap="$md" paddingTop="$md" paddingBottom="$sm">
               <View paddingHorizontal="$gutter">{essentials}</View>
               {/* The row retains its height while the header shows the chips. */}
               {chips && <View minHeight={SIZE.touchTarget}>{!isHeaderCompact && chips}</View>}
