@@ -37,8 +37,9 @@ function formatDateLine(
   return (isNarrow ? formatShortOldStyle : formatOldStyle)(formatDayAndMonth(oldStyleDate, language));
 }
 
-function formatToneAndOrder({ tone, orderId }: OrderedDay, language: Language): string {
-  const { formatTone, orderLetters } = liturgyMessages[language];
+function formatToneAndOrder({ edition, tone, orderId }: OrderedDay, language: Language): string {
+  const { formatTone } = liturgyMessages[language];
+  const { orderLetters } = liturgyMessages[edition];
   const order = orderId && readingsMessages[language].formatOrder(orderLetters[orderId]);
   return [tone && formatTone(tone), order].filter(Boolean).join(' · ');
 }

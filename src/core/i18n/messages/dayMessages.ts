@@ -8,7 +8,7 @@ export const dayMessages = defineMessages({
     saints: 'Святые дня',
     served: 'Совершается служба',
     order: 'Порядок службы',
-    formatCustomaryColour: (colour: string) => `Обычно ${colour.toLowerCase()}`,
+    customaryColour: 'Цвет\u00a0по\u00a0обычаю.',
     formatResurrectionGospel: (gospelNumber: number) => `Воскр. Евангелие ${gospelNumber}`,
     liturgyTypes: {
       basil: 'Литургия Василия Великого',
@@ -18,6 +18,7 @@ export const dayMessages = defineMessages({
     formatMoreReadings: (readingCount: number) => `и ещё ${readingCount}`,
     paremia: 'паримия',
     tonight: 'Сегодня вечером',
+    tomorrowService: 'служба завтрашнего дня',
     formatReturn: (date: string) => `Вернуться к ${date}`,
     dismissLink: 'Скрыть',
     source: 'Официальный источник',
@@ -35,7 +36,7 @@ export const dayMessages = defineMessages({
     saints: 'Sfinții zilei',
     served: 'Se cântă slujba',
     order: 'Varianta rânduielii',
-    formatCustomaryColour: (colour) => `De obicei ${colour.toLowerCase()}`,
+    customaryColour: 'Culoare\u00a0după\u00a0obicei.',
     formatResurrectionGospel: (gospelNumber) => `Voscreasna ${gospelNumber}`,
     liturgyTypes: {
       basil: 'Liturghia Sfântului Vasile cel Mare',
@@ -45,6 +46,7 @@ export const dayMessages = defineMessages({
     formatMoreReadings: (readingCount) => `și încă ${readingCount}`,
     paremia: 'paremie',
     tonight: 'În această seară',
+    tomorrowService: 'slujba zilei de mâine',
     formatReturn: (date) => `Înapoi la ${date}`,
     dismissLink: 'Ascunde',
     source: 'Sursa oficială',

@@ -19,6 +19,10 @@ describe('fitFeastTitle', () => {
     );
   });
 
+  it('does not enlarge a title that already fills four lines', () => {
+    expect(fitFeastTitle({ feastTitle: 'Имя, '.repeat(24), shortTitle: null }, 320).maxScale).toBe(1);
+  });
+
   it('limits the growth of a title whose longest word would break', () => {
     expect(fitFeastTitle({ feastTitle: 'Константинопольского', shortTitle: null }, 286).maxScale).toBeCloseTo(
       1,

@@ -66,6 +66,11 @@ aside,
   line-height: var(--noteLineHeight);
 }
 
+/* The official header is bold throughout, and would outweigh the services beneath it. */
+.preamble b {
+  font-weight: normal;
+}
+
 .soft-hyphen::after {
   content: '\ad';
 }
@@ -213,9 +218,9 @@ aside [data-emphasis='emphasised']::before {
 }
 
 .rubric {
-  font-size: 0.52rem;
+  font-size: min(0.52rem, 20px);
   font-style: italic;
-  line-height: var(--rubricLineHeight);
+  line-height: min(var(--rubricLineHeight), 30px);
 }
 
 .church-script {

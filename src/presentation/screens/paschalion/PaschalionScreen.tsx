@@ -30,17 +30,25 @@ const GREGORIAN_REFORM_YEAR = 1582;
 function PaschaCard({ paschalion: { year, pascha } }: { paschalion: Paschalion }) {
   const language = useSetting('language');
   const messages = paschalionMessages[language];
+  const civilDate = formatMonthDay(getCivilDate(pascha), language);
   return (
     <AccentProvider colour="red">
       <HeroCard gap="$xs" aria-live="polite">
         <AppText variant="label" color="$accent">
           {messages.formatPaschaLabel(year)}
         </AppText>
-        <XStack role="heading" accessible flexWrap="wrap" alignItems="baseline" columnGap="$sm">
-          <AppText variant="feastTitle" baseSize={30}>
-            {formatMonthDay(getCivilDate(pascha), language)}
+        <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+          <AppText
+            variant="feastTitle"
+            baseSize={30}
+            role="heading"
+            aria-label={`${civilDate} ${messages.newStyle}`}
+          >
+            {civilDate}
           </AppText>
-          <AppText color="$secondaryText">{messages.newStyle}</AppText>
+          <AppText color="$secondaryText" aria-hidden>
+            {messages.newStyle}
+          </AppText>
         </XStack>
         <AppText color="$secondaryText">
           {dateMessages[language].formatOldStyle(formatMonthDay(getJulianDate(pascha), language))}

@@ -9,13 +9,16 @@ import { selectToday } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
 
 /** The subtitle has the year when it is not the current one, and the order on a day that has several. */
-export function useReadingsHeader({ date, orderId }: OrderedDay): { title: string; subtitle: string } {
+export function useReadingsHeader({ edition, date, orderId }: OrderedDay): {
+  title: string;
+  subtitle: string;
+} {
   const language = useSetting('language');
   const currentYear = splitIsoDate(useAppSelector(selectToday)).year;
   const { year } = splitIsoDate(date);
   const yearSuffix = year === currentYear ? '' : ` ${year}`;
   const orderSuffix = orderId
-    ? ` · ${readingsMessages[language].formatOrder(liturgyMessages[language].orderLetters[orderId])}`
+    ? ` · ${readingsMessages[language].formatOrder(liturgyMessages[edition].orderLetters[orderId])}`
     : '';
   return {
     title: commonMessages[language].tabs.Readings,

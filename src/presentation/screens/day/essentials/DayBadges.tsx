@@ -12,35 +12,36 @@ import { useSetting } from '../../../hooks/useSetting';
 import { NameDayBadge } from '../NameDayBadge';
 import { useFormatNameDays } from '../useFormatNameDays';
 
-/** Colour, rank, tone, fast and whatever else distinguishes the day, with the notes that qualify them. */
+/** The rank and whatever else is unusual in the services, then the notes on the colour and the fast. */
+function ServiceNotes({ day }: { day: OrderedDay }) {
+  const messages = dayMessages[useSetting('language')];
+  const serviceFacts = [
+    day.serviceRank,
+    day.resurrectionGospel !== null && messages.formatResurrectionGospel(day.resurrectionGospel),
+    day.liturgyType !== 'chrysostom' && messages.liturgyTypes[day.liturgyType],
+  ];
+  return (
+    <AppText variant="summary" baseSize={13} color="$secondaryText">
+      <AppText variant="badge">{serviceFacts.filter(Boolean).join('. ')}.</AppText>{' '}
+      {[messages.customaryColour, day.colourNote, day.fastNote].filter(Boolean).join(' ')}
+    </AppText>
+  );
+}
+
 export function DayBadges({ day }: { day: OrderedDay }) {
   const language = useSetting('language');
-  const messages = dayMessages[language];
   const { colours, formatTone } = liturgyMessages[language];
   const formatNameDays = useFormatNameDays(day.date);
   const nameDays = formatNameDays();
-  const notes = [day.colourNote, day.fastNote].filter(Boolean).join('\n');
   return (
     <>
       <XStack flexWrap="wrap" gap={6}>
-        <Badge
-          title={messages.formatCustomaryColour(colours[day.colour])}
-          leading={<ColourSwatch colour={day.colour} />}
-        />
-        <Badge title={day.serviceRank} />
+        <Badge title={colours[day.colour]} leading={<ColourSwatch colour={day.colour} />} />
         {day.tone !== null && <Badge title={formatTone(day.tone)} />}
-        {day.resurrectionGospel !== null && (
-          <Badge title={messages.formatResurrectionGospel(day.resurrectionGospel)} />
-        )}
         <Badge title={formatFast(day.fast, day.edition, language)} leading={<FastIcon fast={day.fast} />} />
-        {day.liturgyType !== 'chrysostom' && <Badge title={messages.liturgyTypes[day.liturgyType]} />}
         {nameDays !== null && <NameDayBadge title={nameDays} />}
       </XStack>
-      {notes !== '' && (
-        <AppText variant="summary" baseSize={13} color="$secondaryText">
-          {notes}
-        </AppText>
-      )}
+      <ServiceNotes day={day} />
     </>
   );
 }

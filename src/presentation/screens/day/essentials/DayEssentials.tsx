@@ -48,10 +48,10 @@ export const DayEssentials = memo(function DayEssentials({ day, width, onPartPre
             flexDirection="row"
             alignItems="center"
             gap="$sm"
-            marginVertical={-2}
+            marginVertical={-SPACE.sm}
             onPress={() => onPartPress('saints')}
           >
-            <AppText variant="summary" color="$secondaryText" numberOfLines={2} flex={1}>
+            <AppText variant="summary" color="$secondaryText" numberOfLines={1} flex={1}>
               {furtherCommemorations.join('. ')}
             </AppText>
             <Icon name="chevron-right" size={12} />

@@ -11,7 +11,8 @@ import { chooseOrder } from '../../../store/orderChoicesSlice';
 export function OrderSwitch({ day, isNarrow }: { day: OrderedDay; isNarrow: boolean }) {
   const dispatch = useAppDispatch();
   const messages = useMessages(dayMessages);
-  const { orderLetters } = useMessages(liturgyMessages);
+  // The letters match those in the instructions, whatever the interface language.
+  const { orderLetters } = liturgyMessages[day.edition];
   if (day.orderId === null) return null;
   return (
     <SegmentedControl
