@@ -8,6 +8,7 @@
  * - `<a data-date="2026-06-08">26 мая</a>`: another day of the same edition, by civil date
  * - `<a href="https://…">`: an external page, http or https
  */
+export const INSTRUCTION_TAGS = ['p', 'aside', 'b', 'i', 'sup', 'br', 'a'] as const;
 
 export const FOOTNOTE_ATTRIBUTE = 'data-footnote';
 export const DATE_LINK_ATTRIBUTE = 'data-date';

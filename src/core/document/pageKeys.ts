@@ -6,7 +6,7 @@ export type PageStep = -1 | 1;
 /** A key reaches the app through the system, through the focused document, or through both. */
 export type KeySource = 'system' | 'document';
 
-const PAGE_KEY_STEPS: Partial<Record<string, PageStep>> = {
+export const PAGE_KEY_STEPS: Partial<Record<string, PageStep>> = {
   ArrowLeft: -1,
   ArrowUp: -1,
   PageUp: -1,
