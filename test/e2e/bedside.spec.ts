@@ -51,6 +51,16 @@ test('keeps the display on until it is closed', async ({ app, page }) => {
   await expect(page.locator('body')).toHaveAttribute('data-wake-locks', '0');
 });
 
+test('closing it in the morning leaves Day on the new date', async ({ app, page }) => {
+  await openBedside(app, '23:40');
+  await page.clock.fastForward('07:00:00');
+
+  await page.getByRole('button', { name: 'Закрыть' }).click();
+  await app.openTab('День');
+
+  await expect(page.getByRole('button', { name: '4 декабря 2026. Выбрать дату' })).toBeVisible();
+});
+
 test('fits a small phone at 200% text in portrait and landscape', async ({ app, page }) => {
   await openBedside(app, '23:40', { settings: { textScale: 200 } });
   for (const size of [

@@ -19,6 +19,7 @@ import { BedsideClock } from './BedsideClock';
 import { BedsideDay } from './BedsideDay';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useDefaultOrderDay } from './useDefaultOrderDay';
+import { useResumeOnClose } from './useResumeOnClose';
 
 const MARGIN = SPACE.md + MAX_BURN_IN_OFFSET;
 /** The shorter side of the window at which text has its base size. */
@@ -35,6 +36,7 @@ export function BedsideScreen() {
   const time = useCurrentMinute();
   const day = useDefaultOrderDay(getWidgetDate(time));
   useWakeLock();
+  useResumeOnClose();
 
   const palette = getBedsidePalette(day.colour, isNightTime(time));
   const isLandscape = width > height;

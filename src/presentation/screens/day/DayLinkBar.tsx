@@ -80,10 +80,13 @@ export function DayLinkBar({ day, links }: { day: DayId; links: ReturnType<typeo
     );
   }
   if (!tonight || tonight.date === dismissedDate) return null;
+  const serviceTitle = tonight.section
+    ? formatSectionTitle(tonight.section, language)
+    : messages.tomorrowService;
   return (
     <DismissibleLink
       icon="moon"
-      title={`${messages.tonight}: ${formatSectionTitle(tonight.section, language)}`}
+      title={`${messages.tonight}: ${serviceTitle}`}
       onPress={() => links.followLink(tonight.date, getPartTarget(tonight.sectionIndex))}
       onDismiss={() => setDismissedDate(tonight.date)}
     />

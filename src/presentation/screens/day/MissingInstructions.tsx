@@ -20,13 +20,13 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerStatus } from '../../store/serverSlice';
 import { TextSkeleton } from './TextSkeleton';
 
-function ProvisionalOrderButton({ day }: { day: DayId }) {
+function ProvisionalOrderButton({ day, variant }: { day: DayId; variant: 'primary' | 'secondary' }) {
   const dispatch = useAppDispatch();
   const messages = useMessages(dayMessages);
   if (!hasServicePlan(day.edition, day.date)) return null;
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       paddingHorizontal="$md"
       title={messages.showProvisionalOrder}
       onPress={() => dispatch(showProvisionalOrder())}
@@ -42,7 +42,7 @@ function OfflineState({ day, onRetry }: { day: DayId; onRetry: () => void }) {
   return (
     <EmptyState icon="cloud-download-alt" title={offlineTitle} detail={detail}>
       <Button title={commonMessages[language].retry} onPress={onRetry} />
-      <ProvisionalOrderButton day={day} />
+      <ProvisionalOrderButton day={day} variant="secondary" />
     </EmptyState>
   );
 }
@@ -77,13 +77,14 @@ function UnpublishedState({ day }: { day: DayId }) {
       title={lecternMessages[language].unpublishedTitle}
       detail={formatDetail()}
     >
+      <ProvisionalOrderButton day={day} variant="primary" />
       {nearestDate !== null && (
         <Button
+          variant="secondary"
           title={messages.formatOpenDate(formatFullDate(nearestDate, language))}
           onPress={() => void dispatch(showDate(nearestDate))}
         />
       )}
-      <ProvisionalOrderButton day={day} />
     </EmptyState>
   );
 }

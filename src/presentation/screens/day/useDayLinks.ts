@@ -6,8 +6,9 @@ import { getDayKey } from '../../../core/day/dayKey';
 import type { DayId } from '../../../core/day/dayKey';
 import type { ScrollTarget } from '../../../core/document/scrollTarget';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { selectToday } from '../../store/dateSlice';
 import { showDate } from '../../store/dayThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { PositionTracker } from './position/PositionTracker';
 
 interface FollowedLink {
@@ -16,13 +17,28 @@ interface FollowedLink {
   destinationKey: string;
 }
 
-/** Links to other days. The way back is offered only on the day to which the last link led. */
+/** Links to other days. Any other change of the displayed day clears their history. */
 export function useDayLinks({ edition, date }: DayId, tracker: PositionTracker) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const [history, setHistory] = useState<FollowedLink[]>([]);
+  const dayKey = getDayKey({ edition, date });
   const lastLink = history.at(-1);
-  const activeLink = lastLink?.destinationKey === getDayKey({ edition, date }) ? lastLink : null;
+  const activeLink = lastLink?.destinationKey === dayKey ? lastLink : null;
+
+  const [previousDayKey, setPreviousDayKey] = useState(dayKey);
+  if (dayKey !== previousDayKey) {
+    setPreviousDayKey(dayKey);
+    if (!activeLink) setHistory([]);
+  }
+
+  // On the morning after the link to tonight's service, Back must not lead to yesterday.
+  const today = useAppSelector(selectToday);
+  const [previousToday, setPreviousToday] = useState(today);
+  if (today !== previousToday) {
+    setPreviousToday(today);
+    if (date === today) setHistory([]);
+  }
 
   const followLink = useCallback(
     (linkedDate: IsoDate, target?: ScrollTarget) => {

@@ -17,7 +17,8 @@ const TONIGHT_LINK_HOUR = 15;
 interface TonightService {
   /** Tomorrow, to whose instructions the service belongs. */
   date: IsoDate;
-  section: Section;
+  /** Null while tomorrow has no text on the device. */
+  section: Section | null;
   sectionIndex: number;
 }
 
@@ -40,16 +41,18 @@ function useHasTimePassed(timeMs: number): boolean {
   return checkedTimeMs >= timeMs;
 }
 
-/** Tomorrow's first service on the eve, while today is displayed in the afternoon and tomorrow is downloaded. */
+/** Tomorrow's first service on the eve, while today is displayed in the afternoon. */
 export function useTonightService({ edition, date }: DayId): TonightService | null {
   const today = useAppSelector(selectToday);
-  const tomorrowKey = getDayKey({ edition, date: addDays(today, 1) });
+  const tomorrowDate = addDays(today, 1);
+  const tomorrowKey = getDayKey({ edition, date: tomorrowDate });
   const tomorrow = useAppSelector((state) => selectDayRecord(state, tomorrowKey).publishedDay);
   const orderId = useAppSelector((state) => state.orderChoices[tomorrowKey] ?? null);
   const isAfternoon = useHasTimePassed(getLocalInstant(today, TONIGHT_LINK_HOUR).getTime());
-  if (date !== today || !isAfternoon || !tomorrow) return null;
+  if (date !== today || !isAfternoon) return null;
+  if (!tomorrow) return { date: tomorrowDate, section: null, sectionIndex: 0 };
 
   const { sections } = applyOrder(tomorrow, orderId);
   const section = sections.find(({ servedOn }) => servedOn === 'eve');
-  return section ? { date: tomorrow.date, section, sectionIndex: sections.indexOf(section) } : null;
+  return section ? { date: tomorrowDate, section, sectionIndex: sections.indexOf(section) } : null;
 }
