@@ -1,6 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +27,7 @@ interface SheetProps {
   leading?: ReactNode;
   /** Buttons before the close button. */
   actions?: ReactNode;
-  /** Must set `isOpen` to false. Called for the close button, the backdrop, a drag down and Android's Back. */
+  /** Must set `isOpen` to false. Called for the close button, the backdrop, a drag down, Back and the screen's blur. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -109,11 +110,7 @@ function SheetContent({ title, leading, actions, onClose, children }: Omit<Sheet
   );
 }
 
-/**
- * A bottom sheet over the whole window; the screen beneath keeps its scroll position.
- * Its children render at the root, where they have the store and the accent but no navigation context.
- */
-export function Sheet({ isOpen, ...contentProps }: SheetProps) {
+function SheetModal({ isOpen, ...contentProps }: SheetProps) {
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const accentColour = useAccentColour();
@@ -153,4 +150,23 @@ export function Sheet({ isOpen, ...contentProps }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet over the whole window; the screen beneath keeps its scroll position.
+ * Its children render at the root, where they have the store and the accent but no navigation context.
+ */
+export function Sheet(props: SheetProps) {
+  const { isOpen, onClose } = props;
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
+  // The library ignores `present` while a modal closes, so each opening mounts a new one.
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
+  if (isOpen !== opening.isOpen) setOpening({ isOpen, count: opening.count + (isOpen ? 1 : 0) });
+
+  return <SheetModal key={opening.count} {...props} />;
 }
