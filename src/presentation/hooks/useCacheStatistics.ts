@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Edition } from '../../core/day/dayEntry';
 import type { CacheStatistics } from '../../data/local/dayCache';
@@ -8,7 +8,7 @@ import { selectEdition } from '../store/settingsSlice';
 import { readCacheStatistics } from '../store/syncThunks';
 
 /** Counting lists the cache directory, so it is not repeated for each day of a download. */
-const DEBOUNCE_MS = 250;
+const THROTTLE_INTERVAL_MS = 250;
 
 interface StatisticsResult {
   edition: Edition;
@@ -24,14 +24,21 @@ export function useCacheStatistics(): CacheStatistics | null {
   const [result, setResult] = useState<StatisticsResult>();
   const editionResult = result?.edition === edition ? result : null;
 
+  const isStale = editionResult?.cacheRevision !== cacheRevision;
+
+  const updateStatistics = useEffectEvent(async () => {
+    setResult({ edition, cacheRevision, statistics: await dispatch(readCacheStatistics(edition)) });
+  });
+
+  // `cacheRevision` is not a dependency, so further downloads do not postpone a pending update.
   useEffect(() => {
-    if (editionResult?.cacheRevision === cacheRevision) return;
-    async function updateStatistics(): Promise<void> {
-      setResult({ edition, cacheRevision, statistics: await dispatch(readCacheStatistics(edition)) });
-    }
-    const timer = setTimeout(() => void updateStatistics(), editionResult ? DEBOUNCE_MS : 0);
+    if (!isStale) return;
+    const timer = setTimeout(
+      () => void updateStatistics(),
+      result?.edition === edition ? THROTTLE_INTERVAL_MS : 0,
+    );
     return () => clearTimeout(timer);
-  }, [dispatch, edition, cacheRevision, editionResult]);
+  }, [isStale, edition, result]);
 
   return editionResult?.statistics ?? null;
 }

@@ -27,7 +27,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
  */
 export async function createAppStore(dependencies: ServiceDependencies): Promise<AppStore> {
   const services = createServices(dependencies, {
-    onActiveServer: (serverId) => void store.dispatch(recordActiveServer(serverId)),
+    onActiveServer: (serverId) => store.dispatch(recordActiveServer(serverId)),
     onDayDownloaded: (day) => store.dispatch(dayDownloaded(day)),
     onManifestLoaded: (manifest) => store.dispatch(manifestLoaded(manifest)),
     onStorageProblem: (problem) => store.dispatch(storageProblemReported(problem)),

@@ -22,7 +22,7 @@ export function updateSettings(changes: Partial<Settings>): AppThunk {
   return (dispatch, getState, { services }) => {
     const previous = selectSettings(getState());
     dispatch(settingsChanged(changes));
-    const { edition, server, welcomeDone } = selectSettings(getState());
+    const { edition, server, activeServer, welcomeDone } = selectSettings(getState());
 
     if (server !== previous.server) {
       services.setServerChoice(server);
@@ -33,14 +33,14 @@ export function updateSettings(changes: Partial<Settings>): AppThunk {
     if (edition !== previous.edition || server !== previous.server || welcomeDone !== previous.welcomeDone) {
       void dispatch(syncDays());
     }
-    return services.settings.saveChanges(changes);
+    return services.settings.saveChanges({ ...changes, activeServer });
   };
 }
 
-export function recordActiveServer(activeServer: ServerId | null): AppThunk {
-  return async (dispatch, getState) => {
+/** `activeServer` is written with the user's next change, so that a request never causes a failed save. */
+export function recordActiveServer(activeServer: ServerId | null): AppThunk<void> {
+  return (dispatch) => {
     dispatch(serverStatusChanged(activeServer ?? 'unreachable'));
-    if (activeServer !== selectSettings(getState()).activeServer)
-      await dispatch(updateSettings({ activeServer }));
+    dispatch(settingsChanged({ activeServer }));
   };
 }

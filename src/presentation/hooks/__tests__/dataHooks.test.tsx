@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { createFakeAppDependencies } from '../../../../test/fakes/createFakeAppDependencies';
 import { createDevice } from '../../store/__tests__/launchStore';
 import { createAppStore } from '../../store/createAppStore';
+import { showDate } from '../../store/dayThunks';
 import { clearCache, syncDays } from '../../store/syncThunks';
 import { useAppLifecycle } from '../useAppLifecycle';
 import { useCacheStatistics } from '../useCacheStatistics';
@@ -91,4 +92,13 @@ it('useCacheStatistics follows the cache', async () => {
   await act(() => store.dispatch(clearCache()));
   await advanceTimers(250);
   expect(result.current?.dayCount).toBe(0);
+});
+
+it('useCacheStatistics updates while days keep arriving', async () => {
+  const { store, result } = await renderDataHook(useCacheStatistics);
+  for (const date of ['2026-11-22', '2026-11-23']) {
+    await act(() => store.dispatch(showDate(date)));
+    await advanceTimers(200);
+  }
+  expect(result.current?.dayCount).toBe(2);
 });

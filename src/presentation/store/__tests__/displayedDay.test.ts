@@ -89,7 +89,7 @@ describe('a day that is not cached', () => {
   });
 
   it('is displayed, with a warning, when the disk is full', async () => {
-    const device = createDevice({ settings: { welcomeDone: true, activeServer: 'europe' } });
+    const device = createDevice();
     device.fileStore.isDiskFull = true;
     const store = await launchStore(device);
     expect(getDisplayedDay(store).status).toBe('ready');

@@ -115,6 +115,18 @@ describe('reading positions', () => {
     },
   );
 
+  it('report a full disk once, not on every page turn', async () => {
+    const device = createDevice();
+    const store = await createAppStore(device);
+    device.fileStore.isDiskFull = true;
+    await store.dispatch(saveReadingPosition({ ...POSITION_ID, lecternPage: 1 }));
+    expect(selectStorageProblem(store.getState())).toBe('saveFailed');
+
+    store.dispatch(storageProblemDismissed());
+    await store.dispatch(saveReadingPosition({ ...POSITION_ID, lecternPage: 2 }));
+    expect(selectStorageProblem(store.getState())).toBeNull();
+  });
+
   it('are limited to the 200 most recent', async () => {
     const device = createDevice();
     const store = await createAppStore(device);
