@@ -43,6 +43,12 @@ test('a feast opens its day', async ({ page }) => {
   await expect(page.getByText(/^28 мая .*по старому стилю/)).toBeVisible();
 });
 
+test('the Pascha card opens its day', async ({ page }) => {
+  await page.getByRole('button', { name: 'Пасха 2027 года' }).click();
+
+  await expect(page.getByRole('button', { name: '2 мая 2027. Выбрать дату' })).toBeVisible();
+});
+
 test('a feast before 2009 is not a button', async ({ page }) => {
   await submitYear(page, '2008');
 

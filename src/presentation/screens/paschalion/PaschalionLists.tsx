@@ -1,7 +1,5 @@
 import type { DayNumber } from '../../../core/date/dayNumber';
 import { getCivilDate, getJulianDate, getWeekday } from '../../../core/date/dayNumber';
-import { formatIsoDate, parseIsoDate } from '../../../core/date/isoDate';
-import { NAVIGABLE_RANGE } from '../../../core/day/editionRange';
 import { formatMonthDay } from '../../../core/i18n/formatDate';
 import { dateMessages } from '../../../core/i18n/messages/dateMessages';
 import { fastSeasonMessages } from '../../../core/i18n/messages/fastSeasonMessages';
@@ -10,23 +8,15 @@ import type { Paschalion, PaschalionDay, PaschalionPeriod } from '../../../core/
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { useOpenDay } from '../../hooks/useOpenDay';
 import { useSetting } from '../../hooks/useSetting';
-
-function isNavigableDay(day: DayNumber): boolean {
-  return day >= parseIsoDate(NAVIGABLE_RANGE.firstDate) && day <= parseIsoDate(NAVIGABLE_RANGE.lastDate);
-}
+import { useDayPressHandler } from './useDayPressHandler';
 
 /** The year's feasts, fasts and memorial days. A row opens Day when its date is one that Day shows. */
 export function PaschalionLists({ paschalion }: { paschalion: Paschalion }) {
   const language = useSetting('language');
-  const openDay = useOpenDay();
+  const getPressHandler = useDayPressHandler();
   const messages = paschalionMessages[language];
   const { formatDayCount, formatShortOldStyle, weekdays } = dateMessages[language];
-
-  function getPressHandler(day: DayNumber) {
-    return isNavigableDay(day) ? () => openDay(formatIsoDate(day)) : undefined;
-  }
 
   /** Names the year only when it differs from the Paschalion's. */
   function formatCivilDay(day: DayNumber): string {

@@ -18,11 +18,13 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSetting';
 import { selectToday } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
 import { AccentProvider } from '../../theme/AccentProvider';
 import { PaschalionLists } from './PaschalionLists';
+import { useDayPressHandler } from './useDayPressHandler';
 import { YearBand } from './YearBand';
 
 const GREGORIAN_REFORM_YEAR = 1582;
@@ -31,7 +33,9 @@ function PaschaCard({ paschalion: { year, pascha } }: { paschalion: Paschalion }
   const language = useSetting('language');
   const messages = paschalionMessages[language];
   const civilDate = formatMonthDay(getCivilDate(pascha), language);
-  return (
+  const getPressHandler = useDayPressHandler();
+  const onPress = getPressHandler(pascha);
+  const card = (
     <AccentProvider colour="red">
       <HeroCard gap="$xs" aria-live="polite">
         <AppText variant="label" color="$accent">
@@ -61,6 +65,7 @@ function PaschaCard({ paschalion: { year, pascha } }: { paschalion: Paschalion }
       </HeroCard>
     </AccentProvider>
   );
+  return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
 
 export function PaschalionScreen() {
