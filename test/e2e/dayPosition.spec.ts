@@ -8,6 +8,7 @@ import { LecternPage } from './support/LecternPage';
 import { test } from './support/test';
 
 const PARAGRAPH_PREFIX = '18.1 ';
+const CORRECTION = { version: 2, preambleHtml: '<p>Добавленный абзац.</p>'.repeat(5) };
 
 /** The long day, with a link to 2026-06-08 in paragraph 18. */
 function createLinkingDay(): DayEntry {
@@ -29,6 +30,16 @@ test.beforeEach(async ({ app, page }) => {
 
 test('a relaunch restores the paragraph', async ({ app }) => {
   await expect.poll(() => app.readFile('readingPositions.json')).toContain('"paragraphIndex":18');
+
+  await app.relaunch();
+
+  await day.expectTopParagraph(PARAGRAPH_PREFIX);
+});
+
+test('a relaunch finds the paragraph in a day that was corrected meanwhile', async ({ app }) => {
+  await expect.poll(() => app.readFile('readingPositions.json')).toContain('"paragraphIndex":18');
+  const data = { ...createLinkingDay(), ...CORRECTION, fetchedAt: '2026-11-22T08:00:00Z' };
+  await app.writeFile('cache/days/ru/2026-11-22.json', JSON.stringify({ schemaVersion: 1, data }));
 
   await app.relaunch();
 
@@ -96,6 +107,16 @@ test.describe('after a link to another day', () => {
     await page.getByRole('link', { name: 'Вернуться к 22 ноября' }).click();
 
     await day.expectTopParagraph(PARAGRAPH_PREFIX);
+  });
+
+  test('the Back control does not reappear when the linked day is opened in another way', async ({
+    page,
+  }) => {
+    await page.getByRole('button', { name: 'Следующий день' }).click();
+    await page.getByRole('button', { name: 'Предыдущий день' }).click();
+
+    await expect(day.essentials).toContainText('Память дня 2026-06-08');
+    await expect(page.getByRole('link', { name: 'Вернуться' })).toBeHidden();
   });
 
   test("Android's Back returns to the same paragraph", async ({ page }) => {

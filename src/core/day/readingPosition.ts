@@ -21,6 +21,8 @@ export const readingPositionSchema = z.object({
   lecternPage: z.int().nonnegative(),
   /** Null when the position is above the text. */
   anchor: textAnchorSchema.nullable(),
+  /** From `getAnchorContext`; it locates `anchor` in a corrected text. Empty for Scripture. */
+  anchorContext: z.array(z.string()).default([]),
   /** An ISO 8601 instant. */
   updatedAt: z.string(),
 });

@@ -6,7 +6,14 @@ import type { ReadingPosition, ReadingPositionId } from '../../core/day/readingP
 import type { ReadingPositions } from '../../data/local/readingPositionRepository';
 import type { AppThunk } from './storeTypes';
 
-const START_POSITION = { orderId: null, section: null, scrollOffset: 0, lecternPage: 0, anchor: null };
+const START_POSITION = {
+  orderId: null,
+  section: null,
+  scrollOffset: 0,
+  lecternPage: 0,
+  anchor: null,
+  anchorContext: [],
+};
 
 const initialState: ReadingPositions = {};
 

@@ -26,6 +26,8 @@ export interface LaunchOptions {
   /** Further URL parameters of the preview. */
   parameters?: Record<string, string>;
   scriptureDirectory?: string;
+  /** The origin of a running day server, which replaces both fake servers. */
+  serverUrl?: string;
 }
 
 /** Drives the browser preview against two fake servers. */
@@ -47,7 +49,7 @@ export class PreviewApp {
     }, files);
 
     this.backend.publishDays(days);
-    await this.routeRequests(options.scriptureDirectory ?? SCRIPTURE_FIXTURE_DIRECTORY);
+    await this.routeRequests(options.scriptureDirectory ?? SCRIPTURE_FIXTURE_DIRECTORY, options.serverUrl);
     const parameters = new URLSearchParams({
       locale,
       ...(now === null ? {} : { now }),
@@ -81,14 +83,29 @@ export class PreviewApp {
     return this.page.evaluate((key) => localStorage.getItem(key), filePath);
   }
 
+  writeFile(filePath: string, text: string): Promise<void> {
+    return this.page.evaluate((file) => localStorage.setItem(file.filePath, file.text), { filePath, text });
+  }
+
+  /** Sends the app to the background for `duration` (`hh:mm:ss`). Needs `page.clock`. */
+  async suspend(duration: string): Promise<void> {
+    const setVisibility = (value: DocumentVisibilityState) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    };
+    await this.page.evaluate(setVisibility, 'hidden' as const);
+    await this.page.clock.fastForward(duration);
+    await this.page.evaluate(setVisibility, 'visible' as const);
+  }
+
   async waitUntilCached(date: IsoDate, edition = 'ru'): Promise<void> {
     await this.page.waitForFunction((key) => key in localStorage, `cache/days/${edition}/${date}.json`);
   }
 
-  private async routeRequests(scriptureDirectory: string): Promise<void> {
+  private async routeRequests(scriptureDirectory: string, serverUrl?: string): Promise<void> {
     for (const serverId of SERVER_IDS) {
       await this.page.route(`http://*:${DEV_PORTS[serverId]}/**`, (route) =>
-        this.forwardRequest(route, serverId),
+        this.forwardRequest(route, serverId, serverUrl),
       );
     }
     await this.page.route(`http://*:${DEV_PORTS.scripture}/**`, (route) => {
@@ -102,9 +119,10 @@ export class PreviewApp {
     await this.page.routeWebSocket(/./, () => undefined);
   }
 
-  private async forwardRequest(route: Route, serverId: ServerId): Promise<void> {
-    const url = this.backend.serverUrls[serverId] + new URL(route.request().url()).pathname;
-    const response = await this.backend.fetch(url).catch(() => null);
+  private async forwardRequest(route: Route, serverId: ServerId, serverUrl?: string): Promise<void> {
+    const fetchUrl = serverUrl === undefined ? this.backend.fetch : fetch;
+    const url = (serverUrl ?? this.backend.serverUrls[serverId]) + new URL(route.request().url()).pathname;
+    const response = await fetchUrl(url).catch(() => null);
     if (!response) return route.abort();
     return route.fulfill({
       status: response.status,

@@ -14,6 +14,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { showDate } from '../../store/dayThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { MissingInstructions } from '../day/MissingInstructions';
+import { useFootnoteSelection } from '../day/useFootnoteSelection';
 import { Lectern } from './Lectern';
 import type { LecternText } from './lecternText';
 
@@ -28,9 +29,8 @@ function useInstructionText(): LecternText {
       content: hasText ? buildInstructionContent(day, language, { hasMarginFootnotes: false }) : null,
       title: formatDayAndMonth(day.date, language),
       notice: hasText && day.sourceType === 'generated' ? notice : null,
-      sections: day.sections,
+      day,
       positionId: getInstructionPositionId(day),
-      orderId: day.orderId,
     };
   }, [day, status, language]);
 }
@@ -40,11 +40,12 @@ export function InstructionLectern() {
   const dispatch = useAppDispatch();
   const { day } = useDisplayedDay();
   const text = useInstructionText();
-  const [footnoteId, setFootnoteId] = useState<string | null>(null);
+  const [footnoteId, setFootnoteId] = useFootnoteSelection(day);
   const [originDates, setOriginDates] = useState<IsoDate[]>([]);
   const originDate = originDates.at(-1);
 
   function followDayLink(date: IsoDate) {
+    if (date === day.date) return;
     setOriginDates([...originDates, day.date]);
     void dispatch(showDate(date));
   }
@@ -59,7 +60,7 @@ export function InstructionLectern() {
   return (
     <>
       <Lectern
-        key={`${getReadingPositionKey(text.positionId)}/${text.orderId}`}
+        key={`${getReadingPositionKey(text.positionId)}/${day.orderId}/${day.version}`}
         text={text}
         emptyState={<MissingInstructions />}
         hasOpenSheet={footnoteId !== null}

@@ -25,7 +25,7 @@ import { usePageKeys } from './usePageKeys';
 import { usePages } from './usePages';
 
 interface LecternProps {
-  /** The caller sets a new `key` when `positionId` or `orderId` changes. */
+  /** The caller sets a new `key` when `positionId`, the order or the version changes. */
   text: LecternText;
   /** Shown while `text.content` is null. */
   emptyState: ReactNode;

@@ -27,9 +27,8 @@ export function ReadAloudLectern({ reading }: { reading: Reading }) {
     content,
     title: `${readingKinds[reading.kind]} · ${reading.ref}`,
     notice: null,
-    sections: [],
+    day: null,
     positionId: getReadAloudPositionId(day, reading),
-    orderId: null,
   };
   const emptyState = result.status === 'unavailable' && (
     <EmptyState icon="book-open" title={messages.unavailableReading} detail={reading.ref} />

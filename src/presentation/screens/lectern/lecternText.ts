@@ -1,4 +1,4 @@
-import type { OrderId, Section } from '../../../core/day/dayEntry';
+import type { OrderedDay } from '../../../core/day/orders';
 import type { ReadingPositionId } from '../../../core/day/readingPosition';
 import type { DocumentContent } from '../../../core/document/documentContent';
 
@@ -9,7 +9,7 @@ export interface LecternText {
   title: string;
   /** Stays in view on every page of a text that is not official. */
   notice: string | null;
-  sections: Section[];
+  /** The day whose instructions `content` holds; null for a reading. */
+  day: OrderedDay | null;
   positionId: ReadingPositionId;
-  orderId: OrderId | null;
 }

@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
 
 import type { TextAnchor } from '../../../core/day/readingPosition';
+import { getAnchorContext } from '../../../core/document/anchorContext';
 import type { DocumentContent } from '../../../core/document/documentContent';
 import { getSectionIndex, START_ANCHOR } from '../../../core/document/documentLayout';
 import type { DocumentLayout } from '../../../core/document/documentLayout';
+import { findInstructionPosition, resolveAnchor } from '../../../core/document/instructionPosition';
 import type { PageStep } from '../../../core/document/pageKeys';
 import { findPageIndex, paginateLayout } from '../../../core/document/pagination';
 import type { Page } from '../../../core/document/pagination';
@@ -25,12 +27,13 @@ const EMPTY_PAGINATION: Pagination = {
 };
 
 /** The page is the one that contains a text anchor. Only the user moves the anchor, so a reflow cannot drift. */
-export function usePages({ content, sections, positionId, orderId }: LecternText) {
+export function usePages({ content, day, positionId }: LecternText) {
   const dispatch = useAppDispatch();
 
   function readSavedAnchor(): TextAnchor {
-    const position = dispatch(getReadingPosition(positionId));
-    return position?.anchor && position.orderId === orderId ? position.anchor : START_ANCHOR;
+    if (!day) return dispatch(getReadingPosition(positionId))?.anchor ?? START_ANCHOR;
+    const position = findInstructionPosition(day, (id) => dispatch(getReadingPosition(id)));
+    return position ? resolveAnchor(position, day) : START_ANCHOR;
   }
 
   const [anchor, setAnchor] = useState(readSavedAnchor);
@@ -43,10 +46,16 @@ export function usePages({ content, sections, positionId, orderId }: LecternText
   function showPage(lecternPage: number) {
     const page = pages[lecternPage];
     if (!page) return;
-    const section = sections[getSectionIndex(layout, page.start)]?.kinds[0] ?? null;
+    const instructionFields = day && {
+      orderId: day.orderId,
+      section: day.sections[getSectionIndex(layout, page.start)]?.kinds[0] ?? null,
+      anchorContext: getAnchorContext(page.start, day),
+    };
     latestAnchorRef.current = page.start;
     setAnchor(page.start);
-    void dispatch(saveReadingPosition({ ...positionId, orderId, section, lecternPage, anchor: page.start }));
+    void dispatch(
+      saveReadingPosition({ ...positionId, ...instructionFields, lecternPage, anchor: page.start }),
+    );
   }
 
   return {

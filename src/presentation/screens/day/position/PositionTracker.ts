@@ -4,9 +4,10 @@ import { hasInstructions } from '../../../../core/day/hasInstructions';
 import type { OrderedDay } from '../../../../core/day/orders';
 import { getReadingPositionKey } from '../../../../core/day/readingPosition';
 import type { ReadingPosition, ReadingPositionId } from '../../../../core/day/readingPosition';
+import { getAnchorContext, relocateAnchor } from '../../../../core/document/anchorContext';
 import type { DocumentLayout } from '../../../../core/document/documentLayout';
+import { findInstructionPosition, resolveTarget } from '../../../../core/document/instructionPosition';
 import { getInstructionPositionId } from '../../../../core/document/positionId';
-import { remapAnchor } from '../../../../core/document/remapAnchor';
 import {
   convertPositionToTarget,
   convertTargetToPosition,
@@ -46,6 +47,8 @@ export class PositionTracker {
   private readonly driver = new ScrollDriver();
   private readonly geometry: ScrollGeometry = { documentTop: 0, layout: null };
   private target = TOP_TARGET;
+  /** What `toggleTop` returns to. */
+  private targetBeforeTop = TOP_TARGET;
   private requestedTarget: { date: IsoDate; target: ScrollTarget } | null = null;
   /** The stored position as last read or written here. Another value means that the lectern has moved it. */
   private storedPosition: ReadingPosition | null = null;
@@ -69,7 +72,8 @@ export class PositionTracker {
     this.day = day;
     if (getTextKey(day) !== getTextKey(previousDay)) this.openText(previousDay);
     else if (day.version !== previousDay.version && this.target.kind === 'anchor') {
-      this.moveTarget({ ...this.target, anchor: remapAnchor(this.target.anchor, previousDay, day) });
+      const context = getAnchorContext(this.target.anchor, previousDay);
+      this.moveTarget({ ...this.target, anchor: relocateAnchor(this.target.anchor, context, day) });
     }
     this.geometry.layout = hasInstructions(day) ? null : EMPTY_LAYOUT;
     this.restoreOffset();
@@ -113,10 +117,13 @@ export class PositionTracker {
     this.reportViewport();
   }
 
-  readonly jumpToPart = (part: DayPart): void => {
-    this.moveTarget(getPartTarget(part));
-    this.options.onUserMove();
-    this.restoreOffset();
+  readonly jumpToPart = (part: DayPart): void => this.jumpToTarget(getPartTarget(part));
+
+  /** Jumps to the top, or from there back, so that an accidental call does not lose the position. */
+  readonly toggleTop = (): void => {
+    const { target } = this;
+    this.jumpToTarget(target === TOP_TARGET ? this.targetBeforeTop : TOP_TARGET);
+    this.targetBeforeTop = target;
   };
 
   getTarget(): ScrollTarget {
@@ -134,7 +141,12 @@ export class PositionTracker {
     const { day } = this;
     const position = convertTargetToPosition(this.target, this.geometry, day.sections);
     if (!this.hasUnsavedTarget || !this.isFocused || !position || !hasInstructions(day)) return;
-    this.options.savePosition({ ...getInstructionPositionId(day), orderId: day.orderId, ...position });
+    this.options.savePosition({
+      ...getInstructionPositionId(day),
+      ...position,
+      orderId: day.orderId,
+      anchorContext: position.anchor ? getAnchorContext(position.anchor, day) : [],
+    });
     this.storedPosition = this.readStoredPosition();
     this.hasUnsavedTarget = false;
   }
@@ -158,15 +170,20 @@ export class PositionTracker {
   }
 
   private readStoredPosition(): ReadingPosition | null {
-    return hasInstructions(this.day) ? this.options.readPosition(getInstructionPositionId(this.day)) : null;
+    return findInstructionPosition(this.day, this.options.readPosition);
   }
 
   private loadStoredTarget(): void {
     this.hasUnsavedTarget = false;
+    this.targetBeforeTop = TOP_TARGET;
     this.storedPosition = this.readStoredPosition();
-    if (!this.storedPosition) return;
-    const isSameText = this.storedPosition.orderId === this.day.orderId;
-    this.target = convertPositionToTarget(this.storedPosition, this.day.sections, { isSameText });
+    if (this.storedPosition) this.target = resolveTarget(this.storedPosition, this.day);
+  }
+
+  private jumpToTarget(target: ScrollTarget): void {
+    this.moveTarget(target);
+    this.options.onUserMove();
+    this.restoreOffset();
   }
 
   private moveTarget(target: ScrollTarget): void {

@@ -36,7 +36,7 @@ export function useReadingPosition(day: OrderedDay) {
 
   useLayoutEffect(() => tracker.setDay(day), [tracker, day]);
 
-  useScrollToTop(useRef({ scrollToTop: () => tracker.jumpToPart('essentials') }));
+  useScrollToTop(useRef({ scrollToTop: tracker.toggleTop }));
 
   useFocusEffect(
     useCallback(() => {

@@ -159,6 +159,20 @@ describe('restoring', () => {
     expect(scrollOffset).toBe(1030);
   });
 
+  it('follows the paragraph into a version that was corrected while another day was displayed', () => {
+    showDay(OTHER_DAY);
+    showDay({ ...DAY, version: 2, preambleHtml: '<p>Добавленный абзац.</p>' });
+    expect(scrollOffset).toBe(1020);
+  });
+
+  it('toggles between the top and the position', () => {
+    tracker.toggleTop();
+    expect(scrollOffset).toBe(0);
+    tracker.handleScroll(0, MAX_OFFSET);
+    tracker.toggleTop();
+    expect(scrollOffset).toBe(MATINS_OFFSET);
+  });
+
   it('does not move on returning from another tab', () => {
     tracker.setFocused(false);
     tracker.handleScroll(0, MAX_OFFSET);
@@ -168,7 +182,11 @@ describe('restoring', () => {
 
   it('moves to the position that the lectern saved', () => {
     tracker.setFocused(false);
-    savePosition({ ...positions.get(POSITION_KEY), anchor: { paragraphIndex: 10, characterOffset: 0 } });
+    savePosition({
+      ...positions.get(POSITION_KEY),
+      anchor: { paragraphIndex: 10, characterOffset: 0 },
+      anchorContext: [],
+    });
     tracker.setFocused(true);
     expect(scrollOffset).toBe(1490);
   });

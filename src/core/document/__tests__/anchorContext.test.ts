@@ -1,5 +1,5 @@
 import type { Section } from '../../day/dayEntry';
-import { remapAnchor } from '../remapAnchor';
+import { getAnchorContext, relocateAnchor } from '../anchorContext';
 
 /** Paragraph 0 is the section's heading. */
 function createText(...paragraphs: string[]) {
@@ -11,12 +11,13 @@ function createText(...paragraphs: string[]) {
   return { preambleHtml: null, sections: [section] };
 }
 
-describe('remapAnchor', () => {
+describe('relocateAnchor', () => {
   it.each([
     ['a paragraph is inserted before it', ['A', 'B', 'C'], ['A', 'B', 'new', 'C'], 4],
     ['a paragraph is removed before it', ['A', 'B', 'C'], ['B', 'C'], 2],
     ['a paragraph is inserted after it', ['A', 'B', 'C'], ['A', 'B', 'C', 'new'], 3],
     ['it is itself corrected', ['A', 'B', 'C'], ['new', 'A', 'B', 'corrected'], 4],
+    ['all paragraphs are equal and unchanged', ['A', 'A', 'A', 'A'], ['A', 'A', 'A', 'A'], 3],
     ['its text occurs twice', ['A', 'B', 'A'], ['new', 'A', 'B', 'A'], 4],
     [
       'its footnote is renumbered',
@@ -26,7 +27,8 @@ describe('remapAnchor', () => {
     ],
   ])('follows paragraph 3 when %s', (_change, previous, corrected, expectedIndex) => {
     const anchor = { paragraphIndex: 3, characterOffset: 40 };
-    expect(remapAnchor(anchor, createText(...previous), createText(...corrected))).toEqual({
+    const context = getAnchorContext(anchor, createText(...previous));
+    expect(relocateAnchor(anchor, context, createText(...corrected))).toEqual({
       paragraphIndex: expectedIndex,
       characterOffset: 40,
     });
