@@ -18,16 +18,21 @@ const ALIGNMENTS: Record<string, string> = {
 };
 const SYMBOL_GLYPHS: Record<string, string> = {
   plus: '\uf067',
+  'plus.circle': '\uf067',
+  'fork.knife': '\uf2e7',
   'fish.fill': '\uf578',
   'drop.fill': '\uf043',
   'leaf.fill': '\uf06c',
 };
 const RING_STYLE: CSSProperties = {
-  width: '0.85em',
-  height: '0.85em',
-  margin: '0.05em',
-  border: '0.13em solid',
+  width: '1.7em',
+  height: '1.7em',
+  margin: '0.1em',
+  border: '0.26em solid',
   borderRadius: '50%',
+  fontSize: '0.5em',
+  lineHeight: 1.7,
+  textAlign: 'center',
 };
 
 export function clampLines(lineCount: number): CSSProperties {
@@ -79,9 +84,10 @@ export const SWIFT_UI_GLOBALS = {
     color,
     modifiers,
   }: ViewProps & { systemName: string; size?: number; color?: string }) => {
-    const style = systemName === 'circle' ? RING_STYLE : { fontFamily: WIDGET_FONTS.icons.family };
+    const hasRing = systemName.endsWith('circle');
+    const style = { fontFamily: WIDGET_FONTS.icons.family, ...(hasRing && RING_STYLE) };
     const children = <div style={style}>{SYMBOL_GLYPHS[systemName]}</div>;
-    const alignItems = systemName === 'circle' ? 'end' : 'center';
+    const alignItems = hasRing ? 'end' : 'center';
     return renderBox(
       { display: 'flex', justifyContent: 'center', alignItems, fontSize: size, color },
       { modifiers, children },

@@ -15,6 +15,12 @@ interface StoredEntry {
   props: object;
 }
 
+interface StoredWidget {
+  layout: string;
+  initialProps: object | undefined;
+  entries: StoredEntry[];
+}
+
 const PROJECT_ROOT = path.join(__dirname, '../..');
 const FAMILIES = { small: 'systemSmall', medium: 'systemMedium', bedside: 'systemLarge' } as const;
 
@@ -43,13 +49,19 @@ function buildRuntime(): Context {
   return context;
 }
 
+function renderLayout(layout: string, props: object | undefined, environment: object): DrawnWidget {
+  runtime ??= buildRuntime();
+  const script = `__expoWidgetLayout = ${layout}; __expoWidgetRender(...${JSON.stringify([props, environment])})`;
+  return readViewTree(runInContext(script, runtime));
+}
+
 /** The App Group's storage, and WidgetKit's choice of the entry to show. */
 export class IosWidgetDevice implements WidgetDevice {
-  private readonly storage = new Map<string, { layout: string; entries: StoredEntry[] }>();
+  private readonly storage = new Map<string, StoredWidget>();
 
   constructor() {
-    const Widget = jest.fn((name: string, layout: string) => ({
-      updateTimeline: (entries: StoredEntry[]) => this.storage.set(name, { layout, entries }),
+    const Widget = jest.fn((name: string, layout: string, initialProps?: object) => ({
+      updateTimeline: (entries: StoredEntry[]) => this.storage.set(name, { layout, initialProps, entries }),
     }));
     jest.doMock('expo', () => ({ requireNativeModule: () => ({ Widget }) }));
   }
@@ -69,13 +81,12 @@ export class IosWidgetDevice implements WidgetDevice {
     const widget = this.storage.get(name);
     const entry = widget?.entries.findLast(({ timestamp }) => timestamp <= Date.parse(localTime));
     if (!widget || !entry) throw new Error(`timeline of ${name} has no entry at ${localTime}`);
-    const renderArguments = JSON.stringify([entry.props, { widgetFamily, widgetRenderingMode }]);
-    runtime ??= buildRuntime();
-    return readViewTree(
-      runInContext(
-        `__expoWidgetLayout = ${widget.layout}; __expoWidgetRender(...${renderArguments})`,
-        runtime,
-      ),
-    );
+    return renderLayout(widget.layout, entry.props, { widgetFamily, widgetRenderingMode });
+  }
+
+  renderPlaceholder(name: IosWidgetName, widgetFamily: WidgetFamily): DrawnWidget {
+    const widget = this.storage.get(name);
+    if (!widget) throw new Error(`layout of ${name} has not been stored`);
+    return renderLayout(widget.layout, widget.initialProps, { widgetFamily });
   }
 }

@@ -78,6 +78,12 @@ describe('home-screen widgets', () => {
     const { texts } = await device.observeWidget('medium', '2026-12-04T09:00');
     expect(texts.slice(-2)).toEqual(['Пост, рыба', 'Евр. 9:1–7 · Лк. 10:38–42; 11:27–28']);
   });
+
+  it('shows the fast and the readings on the small widget', async () => {
+    await openApp('2026-12-04T09:00');
+    const { texts } = await device.observeWidget('small', '2026-12-04T09:00');
+    expect(texts.slice(-3)).toEqual(['Пост, рыба', 'Евр. 9:1–7', 'Лк. 10:38–42; 11:27–28']);
+  });
 });
 
 if (Platform.OS === 'ios') {
@@ -94,6 +100,18 @@ if (Platform.OS === 'ios') {
       ['accessoryInline', ['Завтра: Введение во храм Богородицы']],
     ] as const)('shows the feast of the day on the lock screen as %s', (family, expectedTexts) => {
       expect(device.renderWidget('DayFeastWidget', family, '2026-12-03T19:00').texts).toEqual(expectedTexts);
+    });
+
+    it("shows a great feast's sign on the lock screen", () => {
+      const { json } = device.renderWidget('DayFeastWidget', 'accessoryRectangular', '2026-12-03T19:00');
+      expect(json).toContain('"plus.circle"');
+    });
+
+    it.each([
+      ['DayWidget', 'systemSmall'],
+      ['DayFeastWidget', 'accessoryRectangular'],
+    ] as const)('draws the placeholder of %s', (name, family) => {
+      expect(device.renderPlaceholder(name, family).texts).not.toEqual([]);
     });
 
     it('shows the feasts of the week on the lock screen', () => {

@@ -9,10 +9,26 @@ const MIN_SCALE = 0.8;
 const MAX_SCALE = 1.4;
 
 /** Sizes in dp at scale 1. `fixedHeight` is taken by everything but the title. */
-const SMALL = { width: 158, height: 158, fixedHeight: 104, titleSize: 14 };
-const MEDIUM = { width: 320, height: 158, fixedHeight: 112, titleSize: 18 };
+const SMALL = {
+  width: 158,
+  height: 158,
+  fixedHeight: 105,
+  titleSize: 14,
+  headerSize: 10,
+  paddingTop: 12,
+  gap: 3,
+};
+const MEDIUM = {
+  width: 320,
+  height: 158,
+  fixedHeight: 112,
+  titleSize: 18,
+  headerSize: 11,
+  paddingTop: 16,
+  gap: 5,
+};
 
-/** The small card, which becomes the medium one, with readings, when it is wide enough. */
+/** The small card, which becomes the medium one when it is wide enough. */
 export function DayLayout({ content, width, height }: LayoutProps) {
   const { palette } = content;
   const hasDay = content.dayOfMonth !== '';
@@ -31,25 +47,17 @@ export function DayLayout({ content, width, height }: LayoutProps) {
         style={{
           width: 'match_parent',
           height: 'match_parent',
-          paddingTop: 16 * scale,
+          paddingTop: base.paddingTop * scale,
           paddingHorizontal: 14 * scale,
           paddingBottom: 12 * scale,
-          flexGap: isSmall ? 1 : 5 * scale,
+          flexGap: base.gap * scale,
         }}
       >
         <Header
           content={content}
-          label={isSmall ? content.relativeDay : content.dateLine}
-          size={11 * scale}
+          label={isSmall ? content.shortDateLine : content.dateLine}
+          size={base.headerSize * scale}
         />
-        {isSmall && hasDay && (
-          <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end', flexGap: 5 * scale }}>
-            <Label text={content.dayOfMonth} font="semiBold" size={26 * scale} colour={palette.primaryText} />
-            <FlexWidget style={{ paddingBottom: 3 * scale }}>
-              <Label text={content.month} font="semiBold" size={13 * scale} colour={palette.primaryText} />
-            </FlexWidget>
-          </FlexWidget>
-        )}
         <FlexWidget style={{ width: 'match_parent', height: 0, flex: 1, justifyContent: 'center' }}>
           <Label
             text={isSmall ? content.shortTitle : content.title}
@@ -59,8 +67,20 @@ export function DayLayout({ content, width, height }: LayoutProps) {
             maxLineCount={getLineCount(height - base.fixedHeight * scale, titleSize)}
           />
         </FlexWidget>
-        {hasDay && <Badges content={content} scale={scale} hasFastName={!isSmall} />}
-        {!isSmall && (
+        {hasDay && <Badges content={content} scale={scale} isStacked={isSmall} />}
+        {isSmall ? (
+          <FlexWidget>
+            {content.readingLines.map((line) => (
+              <Label
+                key={line}
+                text={line}
+                font="regular"
+                size={10.5 * scale}
+                colour={palette.secondaryText}
+              />
+            ))}
+          </FlexWidget>
+        ) : (
           <Label
             text={content.readings}
             font="regular"

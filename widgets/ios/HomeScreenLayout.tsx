@@ -34,14 +34,13 @@ export function HomeScreenLayout(content: WidgetContent, environment: WidgetEnvi
   'widget';
   const SIGN: Pick<typeof FEAST_SIGN, 'polyeleos' | 'vigil'> = { polyeleos: 3, vigil: 4 };
   const FAST_SYMBOLS = {
-    none: null,
-    dairy: null,
+    none: 'fork.knife',
+    dairy: 'fork.knife',
     fish: 'fish.fill',
     fast: 'drop.fill',
     strict: 'leaf.fill',
   } as const;
   const palette = content.palette;
-  const fastSymbol = FAST_SYMBOLS[content.fast];
   const hasDay = content.dayOfMonth !== '';
   const isSmall = environment.widgetFamily === 'systemSmall';
   const isBedside = environment.widgetFamily === 'systemLarge';
@@ -98,59 +97,67 @@ export function HomeScreenLayout(content: WidgetContent, environment: WidgetEnvi
     );
   }
 
-  function renderBadges() {
-    const modifiers = [
+  /** The colour and the fast, each as a mark and a name. */
+  function renderBadges(modifiers: Views.HStackProps['modifiers']) {
+    const renderName = (name: string) =>
+      renderText(name, palette.primaryText, 1, { size: 11, weight: 'semibold' });
+    const markFrame = frame({ width: 14 });
+    return [
+      <HStack key="colour" spacing={4} modifiers={modifiers}>
+        <ZStack modifiers={[markFrame]}>
+          {renderDisc(10, content.swatchOutline)}
+          {renderDisc(8, palette.swatch)}
+        </ZStack>
+        {renderName(content.colourName)}
+      </HStack>,
+      <HStack key="fast" spacing={4} modifiers={modifiers}>
+        <Image
+          systemName={FAST_SYMBOLS[content.fast]}
+          size={10}
+          color={palette.primaryText}
+          modifiers={[markFrame]}
+        />
+        {renderName(content.fastName)}
+      </HStack>,
+    ];
+  }
+
+  function renderSmallCard() {
+    return (
+      <VStack alignment="leading" spacing={1} modifiers={[padding({ top: 12, horizontal: 13, bottom: 11 })]}>
+        {renderHeader(content.shortDateLine, 10)}
+        <Spacer minLength={0} />
+        {renderText(content.shortTitle, palette.primaryText, 3, {
+          size: 14 * content.shortTitleScale,
+          weight: 'bold',
+          design: 'serif',
+        })}
+        <Spacer minLength={0} />
+        {hasDay && renderBadges([])}
+        <VStack alignment="leading" spacing={0} modifiers={[padding({ top: 3 })]}>
+          {content.readingLines.map((line) => (
+            <HStack key={line}>{renderText(line, palette.secondaryText, 1, { size: 11 })}</HStack>
+          ))}
+        </VStack>
+      </VStack>
+    );
+  }
+
+  function renderMediumCard() {
+    const badgeModifiers = [
       padding({ horizontal: 7 }),
       frame({ height: 23 }),
       background(hasFills ? palette.accentTint : '#00000000'),
       clipShape('capsule'),
     ];
-    const renderName = (name: string) =>
-      renderText(name, palette.primaryText, 1, { size: 11, weight: 'semibold' });
     return (
-      <HStack spacing={5}>
-        <HStack spacing={5} modifiers={modifiers}>
-          <ZStack>
-            {renderDisc(10, content.swatchOutline)}
-            {renderDisc(8, palette.swatch)}
-          </ZStack>
-          {renderName(content.colourName)}
-        </HStack>
-        {(!isSmall || fastSymbol !== null) && (
-          <HStack spacing={5} modifiers={modifiers}>
-            {fastSymbol !== null && <Image systemName={fastSymbol} size={10} color={palette.primaryText} />}
-            {!isSmall && renderName(content.fastName)}
-          </HStack>
-        )}
-      </HStack>
-    );
-  }
-
-  function renderCard() {
-    return (
-      <VStack
-        alignment="leading"
-        spacing={isSmall ? 1 : 5}
-        modifiers={[padding({ top: 16, horizontal: isSmall ? 13 : 16, bottom: 12 })]}
-      >
-        {renderHeader(isSmall ? content.relativeDay : content.dateLine, 11)}
-        {isSmall && hasDay && (
-          <HStack alignment="firstTextBaseline" spacing={5}>
-            {renderText(content.dayOfMonth, palette.primaryText, 1, { size: 27, weight: 'bold' })}
-            {renderText(content.month, palette.primaryText, 1, { size: 13, weight: 'semibold' })}
-          </HStack>
-        )}
-        {!isSmall && <Spacer minLength={0} />}
-        {isSmall
-          ? renderText(content.shortTitle, palette.primaryText, 3, {
-              size: 14 * content.shortTitleScale,
-              weight: 'bold',
-              design: 'serif',
-            })
-          : renderText(content.title, palette.primaryText, 2, { size: 18, weight: 'bold', design: 'serif' })}
+      <VStack alignment="leading" spacing={5} modifiers={[padding({ top: 16, horizontal: 16, bottom: 12 })]}>
+        {renderHeader(content.dateLine, 11)}
         <Spacer minLength={0} />
-        {hasDay && renderBadges()}
-        {!isSmall && renderText(content.readings, palette.secondaryText, 2, { size: 12 })}
+        {renderText(content.title, palette.primaryText, 2, { size: 18, weight: 'bold', design: 'serif' })}
+        <Spacer minLength={0} />
+        {hasDay && <HStack spacing={5}>{renderBadges(badgeModifiers)}</HStack>}
+        {renderText(content.readings, palette.secondaryText, 2, { size: 12 })}
       </VStack>
     );
   }
@@ -192,7 +199,9 @@ export function HomeScreenLayout(content: WidgetContent, environment: WidgetEnvi
         <ZStack modifiers={[offset({ x: 34, y: -34 })]}>{renderDisc(104, palette.swatchTint)}</ZStack>
       )}
       {hasDecoration && <Rectangle modifiers={[foregroundStyle(palette.swatch), frame({ height: 5 })]} />}
-      {isBedside ? renderBedside() : renderCard()}
+      {isSmall && renderSmallCard()}
+      {!isSmall && !isBedside && renderMediumCard()}
+      {isBedside && renderBedside()}
     </ZStack>
   );
 }

@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 
 import type { WidgetHost } from '../../src/core/dependencies/widgetHost';
 import { getDayFeastContent, getWeekFeastsContent } from '../../src/core/widget/lockScreenContent';
-import type { WidgetContent, WidgetEntry } from '../../src/core/widget/widgetTimeline';
+import type { WidgetContent, WidgetTimeline } from '../../src/core/widget/widgetTimeline';
 import type { IosWidgetName } from '../widgetNames';
 import { HomeScreenLayout } from './HomeScreenLayout';
 import { LockScreenLayout } from './LockScreenLayout';
@@ -13,10 +13,11 @@ import { LockScreenLayout } from './LockScreenLayout';
 function publishWidget<Props extends object>(
   name: IosWidgetName,
   layout: (props: Props, environment: WidgetEnvironment) => JSX.Element,
-  entries: WidgetEntry[],
+  entries: WidgetTimeline['standard'],
   getProps: (content: WidgetContent) => Props,
 ): void {
-  createWidget(name, layout).updateTimeline(
+  // WidgetKit draws its redacted placeholder with the initial props, and a layout throws without props.
+  createWidget(name, layout, getProps(entries[0].content)).updateTimeline(
     entries.map(({ startTimeMs, content }) => ({ date: new Date(startTimeMs), props: getProps(content) })),
   );
 }

@@ -52,6 +52,7 @@ export function buildPromptContent(options: ContentOptions): WidgetContent {
     ...getColours(BRAND_COLOUR, options),
     relativeDay: appName,
     dateLine: appName,
+    shortDateLine: appName,
     oldStyleLine: appName,
     weekTitle: appName,
     title: openApp,
@@ -69,5 +70,6 @@ export function buildPromptContent(options: ContentOptions): WidgetContent {
     fastName: '',
     colourAndFast: '',
     readings: '',
+    readingLines: [],
   };
 }

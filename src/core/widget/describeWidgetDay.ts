@@ -16,15 +16,24 @@ const MAX_TITLE_LENGTH = 46;
 const MAX_READINGS_LENGTH = 50;
 /** One line of the small widget. */
 const MAX_WORD_LENGTH = 15;
+const MAX_READING_LINE_COUNT = 2;
 
 /** The Liturgy's readings, or without a Liturgy the other services'. A long list keeps the first of each group. */
-function formatReadings(readings: readonly Reading[]): string {
+function describeReadings(readings: readonly Reading[]): Pick<WidgetDay, 'readings' | 'readingLines'> {
   const liturgyReadings = readings.filter(({ service }) => service === 'liturgy');
   const groups = groupReadings(liturgyReadings.length > 0 ? liturgyReadings : readings, getReadingGroupId);
-  const fullText = groups.flatMap((group) => group.readings.map(({ ref }) => ref)).join(' · ');
-  return fullText.length <= MAX_READINGS_LENGTH
-    ? fullText
-    : groups.map((group) => group.readings[0]?.ref).join(' · ');
+  const referenceGroups = groups.map((group) => group.readings.map(({ ref }) => ref));
+  const references = referenceGroups.flat();
+  const firstReferences = referenceGroups.flatMap((group) => group.slice(0, 1));
+  const fullText = references.join(' · ');
+  return {
+    readings: fullText.length <= MAX_READINGS_LENGTH ? fullText : firstReferences.join(' · '),
+    // The Epistle and the Gospel are the last groups.
+    readingLines:
+      groups.length > 1
+        ? firstReferences.slice(-MAX_READING_LINE_COUNT)
+        : references.slice(0, MAX_READING_LINE_COUNT),
+  };
 }
 
 function getShortTitleScale(shortTitle: string): number {
@@ -47,6 +56,7 @@ export function describeWidgetDay(day: DayEntry, today: IsoDate, language: Langu
   return {
     relativeDay,
     dateLine: isRussianEdition ? `${civilLine} / ${oldStyleDate}` : civilLine,
+    shortDateLine: `${relativeDay} · ${dayOfMonth} ${messages.shortMonths[month - 1]}`,
     dayOfMonth: String(dayOfMonth),
     month: messages.monthsInDate[month - 1] ?? '',
     weekday: formatWeekday(day.date, language),
@@ -61,6 +71,6 @@ export function describeWidgetDay(day: DayEntry, today: IsoDate, language: Langu
     fast: day.fast,
     fastName,
     colourAndFast: `${colourName} · ${fastName.toLowerCase()}`,
-    readings: formatReadings(day.readings),
+    ...describeReadings(day.readings),
   };
 }

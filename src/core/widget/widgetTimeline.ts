@@ -8,6 +8,8 @@ export interface WidgetDay {
   relativeDay: string;
   /** `Завтра · 4 декабря / 21 ноября`. */
   dateLine: string;
+  /** `Завтра · 4 дек`. */
+  shortDateLine: string;
   dayOfMonth: string;
   /** `декабря`. */
   month: string;
@@ -26,6 +28,8 @@ export interface WidgetDay {
   /** `Голубой · пост, рыба`. */
   colourAndFast: string;
   readings: string;
+  /** At most two references, for the small widget. */
+  readingLines: string[];
 }
 
 /** Holds no null or undefined: iOS stores it in a property list, which has no such value. */

@@ -7,7 +7,7 @@ export const widgetMessages = defineMessages({
     noWeekFeasts: 'Больших праздников нет',
     /** Shown by the system's widget picker. */
     picker: {
-      day: { title: 'День', description: 'Праздник, цвет облачений и пост. С 18:00 — на завтра.' },
+      day: { title: 'День', description: 'Кратко: праздник, цвет, пост и чтения. С 18:00 — на завтра.' },
       readings: {
         title: 'День и чтения',
         description: 'Праздник, цвет, пост и чтения. С 18:00 — на завтра.',
@@ -24,7 +24,7 @@ export const widgetMessages = defineMessages({
     picker: {
       day: {
         title: 'Ziua',
-        description: 'Sărbătoarea, culoarea veșmintelor și postul. De la 18:00, ziua de mâine.',
+        description: 'Pe scurt: sărbătoarea, culoarea, postul și citirile. De la 18:00, ziua de mâine.',
       },
       readings: {
         title: 'Ziua și citirile',

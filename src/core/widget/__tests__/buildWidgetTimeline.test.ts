@@ -91,6 +91,10 @@ describe('content', () => {
     expect(buildContent('2026-10-25T10:00').readings).toBe('Гал. 2:16–20 · Лк. 7:11–16');
   });
 
+  it('gives the small widget the first Epistle and the first Gospel', () => {
+    expect(buildContent('2026-10-25T10:00').readingLines).toEqual(['Гал. 2:16–20', 'Лк. 7:11–16']);
+  });
+
   it('lists the readings of the Liturgy', () => {
     expect(buildContent('2026-12-04T10:00').readings).toBe('Евр. 9:1–7 · Лк. 10:38–42; 11:27–28');
   });
