@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { registerTaskAsync } from 'expo-background-task';
+import { setItems } from 'expo-quick-actions';
 import { defineTask } from 'expo-task-manager';
 import type { ComponentType } from 'react';
 import { Linking } from 'react-native';
@@ -19,6 +20,10 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-key-event', () => ({ useKeyEventListener: () => ({}) }));
+jest.mock('expo-quick-actions', () => ({
+  setItems: jest.fn(() => Promise.resolve()),
+  addListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-widgets', () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
 jest.mock(
@@ -59,6 +64,17 @@ it('schedules the background task that it has defined', async () => {
   expect(registerTaskAsync).toHaveBeenCalledWith(jest.mocked(defineTask).mock.lastCall?.[0], {
     minimumInterval: 360,
   });
+});
+
+it('gives the system four localised shortcuts whose ids are links', async () => {
+  await render(<Root />);
+  await findSelectedTab('День');
+  expect(jest.mocked(setItems).mock.lastCall?.[0]).toMatchObject([
+    { title: 'Сегодня', id: 'canonarch://day/today' },
+    { title: 'Завтра', id: 'canonarch://day/tomorrow' },
+    { title: 'Календарь', id: 'canonarch://calendar' },
+    { title: 'Чтения дня', id: 'canonarch://readings' },
+  ]);
 });
 
 it('opens the link that the native module held at launch', async () => {
