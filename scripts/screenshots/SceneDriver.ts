@@ -80,8 +80,9 @@ export class SceneDriver {
     return this.findText(text).waitFor();
   }
 
-  scrollToText(text: string): Promise<void> {
-    return this.findText(text).evaluate((element) => element.scrollIntoView());
+  async scrollToText(text: string): Promise<void> {
+    await this.findText(text).scrollIntoViewIfNeeded();
+    await this.waitUntilSettled();
   }
 
   pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {

@@ -45,10 +45,12 @@ async function runJob(browser: Browser, job: CaptureJob, options: CaptureOptions
     const driver = new SceneDriver(new PreviewApp(page), job.appearance);
     await emulateDevice(page, session, DEVICES.phone);
     await driver.openScene(job.scene, options.content);
+    const scrollTarget = job.scene.getScrollTarget?.(job.appearance.language);
     for (const { deviceName, filePath } of job.images) {
       const device = DEVICES[deviceName];
       await emulateDevice(page, session, job.scene.transformDevice?.(device) ?? device);
       await driver.waitUntilSettled();
+      if (scrollTarget !== undefined) await driver.scrollToText(scrollTarget);
       await options.saveImage(filePath, await page.screenshot());
     }
     const [pageError] = await page.pageErrors();
@@ -58,7 +60,7 @@ async function runJob(browser: Browser, job: CaptureJob, options: CaptureOptions
   }
 }
 
-/** Runs `jobs` in parallel pages. A failed job is reported and does not stop the others; returns their number. */
+/** Runs `jobs` in parallel pages. Returns the number of failed jobs, each of which it reports. */
 export async function captureScenes(jobs: CaptureJob[], options: CaptureOptions): Promise<number> {
   const stopPreview = await startPreview();
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);

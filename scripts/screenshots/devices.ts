@@ -4,8 +4,8 @@ import type { CDPSession, Page } from '@playwright/test';
 export const DEVICES = {
   small: { width: 320, height: 640, insets: { top: 24, bottom: 0 } },
   phone: { width: 390, height: 844, insets: { top: 44, bottom: 20 } },
-  foldable: { width: 720, height: 900, insets: { top: 24, bottom: 20 } },
-  tablet: { width: 1280, height: 800, insets: { top: 24, bottom: 20 } },
+  foldable: { width: 673, height: 841, insets: { top: 24, bottom: 20 } },
+  tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 };
 
 export type DeviceName = keyof typeof DEVICES;

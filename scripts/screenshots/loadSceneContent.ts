@@ -4,7 +4,7 @@ import type { DayEntry } from '../../src/core/day/dayEntry';
 import { hasReferenceData } from '../referenceData';
 import { SCRIPTURE_ASSET_DIRECTORY } from '../scripture/assetManifest';
 import { ensureScriptureAssets } from '../scripture/buildScripture';
-import { createSceneDays } from './sceneContent';
+import { createFixtureContent, createSceneDays } from './sceneContent';
 import type { SceneContent } from './sceneContent';
 
 async function replaceWithOfficialDay(day: DayEntry): Promise<DayEntry> {
@@ -25,7 +25,7 @@ export async function loadPublicContent(): Promise<Required<SceneContent>> {
 
 /** Official days and the real Scripture with the reference data; generated days and fixtures without it. */
 export async function loadSceneContent(): Promise<SceneContent> {
-  if (!hasReferenceData()) return { days: createSceneDays() };
+  if (!hasReferenceData()) return createFixtureContent();
   const { days, scriptureDirectory } = await loadPublicContent();
   return { days: await Promise.all(days.map(replaceWithOfficialDay)), scriptureDirectory };
 }

@@ -4,8 +4,9 @@ import path from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 import { runCommand } from '../../server/cli/runCommand';
-import { LANGUAGES, TEXT_SCALE, THEME_NAMES } from '../../src/core/settings/settings';
+import { LANGUAGES, THEME_NAMES } from '../../src/core/settings/settings';
 import type { Language, ThemeName } from '../../src/core/settings/settings';
+import { TEXT_SCALE } from '../../src/core/settings/textScale';
 import { captureScenes, formatAppearance } from './captureScenes';
 import type { CaptureJob } from './captureScenes';
 import { DEVICE_NAMES } from './devices';

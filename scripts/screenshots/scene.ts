@@ -13,8 +13,10 @@ export interface Scene extends Pick<LaunchOptions, 'files' | 'parameters'> {
   time?: string;
   settings?: Partial<Settings>;
   network?: 'offline' | 'stalled';
-  /** True when the scene differs from another only in its text, so the accessibility test omits it. */
-  isTextVariant?: true;
+  /** True when other scenes have the same kinds of control and text, so the accessibility test omits it. */
+  isVariant?: true;
+  /** Returns a text that the screenshot scrolls to when the window is too small to show it. */
+  getScrollTarget?: (language: Language) => string;
   transformDevice?: (device: Device) => Device;
   /** Leads from the launch to the state, and waits for an element that only this state shows. */
   open: (driver: SceneDriver, language: Language) => Promise<void>;

@@ -1,9 +1,11 @@
 import { computeDay } from '../../src/core/calendar/computeDay';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import type { DayEntry, Edition } from '../../src/core/day/dayEntry';
+import { ROMANIAN_EDITION_RANGE } from '../../src/core/day/editionRange';
 import { generateDay } from '../../src/core/typikon/generateDay';
 import type { LaunchOptions } from '../../test/e2e/support/PreviewApp';
 import { createDayFixture, createOrderFixture } from '../../test/fixtures/createDayFixture';
+import { createReadingFixture } from '../../test/fixtures/createReadingFixture';
 
 export type SceneContent = Pick<LaunchOptions, 'days' | 'scriptureDirectory'>;
 
@@ -17,7 +19,7 @@ export const SCENE_DATES = {
   greatFeast: '2026-12-04',
 };
 
-/** The published day of the Romanian edition. */
+/** A published day of the Romanian edition. */
 export const ROMANIAN_DATE = '2026-11-12';
 export const UNPUBLISHED_DATE = '2026-12-19';
 
@@ -42,5 +44,17 @@ export function createSceneDays(): DayEntry[] {
   const russianDays = Object.values(SCENE_DATES)
     .map((date) => createDay('ru', date))
     .map((day) => (day.date === SCENE_DATES.fourOrders ? addTwoOrders(day) : day));
-  return [...russianDays, createDay('ro', ROMANIAN_DATE)];
+  const { firstDate, lastDate } = ROMANIAN_EDITION_RANGE;
+  return [...russianDays, ...[firstDate, ROMANIAN_DATE, lastDate].map((date) => createDay('ro', date))];
+}
+
+/** Content that needs no third-party data: the default day reads only verses of the Scripture fixtures. */
+export function createFixtureContent(): SceneContent {
+  const readings = [
+    createReadingFixture('EPH 4:1-3', { pericopeNumber: 224 }),
+    createReadingFixture('LUK 8:56-9:1', { pericopeNumber: 39 }),
+  ];
+  return {
+    days: createSceneDays().map((day) => (day.date === SCENE_DATES.twoOrders ? { ...day, readings } : day)),
+  };
 }

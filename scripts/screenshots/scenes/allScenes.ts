@@ -16,6 +16,7 @@ export const APP_SCENES: Scene[] = [
   },
   {
     name: 'welcome-edition',
+    isVariant: true,
     settings: { welcomeDone: false },
     async open(driver, language) {
       await driver.pressControl(regionMessages[language].edition);
@@ -39,6 +40,7 @@ const WIDGET_GALLERY_SCENE: Scene = {
   date: '2026-12-03',
   time: '19:00',
   parameters: { gallery: 'widgets' },
+  transformDevice: (device) => ({ ...device, width: 760, height: 800 }),
   open: (driver) => driver.findByRole('figure').waitFor(),
 };
 

@@ -18,17 +18,16 @@ export const CALENDAR_SCENES: Scene[] = [
   { name: 'calendar-month', date: SCENE_DATES.greatFeast, open: openCalendar },
   {
     name: 'calendar-feasts',
+    isVariant: true,
     date: SCENE_DATES.greatFriday,
-    async open(driver, language) {
-      await openCalendar(driver, language);
-      await driver.scrollToText(calendarMessages[language].feasts);
-    },
+    getScrollTarget: () => 'Антипасха',
+    open: openCalendar,
   },
   { name: 'calendar-outside-edition', date: '2027-01-07', settings: { edition: 'ro' }, open: openCalendar },
   { name: 'calendar-month-picker', open: openMonthPicker },
   {
     name: 'calendar-year-picker',
-    isTextVariant: true,
+    isVariant: true,
     async open(driver, language) {
       await openMonthPicker(driver, language);
       await driver.pressControl(new RegExp(`^${yearMessages[language].year} 2026`));

@@ -14,12 +14,12 @@ const waitForUnpublishedState: Scene['open'] = (driver, language) =>
 export const DAY_SCENES: Scene[] = [
   { name: 'day-two-orders', open: waitForDocument },
   { name: 'day-four-orders', date: SCENE_DATES.fourOrders, open: waitForDocument },
-  { name: 'day-great-feast', date: SCENE_DATES.greatFeast, isTextVariant: true, open: waitForDocument },
+  { name: 'day-great-feast', date: SCENE_DATES.greatFeast, isVariant: true, open: waitForDocument },
   { name: 'day-longest-title', date: SCENE_DATES.longestTitle, open: waitForDocument },
   { name: 'day-great-friday', date: SCENE_DATES.greatFriday, open: waitForDocument },
-  { name: 'day-pascha', date: SCENE_DATES.pascha, isTextVariant: true, open: waitForDocument },
+  { name: 'day-pascha', date: SCENE_DATES.pascha, isVariant: true, open: waitForDocument },
   { name: 'day-romanian', date: ROMANIAN_DATE, settings: { edition: 'ro' }, open: waitForDocument },
-  { name: 'day-rotated', transformDevice: rotateDevice, open: waitForDocument },
+  { name: 'day-rotated', isVariant: true, transformDevice: rotateDevice, open: waitForDocument },
   {
     name: 'day-scrolled',
     settings: { dedication: 'theotokos' },
@@ -37,6 +37,7 @@ export const DAY_SCENES: Scene[] = [
   },
   {
     name: 'day-saints',
+    isVariant: true,
     async open(driver, language) {
       await driver.waitForDocument();
       await driver.pressControl(dayMessages[language].saints, 'link');
@@ -48,23 +49,32 @@ export const DAY_SCENES: Scene[] = [
     time: '16:00',
     open: (driver, language) => driver.waitForText(dayMessages[language].tonight),
   },
-  { name: 'day-loading', network: 'stalled', open: (driver) => driver.findByRole('progressbar').waitFor() },
+  {
+    name: 'day-loading',
+    isVariant: true,
+    network: 'stalled',
+    open: (driver) => driver.findByRole('progressbar').waitFor(),
+  },
   {
     name: 'day-offline',
     date: UNPUBLISHED_DATE,
     network: 'offline',
+    getScrollTarget: (language) => lecternMessages[language].offlineDetail,
     files: createMySaintsFiles([createMySaintFixture(1, { personLabel: 'Дядя Коля' })]),
     open: (driver, language) => driver.waitForText(lecternMessages[language].offlineTitle),
   },
-  { name: 'day-unpublished', date: UNPUBLISHED_DATE, isTextVariant: true, open: waitForUnpublishedState },
+  { name: 'day-unpublished', date: UNPUBLISHED_DATE, isVariant: true, open: waitForUnpublishedState },
   {
     name: 'day-outside-edition',
+    isVariant: true,
     date: '2027-01-07',
+    getScrollTarget: (language) => dayMessages[language].showProvisionalOrder,
     settings: { edition: 'ro' },
     open: waitForUnpublishedState,
   },
   {
     name: 'day-provisional',
+    isVariant: true,
     date: UNPUBLISHED_DATE,
     async open(driver, language) {
       await driver.pressControl(dayMessages[language].showProvisionalOrder);

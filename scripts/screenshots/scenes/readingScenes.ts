@@ -26,7 +26,7 @@ export const READING_SCENES: Scene[] = [
   {
     name: 'readings-russian',
     settings: { scriptureText: 'russian' },
-    isTextVariant: true,
+    isVariant: true,
     open: openApostle,
   },
   {
@@ -62,6 +62,7 @@ export const READING_SCENES: Scene[] = [
   },
   {
     name: 'lectern-text-size',
+    isVariant: true,
     async open(driver, language) {
       await openLectern(driver, language);
       await driver.pressControl(commonMessages[language].textSize);

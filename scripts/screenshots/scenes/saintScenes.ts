@@ -30,9 +30,14 @@ const openMySaintForm: Scene['open'] = async (driver, language) => {
 };
 
 export const SAINT_SCENES: Scene[] = [
-  { name: 'saints-today', isTextVariant: true, open: createSearchSteps('') },
+  { name: 'saints-today', isVariant: true, open: createSearchSteps('') },
   { name: 'saints-results', open: createSearchSteps('Егор') },
-  { name: 'saints-no-results', transformDevice: subtractKeyboard, open: createSearchSteps('Эдуард') },
+  {
+    name: 'saints-no-results',
+    isVariant: true,
+    transformDevice: subtractKeyboard,
+    open: createSearchSteps('Эдуард'),
+  },
   {
     name: 'saints-by-date',
     async open(driver, language) {
@@ -51,7 +56,7 @@ export const SAINT_SCENES: Scene[] = [
   },
   {
     name: 'saints-group',
-    isTextVariant: true,
+    isVariant: true,
     async open(driver) {
       await driver.waitForDocument();
       await driver.pressControl(/Ониси.?фора/);
@@ -60,7 +65,7 @@ export const SAINT_SCENES: Scene[] = [
   },
   {
     name: 'name-days-empty',
-    isTextVariant: true,
+    isVariant: true,
     open: (driver, language) => driver.openTool(toolsMessages[language].nameDays.title),
   },
   {
@@ -74,7 +79,7 @@ export const SAINT_SCENES: Scene[] = [
   },
   {
     name: 'baptismal-name-empty',
-    isTextVariant: true,
+    isVariant: true,
     open: (driver, language) => driver.openTool(toolsMessages[language].baptismalName.title),
   },
   {
@@ -87,7 +92,7 @@ export const SAINT_SCENES: Scene[] = [
   },
   { name: 'my-saints-empty', open: openMySaints },
   { name: 'my-saints-list', files: MY_SAINTS_FILES, open: openMySaints },
-  { name: 'my-saints-form', files: MY_SAINTS_FILES, isTextVariant: true, open: openMySaintForm },
+  { name: 'my-saints-form', files: MY_SAINTS_FILES, isVariant: true, open: openMySaintForm },
   {
     name: 'my-saints-form-error',
     files: MY_SAINTS_FILES,
@@ -101,6 +106,7 @@ export const SAINT_SCENES: Scene[] = [
   },
   {
     name: 'my-saints-discard-dialog',
+    isVariant: true,
     files: MY_SAINTS_FILES,
     async open(driver, language) {
       await openMySaintForm(driver, language);

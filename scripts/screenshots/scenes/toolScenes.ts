@@ -36,17 +36,15 @@ export const TOOL_SCENES: Scene[] = [
     name: 'tools-romanian',
     date: ROMANIAN_DATE,
     settings: { edition: 'ro' },
-    isTextVariant: true,
+    isVariant: true,
     open: openTools,
   },
   { name: 'paschalion-year', open: openPaschalion },
   {
     name: 'paschalion-lists',
-    isTextVariant: true,
-    async open(driver, language) {
-      await openPaschalion(driver, language);
-      await driver.scrollToText(paschalionMessages[language].dayNames.pentecost);
-    },
+    isVariant: true,
+    getScrollTarget: (language) => paschalionMessages[language].dayNames.pentecost,
+    open: openPaschalion,
   },
   {
     name: 'paschalion-error',
@@ -58,17 +56,19 @@ export const TOOL_SCENES: Scene[] = [
       await driver.findByRole('alert').waitFor();
     },
   },
-  { name: 'region-online', isTextVariant: true, open: openRegion },
+  { name: 'region-online', isVariant: true, open: openRegion },
   {
     name: 'region-offline',
     network: 'offline',
-    async open(driver, language) {
-      await openRegion(driver, language);
-      await driver.scrollToText(regionMessages[language].unreachableDetail);
-    },
+    getScrollTarget: (language) => regionMessages[language].unreachableDetail,
+    open: openRegion,
   },
   { name: 'appearance', open: (driver, language) => driver.openTool(appearanceMessages[language].title) },
-  { name: 'my-church', open: (driver, language) => driver.openTool(myChurchMessages[language].title) },
+  {
+    name: 'my-church',
+    isVariant: true,
+    open: (driver, language) => driver.openTool(myChurchMessages[language].title),
+  },
   {
     name: 'downloads-running',
     network: 'stalled',
@@ -87,7 +87,7 @@ export const TOOL_SCENES: Scene[] = [
   {
     name: 'downloads-offline',
     network: 'offline',
-    isTextVariant: true,
+    isVariant: true,
     async open(driver, language) {
       await startDownload(driver, language);
       await driver.findByRole('alert').waitFor();

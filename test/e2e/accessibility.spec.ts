@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+
+import { DEVICES } from '../../scripts/screenshots/devices';
+import { createFixtureContent } from '../../scripts/screenshots/sceneContent';
+import { SceneDriver } from '../../scripts/screenshots/SceneDriver';
+import { APP_SCENES } from '../../scripts/screenshots/scenes/allScenes';
+import { THEME_NAMES } from '../../src/core/settings/settings';
+import { TEXT_SCALE } from '../../src/core/settings/textScale';
+import { listAccessibilityFaults } from './support/accessibilityChecks';
+import { test } from './support/test';
+
+const content = createFixtureContent();
+const scenes = APP_SCENES.filter(({ isVariant }) => !isVariant);
+
+test.use({
+  viewport: { width: DEVICES.small.width, height: DEVICES.small.height },
+  contextOptions: { reducedMotion: 'reduce' },
+});
+
+// Each scene runs once; consecutive scenes differ in theme and language.
+for (const [index, scene] of scenes.entries()) {
+  const theme = THEME_NAMES[index % THEME_NAMES.length] ?? 'light';
+  const language = index % 2 === 0 ? 'ru' : 'ro';
+
+  test(`${scene.name} is accessible at 320 dp and 200% text (${theme}, ${language})`, async ({
+    app,
+    page,
+  }) => {
+    await new SceneDriver(app, { theme, language, textScale: TEXT_SCALE.max }).openScene(scene, content);
+
+    expect(await listAccessibilityFaults(page)).toEqual([]);
+  });
+}
