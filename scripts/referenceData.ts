@@ -1,9 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+const { REFERENCE_DATA_DIR }: Partial<Record<string, string>> = process.env;
+
 /** Holds the third-party sources of docs/data-sources.md. It may be absent, and is never committed. */
 export const REFERENCE_DATA_DIRECTORY = path.resolve(
-  process.env.REFERENCE_DATA_DIR ?? path.join(__dirname, '../../shared/data'),
+  REFERENCE_DATA_DIR ?? path.join(__dirname, '../../shared/data'),
 );
 
 export function getReferencePath(relativePath: string): string {

@@ -20,30 +20,7 @@ export const daySummarySchema = dayEntrySchema.pick({
 
 export type DaySummary = z.infer<typeof daySummarySchema>;
 
-/** Summarizes the day's default order. */
+/** Summarizes the day's default order. Parsing drops the fields that the schema does not list. */
 export function summarizeDay(day: DayEntry): DaySummary {
-  const {
-    date,
-    feastTitle,
-    shortTitle,
-    serviceRank,
-    feastSign,
-    printedSign,
-    colour,
-    fast,
-    hasOrders,
-    version,
-  } = applyOrder(day, null);
-  return {
-    date,
-    feastTitle,
-    shortTitle,
-    serviceRank,
-    feastSign,
-    printedSign,
-    colour,
-    fast,
-    hasOrders,
-    version,
-  };
+  return daySummarySchema.parse(applyOrder(day, null));
 }

@@ -26,6 +26,13 @@ const accentThemes = Object.fromEntries(
   ),
 );
 
+// Tamagui requires base themes named `light` and `dark`.
+const themes: Record<string, Palette> = {
+  light: getPalette('light', BRAND_COLOUR),
+  dark: getPalette('dark', BRAND_COLOUR),
+  ...accentThemes,
+};
+
 export const tamaguiConfig = createTamagui({
   // Tamagui requires a default named `true` in each token group.
   tokens: createTokens({
@@ -34,12 +41,7 @@ export const tamaguiConfig = createTamagui({
     size: { ...SIZE, true: SIZE.touchTarget },
     zIndex: { true: 0 },
   }),
-  // Tamagui also requires base themes named `light` and `dark`.
-  themes: {
-    light: getPalette('light', BRAND_COLOUR),
-    dark: getPalette('dark', BRAND_COLOUR),
-    ...accentThemes,
-  } as Record<string, Palette>,
+  themes,
   fonts: {
     thin: createInterFont({ family: FONTS.thin.family }),
     regular: createInterFont({ family: FONTS.regular.family }),

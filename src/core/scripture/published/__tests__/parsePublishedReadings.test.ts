@@ -100,7 +100,7 @@ describe('services and labels', () => {
 
 describe('conditions', () => {
   const CONDITION = 'Если служба бденная';
-  const CONDITIONAL_SENTENCE = `${CONDITION}, то на утрене читается Евангелие от Матфея, 43 зач., XI, 27–30, а на литургии – чтения дня и преподобного: ${EPISTLE}.`;
+  const CONDITIONAL_SENTENCE = `${CONDITION}, то на утрене берётся Евангелие от Матфея, 43 зач., XI, 27–30, а на литургии – чтения преподобного: ${EPISTLE}.`;
 
   it('applies a marker to the whole of a labelled group, and only to the last unlabelled reading', () => {
     const text = `${EPISTLE}. ${GOSPEL}*. Прп.: ${EPISTLE}. ${GOSPEL}**.`;
