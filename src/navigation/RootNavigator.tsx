@@ -38,7 +38,11 @@ export function RootNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        // iOS asks the top screen of the stack for the status bar, so React Native's `StatusBar` has no effect.
+        screenOptions={{ headerShown: false, statusBarStyle: theme.dark ? 'light' : 'dark' }}
+        screenLayout={renderScreenLayout}
+      >
         {isWelcomeDone ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -51,7 +55,12 @@ export function RootNavigator() {
             <Stack.Screen
               name="Bedside"
               getComponent={screens.loadBedsideScreen}
-              options={{ animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true }}
+              options={{
+                animation: 'fade',
+                autoHideHomeIndicator: true,
+                navigationBarHidden: true,
+                statusBarHidden: true,
+              }}
             />
             {edition === 'ru' && (
               <>

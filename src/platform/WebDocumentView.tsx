@@ -33,6 +33,8 @@ export function WebDocumentView({
       accessibilityLabel={accessibilityLabel}
       originWhitelist={ORIGIN_WHITELIST}
       onShouldStartLoadWithRequest={isInlineDocument}
+      // An iPad would otherwise lay the document out as a desktop site.
+      contentMode="mobile"
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
       scrollEnabled={false}

@@ -33,6 +33,8 @@ export function Dialog({ isOpen, title, onClose, children }: DialogProps) {
     >
       <AccentProvider colour={accentColour}>
         <ScrollView
+          // By default, the first tap on a button would only close an open keyboard.
+          keyboardShouldPersistTaps="handled"
           style={{ backgroundColor: SCRIM_COLOUR }}
           contentContainerStyle={{
             flexGrow: 1,

@@ -3,7 +3,7 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorh
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View as NativeView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack, YStack } from 'tamagui';
 
@@ -19,6 +19,10 @@ const MAX_HEIGHT_FRACTION = 0.85;
 /** A larger title does not fit beside three buttons in a 320 dp window. */
 const MAX_TITLE_SCALE_WITH_ACTIONS = 1.1;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
 
 interface SheetProps {
   isOpen: boolean;
@@ -63,6 +67,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
         },
       ]}
     />
+  );
+}
+
+/** VoiceOver ignores the siblings of a modal view, and this container's sibling is the navigator. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <NativeView accessibilityViewIsModal style={styles.container}>
+      {children}
+    </NativeView>
   );
 }
 
@@ -138,6 +151,7 @@ function SheetModal({ isOpen, ...contentProps }: SheetProps) {
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       style={{ marginHorizontal: Math.max(0, (width - SIZE.column) / 2) }}

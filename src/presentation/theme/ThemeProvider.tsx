@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { TamaguiProvider, View } from 'tamagui';
 
 import { BRAND_COLOUR, getColorScheme } from '../../core/theme/palette';
@@ -9,7 +8,7 @@ import { useSetting } from '../hooks/useSetting';
 import { usePalette } from './AccentProvider';
 import { getTamaguiThemeName, tamaguiConfig } from './tamaguiConfig';
 
-/** Applies the theme setting to the components, the status bar and the system's own surfaces. */
+/** Applies the theme setting to the components and the system's own surfaces. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { applySystemAppearance } = useDependencies();
   const themeName = useSetting('theme');
@@ -22,7 +21,6 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={getTamaguiThemeName(themeName, BRAND_COLOUR)}>
-      <StatusBar barStyle={colorScheme === 'light' ? 'dark-content' : 'light-content'} />
       <View flex={1} backgroundColor="$pageBackground">
         {children}
       </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 
@@ -53,7 +53,6 @@ export function BedsideScreen() {
       paddingLeft={insets.left}
       style={{ backgroundColor: palette.pageBackground }}
     >
-      <StatusBar hidden />
       <View flex={1} margin={MARGIN} {...getBurnInOffset(time)}>
         <View
           flex={1}
