@@ -2,8 +2,8 @@
 const LETTER = '\\p{L}\\p{M}*';
 const VOWEL = '[аеёиоуыэюяєіїѡѻѽѣѧꙋꙗaăâeiîou]\\p{M}*';
 const CONSONANT = '[бвгджзклмнпрстфхцчшщѕѯѱѳbcdfghjklmnprsștțvxz]\\p{M}*';
-/** Romanian does not split these pairs. */
-const INSEPARABLE_PAIR = '[bcdfgptv][hlr]';
+/** These pairs start a syllable together. */
+const INSEPARABLE_PAIR = '[bcdfgptv][hlr]|[бгкп][лр]|зв';
 
 const BEFORE_SINGLE_CONSONANT = `(?<=${LETTER}${VOWEL}й?)(?=(?:${CONSONANT}|${INSEPARABLE_PAIR})${VOWEL})`;
 const INSIDE_CLUSTER = `(?<=${VOWEL}(?!${INSEPARABLE_PAIR})${CONSONANT}ь?)(?=(?:${CONSONANT}){1,2}${VOWEL})`;

@@ -9,8 +9,10 @@ const CALENDAR_PANE_WIDTH = { min: 272, grid: 321, max: 340 };
 const MIN_CALENDAR_GUTTER = 6;
 const MAX_ESSENTIALS_PANE_WIDTH = 360;
 const MIN_TEXT_PANE_WIDTH = 310;
-/** From this width the text pane has margin footnotes and a header of one row. */
+/** From this width the text pane has a header of one row and room for margin footnotes. */
 const WIDE_TEXT_PANE_WIDTH = 595;
+/** At 100% text. Larger text takes the margin's width once its column would be narrower. */
+const MIN_WIDTH_BESIDE_MARGIN = 350;
 
 /**
  * - `single`: essentials above the text
@@ -33,6 +35,7 @@ export interface DayLayout {
   hasContents: boolean;
   textPaneWidth: number;
   isTextPaneWide: boolean;
+  hasMarginFootnotes: boolean;
   /** The text column with its gutters, without the margin. */
   columnWidth: number;
   /** The distance from the text pane's left edge to the text column. */
@@ -63,7 +66,10 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
   const leftPaneWidth = getLeftPaneWidth(arrangement, availableWidth);
   const textPaneWidth = availableWidth - leftPaneWidth;
   const isTextPaneWide = textPaneWidth >= WIDE_TEXT_PANE_WIDTH;
-  const widthBesideMargin = textPaneWidth - (isTextPaneWide ? MARGIN_COLUMN_WIDTH : 0);
+  const hasMarginFootnotes =
+    isTextPaneWide &&
+    textPaneWidth - MARGIN_COLUMN_WIDTH >= MIN_WIDTH_BESIDE_MARGIN * getInterfaceScale(textScale);
+  const widthBesideMargin = textPaneWidth - (hasMarginFootnotes ? MARGIN_COLUMN_WIDTH : 0);
   const columnWidth = Math.min(
     widthBesideMargin,
     getMaxColumnWidth((TEXT_STYLES.reading.fontSize * textScale) / 100),
@@ -78,6 +84,7 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
     hasContents: arrangement === 'sharedColumn' || arrangement === 'threePanes',
     textPaneWidth,
     isTextPaneWide,
+    hasMarginFootnotes,
     columnWidth,
     columnLeft: (widthBesideMargin - columnWidth) / 2,
   };

@@ -7,7 +7,7 @@ const REDUCED_FONT_SIZE = 18;
 const MAX_TITLE_LENGTH = 140;
 /** The average letter of a wide Cyrillic word in Noto Serif Bold. */
 const LETTER_WIDTH_EM = 0.68;
-/** A title grows with the text size only until its letters fill this many lines. */
+/** A title grows beyond the full size only until its letters fill this many lines. */
 const MAX_SCALED_LINE_COUNT = 3.5;
 
 /** Chooses a text and size that leave the rest of the essentials in view and break no word at `lineWidth` dp. */
@@ -19,7 +19,10 @@ export function fitFeastTitle(
   const baseSize = title.length > MAX_FULL_SIZE_LENGTH ? REDUCED_FONT_SIZE : TEXT_STYLES.feastTitle.fontSize;
   const maxWordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
   const lineLength = lineWidth / (LETTER_WIDTH_EM * baseSize);
-  const maxHeightScale = Math.max(1, (MAX_SCALED_LINE_COUNT * lineLength) / title.length);
+  const maxHeightScale = Math.max(
+    TEXT_STYLES.feastTitle.fontSize / baseSize,
+    (MAX_SCALED_LINE_COUNT * lineLength) / title.length,
+  );
   const maxScale = Math.min(MAX_INTERFACE_SCALE, maxHeightScale, lineLength / maxWordLength);
   return { title, baseSize, maxScale };
 }

@@ -20,7 +20,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({ title, icon, variant = 'primary', ...touchableProps }: ButtonProps) {
   const { surface, color } = BUTTON_VARIANTS[variant];
-  const hasShortLines = useHasShortLines();
+  const mayTitleWrap = useHasShortLines() && title.includes(' ');
   return (
     <Touchable
       label={title}
@@ -29,13 +29,13 @@ export function Button({ title, icon, variant = 'primary', ...touchableProps }: 
       justifyContent="center"
       gap="$sm"
       minHeight="$button"
-      paddingHorizontal={hasShortLines ? '$md' : '$lg'}
+      paddingHorizontal={mayTitleWrap ? '$md' : '$lg'}
       paddingVertical="$sm"
       borderRadius="$button"
       {...surface}
       {...touchableProps}
     >
-      {icon !== undefined && !hasShortLines && <Icon name={icon} size={15} color={color} />}
+      {icon !== undefined && !mayTitleWrap && <Icon name={icon} size={15} color={color} />}
       <AppText variant="button" color={`$${color}`} textAlign="center" flexShrink={1}>
         {title}
       </AppText>

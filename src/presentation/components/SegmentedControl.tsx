@@ -62,9 +62,11 @@ export function SegmentedControl<Value>({
             <View
               flexGrow={1}
               justifyContent="center"
-              paddingHorizontal="$xs"
-              paddingVertical="$xs"
+              paddingHorizontal={3}
+              paddingVertical={3}
               borderRadius="$segment"
+              borderWidth={1}
+              borderColor={isSelected ? '$accent' : '$pageBackground'}
               backgroundColor={isSelected ? SELECTED_COLOURS[variant].background : '$pageBackground'}
             >
               <AppText

@@ -8,7 +8,8 @@ function hyphenateText(text: string): string {
 it.each([
   'пре-по-доб-ной',
   'Бо-го-ро́-ди-ца',
-  'изоб-ра-зи-тель-ны',
+  'изо-бра-зи-тель-ны',
+  'Пер-во-зван-но-го',
   'дос-то́й-нѣй-шїй',
   'Evan-ghe-lie',
   'pa-triar-hu-lui',

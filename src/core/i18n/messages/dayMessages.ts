@@ -9,7 +9,7 @@ export const dayMessages = defineMessages({
     served: 'Совершается служба',
     order: 'Порядок службы',
     customaryColour: 'Цвет\u00a0по\u00a0обычаю.',
-    formatResurrectionGospel: (gospelNumber: number) => `Воскр. Евангелие ${gospelNumber}`,
+    formatResurrectionGospel: (gospelNumber: number) => `Воскр.\u00a0Евангелие\u00a0${gospelNumber}`,
     liturgyTypes: {
       basil: 'Литургия Василия Великого',
       presanctified: 'Литургия Преждеосвященных Даров',

@@ -22,7 +22,11 @@ describe('getDayLayout', () => {
   });
 
   it('narrows the calendar to leave room for margin footnotes', () => {
-    expect(getLayout(1180, 820)).toMatchObject({ leftPaneWidth: 321, isTextPaneWide: true });
+    expect(getLayout(1180, 820)).toMatchObject({ leftPaneWidth: 321, hasMarginFootnotes: true });
+  });
+
+  it('gives the margin to large text in a narrow text pane', () => {
+    expect(getLayout(1180, 820, 200)).toMatchObject({ hasMarginFootnotes: false, columnWidth: 595 });
   });
 
   it.each([

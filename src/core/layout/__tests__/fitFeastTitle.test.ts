@@ -20,7 +20,7 @@ describe('fitFeastTitle', () => {
   });
 
   it('does not enlarge a title that already fills four lines', () => {
-    expect(fitFeastTitle({ feastTitle: 'Имя, '.repeat(24), shortTitle: null }, 320).maxScale).toBe(1);
+    expect(fitFeastTitle({ feastTitle: 'Имя, '.repeat(14), shortTitle: null }, 250).maxScale).toBe(1);
   });
 
   it('limits the growth of a title whose longest word would break', () => {

@@ -4,14 +4,14 @@ import { createElement, NO_BREAK_SPACE } from './dom';
 import { attachLink } from './links';
 
 const ALLOWED_TAGS = new Set<string>(INSTRUCTION_TAGS);
-const ORDINAL_PATTERN = /(\d-\p{L})/u;
+const UNBREAKABLE_PATTERN = /((?:\d-|«…)\p{L}\p{M}*)/u;
 
-/** A dash does not start a line, and an ordinal such as «7-й» is not split. */
+/** A dash does not start a line, an opening ellipsis does not end one, and «7-й» is not split. */
 function renderText(text: string): Node[] {
   // `split` puts the matches of the pattern's group at the odd indexes.
   return text
     .replace(/ (?=[–—])/g, NO_BREAK_SPACE)
-    .split(ORDINAL_PATTERN)
+    .split(UNBREAKABLE_PATTERN)
     .map((part, index) => (index % 2 === 1 ? createElement('span', 'unbreakable', part) : new Text(part)));
 }
 

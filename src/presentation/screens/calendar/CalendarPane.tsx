@@ -24,7 +24,7 @@ export const CalendarPane = memo(function CalendarPane({ hasMonthGrid, hasFeastL
   const selectDate = useCallback((date: IsoDate) => void dispatch(showDate(date)), [dispatch]);
   return (
     <YStack gap="$sm">
-      <View>
+      <View paddingHorizontal="$xs">
         <MonthHeader visibleMonth={visibleMonth} isCompact />
       </View>
       {hasMonthGrid ? (

@@ -62,7 +62,7 @@ export function DayScrollView({
       <View collapsable={false} aria-hidden={!hasText} style={hasText ? undefined : COLLAPSED_STYLE}>
         <InstructionDocument
           day={day}
-          hasMarginFootnotes={layout.isTextPaneWide}
+          hasMarginFootnotes={layout.hasMarginFootnotes}
           onLayoutChange={tracker.setLayout}
           onFootnotePress={onFootnotePress}
           onDayLinkPress={onDayLinkPress}

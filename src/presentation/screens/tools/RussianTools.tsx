@@ -51,7 +51,7 @@ export function RussianTools(props: ToolListProps) {
   const today = useAppSelector(selectToday);
   const messages = toolsMessages[language];
   const mySaintsSummary = useMySaintsSummary() ?? messages.mySaints.summary;
-  const paschaSummary = messages.formatNextPascha(formatDayAndMonth(getNextPascha(today), language));
+  const paschaDate = formatDayAndMonth(getNextPascha(today), language).replace(' ', '\u00a0');
   return (
     <>
       <XStack gap={10}>
@@ -59,7 +59,7 @@ export function RussianTools(props: ToolListProps) {
         <ToolTile
           icon="sun"
           title={messages.paschalion}
-          summary={paschaSummary}
+          summary={messages.formatNextPascha(paschaDate)}
           {...getToolLink(props, 'Paschalion')}
         />
       </XStack>

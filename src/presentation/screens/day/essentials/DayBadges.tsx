@@ -35,7 +35,7 @@ export function DayBadges({ day }: { day: OrderedDay }) {
   const nameDays = formatNameDays();
   return (
     <>
-      <XStack flexWrap="wrap" gap={6}>
+      <XStack flexWrap="wrap" gap={6} marginTop="$xxs">
         <Badge title={colours[day.colour]} leading={<ColourSwatch colour={day.colour} />} />
         {day.tone !== null && <Badge title={formatTone(day.tone)} />}
         <Badge title={formatFast(day.fast, day.edition, language)} leading={<FastIcon fast={day.fast} />} />

@@ -16,7 +16,8 @@ import { useSetting } from '../../../hooks/useSetting';
 
 /** A larger group lists its first reading and the number of the others. */
 const MAX_LISTED_COUNT = 3;
-const MIN_COLUMN_WIDTH = 92;
+/** At 100% text. A longer reference wraps, so that three columns fit a phone. */
+const NARROW_COLUMN_WIDTH = 107;
 
 function ReadingLink({ reading, title, detail }: { reading: Reading; title: string; detail: string | null }) {
   const navigation = useNavigation();
@@ -26,7 +27,7 @@ function ReadingLink({ reading, title, detail }: { reading: Reading; title: stri
       paddingVertical="$xxs"
       onPress={() => navigation.navigate('Readings', { reading })}
     >
-      <AppText variant="control" color="$accent">
+      <AppText variant="badge" color="$accent">
         {title}
       </AppText>
       {detail !== null && (
@@ -71,15 +72,22 @@ function GroupLinks({ readings }: { readings: readonly Reading[] }) {
 /** A column for each group of the Readings tab. */
 export function ReadingLinks({ readings }: { readings: readonly Reading[] }) {
   const { services, readingKinds } = useMessages(liturgyMessages);
-  const minColumnWidth = MIN_COLUMN_WIDTH * useInterfaceScale();
+  const narrowColumnWidth = NARROW_COLUMN_WIDTH * useInterfaceScale();
+  const groups = groupReadings(readings, getReadingGroupId);
   const groupTitles = { ...services, ...readingKinds };
   if (readings.length === 0) return null;
   return (
     <>
       <Divider marginVertical="$xs" />
-      <XStack flexWrap="wrap" columnGap="$sm" rowGap="$xs" marginBottom={-SPACE.xs}>
-        {groupReadings(readings, getReadingGroupId).map((group) => (
-          <YStack key={group.id} flexBasis={minColumnWidth} flexGrow={1}>
+      <XStack
+        flexWrap="wrap"
+        justifyContent="space-between"
+        columnGap={10}
+        rowGap="$xs"
+        marginBottom={-SPACE.xs}
+      >
+        {groups.map((group) => (
+          <YStack key={group.id} flexGrow={1} maxWidth={groups.length > 2 ? narrowColumnWidth : '100%'}>
             <AppText variant="label" baseSize={11} letterSpacing={0.4} color="$secondaryText">
               {groupTitles[group.id]}
             </AppText>
