@@ -79,3 +79,13 @@ test('a commemoration of several saints on Day leads to each of them', async ({ 
 
   await expect(page.getByRole('heading', { name: 'Порфирий', exact: true })).toBeVisible();
 });
+
+test('a typed name survives a switch to the search by date', async ({ app, page }) => {
+  await app.openTool('Святые');
+  await page.getByRole('textbox').fill('Ксения');
+
+  await page.getByText('По дате', { exact: true }).click();
+  await page.getByText('По имени', { exact: true }).click();
+
+  await expect(page.getByRole('textbox')).toHaveValue('Ксения');
+});

@@ -1,9 +1,10 @@
 import { formatDateParts } from '../date/isoDate';
 import type { IsoDate } from '../date/isoDate';
+import { listCyrillicSpellings } from './latinInput';
 import { compareByDate, listNextMemorials } from './memorialDates';
 import { findSubstitutions, findSubstitutionsByPrefix } from './nameForms';
 import type { NameSubstitution } from './nameForms';
-import { normalizeSpelling, splitWords } from './normalizeText';
+import { splitWords } from './normalizeText';
 import type { Person } from './person';
 import { filterByName, getSearchIndex } from './searchIndex';
 
@@ -41,7 +42,7 @@ function groupMemorialsByDate(persons: Person[], year: number): NameDay[] {
 
 /** The name days in a civil year of the first whole name in `text`, which can also hold a patronymic or a surname. */
 export function findNameDays(text: string, year: number): NameDayResult {
-  for (const word of splitWords(normalizeSpelling(text))) {
+  for (const word of listCyrillicSpellings(text).flatMap(splitWords)) {
     const persons = findNamesakes(word);
     if (persons.length > 0) {
       return { nameDays: groupMemorialsByDate(persons, year), substitutions: findSubstitutions(word) };
@@ -58,7 +59,7 @@ export function findNameDayAfterBirthday(nameDays: NameDay[], birthDate: IsoDate
 
 /** Church names, then civil forms, that complete the first word of `text`. */
 export function suggestNames(text: string): string[] {
-  const [prefix] = splitWords(normalizeSpelling(text));
+  const [prefix] = listCyrillicSpellings(text).flatMap(splitWords);
   if (prefix === undefined) return [];
   const churchNames = getSearchIndex()
     .filter(({ names }) => names.startsWith(prefix, 1))

@@ -1,8 +1,9 @@
+import { listCyrillicSpellings } from './latinInput';
 import type { NameSubstitution } from './nameForms';
 import type { Person } from './person';
 import { filterByName, getSearchIndex } from './searchIndex';
 import type { IndexEntry } from './searchIndex';
-import { addNominatives, parseSearchTerms } from './searchTerms';
+import { addNominatives, parseSearchTerms, truncateToStem } from './searchTerms';
 import type { SearchTerm } from './searchTerms';
 
 export interface SearchResult {
@@ -15,6 +16,9 @@ interface Matches {
   byName: IndexEntry[];
   byOtherWords: IndexEntry[];
 }
+
+const MAX_QUERY_LENGTH = 100;
+const EMPTY_RESULT: SearchResult = { persons: [], substitutions: [] };
 
 // Terms consist of letters and digits, so they need no escaping.
 function createAlternation(words: string[]): string {
@@ -62,15 +66,46 @@ function createResult(terms: SearchTerm[], { byName, byOtherWords }: Matches): S
   };
 }
 
-/** The persons who match every word of `query`: exact names first, then in descending rank. */
-export function searchSaints(query: string): SearchResult {
-  const terms = parseSearchTerms(query);
-  if (terms.length === 0) return { persons: [], substitutions: [] };
+/** The persons whom `terms` name and who share a commemoration, such as «Петр и Феврония». */
+function findCompanions(terms: SearchTerm[]): IndexEntry[] {
+  if (terms.length < 2) return [];
+  const entriesByTerm = terms.map((term) => filterByTerm(getSearchIndex(), term));
+  const memorialSets = entriesByTerm.map(
+    (entries) => new Set(entries.flatMap(({ person }) => person.memorials)),
+  );
+  const isShared = (memorialId: string) => memorialSets.every((memorialIds) => memorialIds.has(memorialId));
+  const namePatterns = createNamePatterns(terms);
+  return [...new Set(entriesByTerm.flat())].filter(
+    ({ person, names }) =>
+      person.memorials.some(isShared) && namePatterns.some((pattern) => pattern.test(names)),
+  );
+}
+
+/** Each looser interpretation of `spelling` applies only when the stricter ones find nobody. */
+function searchSpelling(spelling: string): SearchResult {
+  const terms = parseSearchTerms(spelling);
+  if (terms.length === 0) return EMPTY_RESULT;
 
   const matches = findMatches(terms);
   if (matches.byName.length > 0) return createResult(terms, matches);
 
-  // «Александра» is a name of its own, so the genitive is tried only when no name matches as typed.
-  const genitiveTerms = terms.map(addNominatives);
-  return createResult(genitiveTerms, findMatches(genitiveTerms));
+  // «Александра» is a name of its own, so other cases are tried only when no name matches as typed.
+  const inflectedTerms = terms.map(addNominatives);
+  const inflectedResult = createResult(inflectedTerms, findMatches(inflectedTerms));
+  if (inflectedResult.persons.length > 0) return inflectedResult;
+
+  const stemTerms = inflectedTerms.map(truncateToStem);
+  const stemResult = createResult(stemTerms, findMatches(stemTerms));
+  if (stemResult.persons.length > 0) return stemResult;
+
+  return createResult(stemTerms, { byName: findCompanions(stemTerms), byOtherWords: [] });
+}
+
+/** The persons who match every word of `query`: exact names first, then in descending rank. */
+export function searchSaints(query: string): SearchResult {
+  for (const spelling of listCyrillicSpellings(query.slice(0, MAX_QUERY_LENGTH))) {
+    const result = searchSpelling(spelling);
+    if (result.persons.length > 0) return result;
+  }
+  return EMPTY_RESULT;
 }

@@ -1,6 +1,6 @@
 import { findSubstitutions, findSubstitutionsByPrefix } from './nameForms';
 import type { NameSubstitution } from './nameForms';
-import { normalizeSpelling, splitWords } from './normalizeText';
+import { splitWords } from './normalizeText';
 import { getSearchIndex } from './searchIndex';
 
 /** One word of a query, in lower case. */
@@ -13,19 +13,37 @@ export interface SearchTerm {
   substitutions: NameSubstitution[];
 }
 
-/** Forms of address and abbreviated ranks, which the records do not contain. */
-const IGNORED_WORD = /^(свят(ой|ая|ого)|матушка|батюшка|св|свт|прп|(сщ|пр|в)?м[чц]|блж|блгв|прав|ап)$/;
-const SYNONYMS = new Map([['угодник', 'чудотворец']]);
-const MAX_QUERY_LENGTH = 100;
+/** Forms of address, abbreviated ranks and the conjunction, which the records do not contain. */
+const IGNORED_WORD =
+  /^(свят(ой|ая|ого|ому|ые|ых|ым)|матушка|батюшка|св+т*|прп+|(сщ|пр|в)?м[чц]+|блж|блгв+|прав+|ап+|и)$/;
+const SYNONYMS = new Map(
+  Object.entries({
+    угодник: 'чудотворец',
+    архистратиг: 'архангел',
+    мирликийский: 'ликийских',
+    федоровна: 'феодоровна',
+    прп: 'преподобн',
+    свт: 'святитель',
+    мч: 'мученик',
+    мц: 'мученица',
+    вмч: 'великомученик',
+    вмц: 'великомученица',
+    сщмч: 'священномученик',
+    блж: 'блаженн',
+    блгв: 'благоверн',
+  }),
+);
+const STEM_LENGTH = 6;
 const MIN_FORM_PREFIX_LENGTH = 3;
 
-/** Endings of the genitive, in which calendars and prayer lists print names, with those of the nominative. */
+/** Endings of the genitive and the dative, in which calendars and prayers print names, with those of the nominative. */
 const NOMINATIVE_ENDINGS: [RegExp, string[]][] = [
-  [/ого$/, ['ий', 'ый', 'ой']],
+  [/о(го|му)$/, ['ий', 'ый', 'ой']],
   [/ой$/, ['ая', 'а']],
-  [/ь?([влц])а$/, ['е$1']],
-  [/а$/, ['']],
-  [/я$/, ['й', 'ь']],
+  [/ь?([влц])[ау]$/, ['е$1']],
+  [/[ау]$/, ['']],
+  [/[яю]$/, ['й', 'ь']],
+  [/е$/, ['а', 'я', 'й', 'ий']],
   [/[иы]$/, ['а', 'я', 'ь']],
 ];
 
@@ -42,20 +60,24 @@ function createTerm(word: string, substitutions: NameSubstitution[], nominatives
   return { word, churchNames, nominatives, substitutions };
 }
 
+/** `query` must be normalized. */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  const words = splitWords(normalizeSpelling(query.slice(0, MAX_QUERY_LENGTH))).map(
-    (word) => SYNONYMS.get(word) ?? word,
-  );
+  const words = splitWords(query);
   const significantWords = words.filter((word) => !IGNORED_WORD.test(word));
-  return (significantWords.length > 0 ? significantWords : words).map((word) =>
-    createTerm(word, findTermSubstitutions(word)),
-  );
+  return (significantWords.length > 0 ? significantWords : words)
+    .map((word) => SYNONYMS.get(word) ?? word)
+    .map((word) => createTerm(word, findTermSubstitutions(word)));
 }
 
-/** Makes `term` also match the words of which it can be the genitive. */
+/** Makes `term` also match the words of which it can be the genitive or the dative. */
 export function addNominatives({ word, substitutions }: SearchTerm): SearchTerm {
   const nominatives = NOMINATIVE_ENDINGS.filter(([pattern]) => pattern.test(word.slice(1))).flatMap(
     ([pattern, endings]) => endings.map((ending) => word.replace(pattern, ending)),
   );
   return createTerm(word, [...substitutions, ...nominatives.flatMap(findSubstitutions)], nominatives);
+}
+
+/** Makes `term` match whatever follows its first letters: a plural, a diminutive or a misspelt ending. */
+export function truncateToStem(term: SearchTerm): SearchTerm {
+  return { ...term, word: term.word.slice(0, STEM_LENGTH) };
 }

@@ -11,7 +11,7 @@ export const saintsMessages = defineMessages({
     formatSubstitution: (form: string, churchNames: string) => `${form} в святцах — ${churchNames}`,
     noResults: {
       title: 'Святой не найден',
-      detail: 'Проверьте написание или оставьте одно имя, русскими буквами.',
+      detail: 'Проверьте написание или оставьте только имя, русскими буквами.',
     },
     dateStyle: 'Стиль календаря',
     newStyle: 'Новый стиль',
@@ -68,7 +68,7 @@ export const saintsMessages = defineMessages({
     formatSubstitution: (form, churchNames) => `${form} apare în calendar ca ${churchNames}`,
     noResults: {
       title: 'Sfântul nu a fost găsit',
-      detail: 'Verificați scrierea sau lăsați un singur nume, cu litere chirilice.',
+      detail: 'Verificați scrierea sau lăsați doar numele, cu litere chirilice.',
     },
     dateStyle: 'Stilul calendarului',
     newStyle: 'Stil nou',

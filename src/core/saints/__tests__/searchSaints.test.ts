@@ -22,8 +22,27 @@ describe('searchSaints', () => {
     ['a rank in full', 'преподобный Сергий Радонежский'],
     ['the genitive', 'святого Сергия Радонежского'],
     ['the genitive of the civil form', 'Сергея Радонежского'],
+    ['the dative', 'преподобному Сергию Радонежскому'],
+    ['a misspelt ending', 'Сергий Радонешский'],
+    ['an English transliteration', 'Sergey Radonezhsky'],
+    ['a Romanian spelling', 'Serghie'],
+    ['the Latin keyboard layout', 'Cthubq Hfljyt;crbq'],
+    ['a Latin letter in a Cyrillic word', 'Cергий Радонежский'],
   ])('accepts %s', (_description, query) => {
     expect(searchIds(query)[0]).toBe('sergiy-radonezhskiy');
+  });
+
+  it.each([
+    ['Петр и Феврония', ['Петр', 'Феврония']],
+    ['свв. Петра и Февронии Муромских', ['Петр', 'Феврония']],
+    ['мчч. Флора и Лавра', ['Флор', 'Лавр']],
+    ['Вера, Надежда, Любовь', ['Вера', 'Надежда', 'Любовь']],
+  ])('finds only the saints commemorated together for «%s»', (query, expectedNames) => {
+    expect(searchSaints(query).persons.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it('searches an abbreviated rank that stands alone', () => {
+    expect(searchIds('прп.')).toContain('sergiy-radonezhskiy');
   });
 
   it('reads ё as е', () => {

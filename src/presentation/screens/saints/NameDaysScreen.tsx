@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { groupByKey } from '../../../core/calendar/groupByKey';
@@ -82,7 +82,7 @@ export function NameDaysScreen() {
   const [text, setText] = useState('');
   const [birthDate, setBirthDate] = useState<IsoDate | null>(null);
 
-  const query = text.trim();
+  const query = useDeferredValue(text.trim());
   const { nameDays, substitutions } = useMemo(() => findNameDays(query, year), [query, year]);
   const highlightedNameDay = birthDate === null ? null : findNameDayAfterBirthday(nameDays, birthDate);
   const rows = nameDays.flatMap(({ date, persons }) => persons.map((person) => ({ date, person })));

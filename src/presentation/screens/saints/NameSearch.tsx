@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import { listCommemoratedPersons } from '../../../core/saints/commemoratedPersons';
@@ -24,7 +24,7 @@ export function NameSearch({ onSelect }: NameSearchProps) {
   const messages = useMessages(saintsMessages);
   const today = useAppSelector(selectToday);
   const [text, setText] = useState('');
-  const query = text.trim();
+  const query = useDeferredValue(text.trim());
   const result = useMemo(() => (query === '' ? null : searchSaints(query)), [query]);
   const group = result
     ? { title: messages.formatResultCount(result.persons.length), data: result.persons }

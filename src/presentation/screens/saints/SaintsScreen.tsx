@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'tamagui';
 
 import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import { toolsMessages } from '../../../core/i18n/messages/toolsMessages';
@@ -19,7 +20,11 @@ export function SaintsScreen() {
       // In the header, the switch leaves room for results above the keyboard.
       actions={<Chip title={isDateSearch ? byName : byDate} onPress={() => setIsDateSearch(!isDateSearch)} />}
     >
-      {isDateSearch ? <DateSearch /> : <NameSearch />}
+      {/* It stays mounted to retain the typed name. */}
+      <View flex={1} display={isDateSearch ? 'none' : 'flex'}>
+        <NameSearch />
+      </View>
+      {isDateSearch && <DateSearch />}
     </Screen>
   );
 }
