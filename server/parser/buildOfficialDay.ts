@@ -3,7 +3,7 @@ import type { DayDescription } from '../../src/core/calendar/buildDayEntry';
 import { computeDayFacts, describeDay } from '../../src/core/calendar/computeDay';
 import type { DayFacts } from '../../src/core/calendar/dayFacts';
 import type { IsoDate } from '../../src/core/date/isoDate';
-import type { DayEntry, DaySaint, Order, Reading } from '../../src/core/day/dayEntry';
+import type { DayEntry, DaySaint, Order } from '../../src/core/day/dayEntry';
 import { getErrorMessage } from '../getErrorMessage';
 import { assignReadings } from './essentials/assignReadings';
 import type { ServedOrder } from './essentials/assignReadings';
