@@ -82,6 +82,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so the local plugins see what the libraries' plugins have added.
     './plugins/withoutUnusedCapabilities.ts',
+    './plugins/withoutKeyViewHighlight.ts',
     './plugins/withDefaultStrings.ts',
     './plugins/withDeviceTransfer.ts',
     './plugins/withEarlyExtensionEmbedding.ts',
