@@ -55,11 +55,21 @@ export async function checkAndroidProject(projectRoot: string): Promise<void> {
     listBaseNames('res/mipmap-anydpi-v26'),
     SHORTCUT_IDS.map(getShortcutIconName),
   );
+  assertEqual(
+    'Android: a shortcut or link reuses the running activity',
+    activity.$['android:launchMode'],
+    'singleTask',
+  );
   assertTrue('Android: the link scheme is registered', AndroidConfig.Scheme.hasScheme('canonarch', document));
   assertIncludes(
     'Android: the activity stores its latest intent',
     readText('java/org/canonarch/app/MainActivity.kt'),
     ['setIntent(intent)', 'if (savedInstanceState != null)'],
+  );
+  assertIncludes(
+    'Android: the view that receives page keys has no focus highlight',
+    readText('java/org/canonarch/app/MainActivity.kt'),
+    ['defaultFocusHighlightEnabled = false'],
   );
   assertIncludes(
     'Android: folding, rotation and a pedal do not recreate the activity',

@@ -12,12 +12,14 @@ export function checkAutolinking(): void {
     'org.canonarch.incominglink.IncomingLinkModule',
     'org.canonarch.widgetalarm.WidgetAlarmModule',
     '"name":"expo-quick-actions"',
+    'expo.modules.quickactions.ExpoQuickActionsModule',
   ]);
   assertTrue('Android: the iOS widget library is not linked', !androidModules.includes('"expo-widgets"'));
   assertIncludes('iOS: the local module, shortcuts and widgets are autolinked', resolveModules('apple'), [
     '"IncomingLinkModule"',
     '"IncomingLinkSubscriber"',
     '"ExpoQuickActionsModule"',
+    '"ExpoQuickActionsAppDelegate"',
     '"ExpoWidgets"',
   ]);
 }

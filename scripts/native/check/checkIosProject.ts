@@ -40,6 +40,11 @@ export function checkIosProject(projectRoot: string): void {
   assertEqual('iOS: the background task is permitted', info.BGTaskSchedulerPermittedIdentifiers, [
     'com.expo.modules.backgroundtask.processing',
   ]);
+  assertEqual(
+    'iOS: screen options control the status bar',
+    info.UIViewControllerBasedStatusBarAppearance,
+    true,
+  );
   assertEqual('iOS: Live Activities are not declared', info.NSSupportsLiveActivities, undefined);
   // A build phase of the development client removes its local network prompt from release builds.
   assertEqual(

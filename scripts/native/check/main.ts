@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkAutolinking } from './checkAutolinking';
-import { checkBundleSources, checkBytecodeSize } from './checkBundles';
+import { checkBundles } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
 import { prebuildCopy } from './prebuildCopy';
 import { APP_VARIANT, PROJECT_ROOT } from './runExpo';
@@ -19,8 +19,7 @@ async function checkNative(): Promise<void> {
   checkIosProject(OUTPUT_DIRECTORY);
   await checkAndroidProject(OUTPUT_DIRECTORY);
   checkAutolinking();
-  checkBundleSources(path.join(OUTPUT_DIRECTORY, 'javascript'));
-  checkBytecodeSize(path.join(OUTPUT_DIRECTORY, 'bytecode'));
+  checkBundles(path.join(OUTPUT_DIRECTORY, 'bundles'));
 }
 
 void checkNative();
