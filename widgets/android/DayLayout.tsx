@@ -8,11 +8,11 @@ const MIN_MEDIUM_WIDTH = 240;
 const MIN_SCALE = 0.8;
 const MAX_SCALE = 1.4;
 
-/** Sizes in dp at scale 1. `fixedHeight` is taken by everything but the title. */
+/** Sizes in dp at scale 1. `fixedHeight` is taken by everything but the title's lines, font padding included. */
 const SMALL = {
   width: 158,
   height: 158,
-  fixedHeight: 105,
+  fixedHeight: 113,
   titleSize: 14,
   headerSize: 10,
   paddingTop: 12,
