@@ -52,3 +52,21 @@ test('after a change of order the lectern opens at the service that Day shows', 
 
   expect(await lectern.readVisibleText()).toMatch(/^Утреня/);
 });
+
+test('a text that arrives under the lectern appears on Day at the same service', async ({ app, page }) => {
+  app.backend.setOffline(true);
+  await app.launch({
+    now: null,
+    days: [createDayFixture({ sections: createSectionFixtures('Образец', 6) })],
+  });
+  await page.getByText('Указания не загружены').waitFor();
+  await page.getByRole('button', { name: 'Аналой' }).click();
+  app.backend.setOffline(false);
+  await page.getByRole('button', { name: 'Повторить' }).click();
+  await lectern.waitUntilReady();
+  await lectern.jumpToSection('Утреня');
+
+  await lectern.close();
+
+  await new DayPage(page).expectTopParagraph('Утреня');
+});

@@ -38,7 +38,8 @@ function showContent(content: DocumentContent): void {
 /** Measures the text, unless nothing that affects line breaks or the page height has changed. */
 function reportLayout(): void {
   const width = window.innerWidth;
-  if (contentId === null || !appearance || width === 0) return;
+  // A hidden document has no boxes, even while its window retains a width.
+  if (contentId === null || !appearance || width === 0 || textElement.clientWidth === 0) return;
   const pageHeight = pageElement.clientHeight;
   const layoutKey = [contentId, appearance.fontSize, width, pageHeight].join();
   if (layoutKey === reportedLayoutKey) return;
@@ -73,5 +74,7 @@ document.body.append(textElement, mode === 'paged' ? pageElement : marginElement
 if (mode === 'paged') reportPageInput();
 reportLinkPresses();
 window.addEventListener('resize', reportLayout);
+// The timer moves hyphenation, which resizes the element again, out of the observer's callback.
+new ResizeObserver(() => setTimeout(reportLayout)).observe(textElement);
 subscribeToMessages(handleMessage);
 sendMessage({ type: 'ready' });

@@ -1,15 +1,17 @@
 import type { DocumentLayout, ParagraphLayout } from '../../../core/document/documentLayout';
 import { getLineHeight, listTextNodes, locateCharacter, sharedRange } from './dom';
 
-/** Bounds the search for the next line's start. The column's width keeps real lines far shorter. */
-const MAX_LINE_LENGTH = 255;
 const COLLAPSIBLE_SPACE_PATTERN = /[ \t\r\n]/;
 const WORD_SEPARATOR_PATTERN = /[\s/–—-]/;
 
-/** The lowest integer from `start` to `end` that satisfies the monotonic `predicate`, or `end`. */
-function findLowerBound(start: number, end: number, predicate: (value: number) => boolean): number {
+/** The lowest integer from `start` that satisfies the monotonic `predicate`. Advances by `step`, then bisects. */
+function findLowerBound(start: number, step: number, predicate: (value: number) => boolean): number {
   let low = start;
-  let high = end;
+  let high = start + step;
+  while (!predicate(high)) {
+    low = high + 1;
+    high = low + step;
+  }
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
     if (predicate(middle)) high = middle;
@@ -43,13 +45,15 @@ function measureParagraph(paragraph: HTMLElement, documentTop: number): Paragrap
   const textNodes = listTextNodes(paragraph);
   const text = paragraph.textContent;
 
+  const lineCount = Math.round(height / lineHeight);
+  const meanLineLength = Math.ceil(text.length / lineCount);
   const lineStarts = [0];
   let lineStart = 0;
-  for (let lineIndex = 1; lineIndex < Math.round(height / lineHeight); lineIndex += 1) {
+  for (let lineIndex = 1; lineIndex < lineCount; lineIndex += 1) {
     const lineTop = top + lineIndex * lineHeight;
     const isBelowLineTop = (offset: number) =>
       measureCharacterCenter(textNodes, skipSpaces(text, offset)) > lineTop;
-    lineStart = skipSpaces(text, findLowerBound(lineStart, lineStart + MAX_LINE_LENGTH, isBelowLineTop));
+    lineStart = skipSpaces(text, findLowerBound(lineStart, meanLineLength, isBelowLineTop));
     lineStarts.push(lineStart);
   }
   const midWordLineStarts = lineStarts.filter(
