@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View, XStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
 
 import { getWeekday, SUNDAY } from '../../../core/date/dayNumber';
 import { parseIsoDate, splitIsoDate } from '../../../core/date/isoDate';
@@ -12,7 +12,7 @@ import { calendarMessages } from '../../../core/i18n/messages/calendarMessages';
 import { dateMessages } from '../../../core/i18n/messages/dateMessages';
 import { liturgyMessages } from '../../../core/i18n/messages/liturgyMessages';
 import { isListedFeast } from '../../../core/month/monthFeasts';
-import { SPACE } from '../../../core/theme/metrics';
+import { RADIUS, SPACE } from '../../../core/theme/metrics';
 import { needsSwatchOutline } from '../../../core/theme/palette';
 import { AppText } from '../../components/AppText';
 import { FastIcon } from '../../components/FastIcon';
@@ -25,6 +25,24 @@ import { usePalette } from '../../theme/AccentProvider';
 export const MIN_TITLED_CELL_WIDTH = 90;
 
 const FILL_PARENT = { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0 } as const;
+
+// A month has over a hundred of these views, so they bypass Tamagui's style resolution.
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: 9,
+    paddingBottom: SPACE.xs,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
+  stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
+  outline: { ...FILL_PARENT, borderRadius: RADIUS.tile, borderWidth: 1 },
+  signs: { flexDirection: 'row', alignItems: 'center', height: 14, gap: 3 },
+  nameDayMark: { position: 'absolute', top: 6, left: 3 },
+  ordersMark: { position: 'absolute', top: 6, right: 4 },
+  ring: { ...FILL_PARENT, borderRadius: RADIUS.control, borderWidth: 2 },
+});
 
 interface DayCellProps {
   day: DaySummary;
@@ -67,6 +85,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
   const { day, isToday, isSelected, isOutsideEdition, hasNameDay, hasTitle, onPress } = props;
   const edition = useSetting('edition');
   const palette = usePalette(day.colour);
+  const routePalette = usePalette();
   const label = useCellLabel(props);
   const isRedLetterDay =
     day.feastSign >= FEAST_SIGN.great ||
@@ -84,29 +103,23 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       padding={1.5}
     >
       <View
-        flexGrow={1}
-        alignItems="center"
-        paddingTop={9}
-        paddingBottom="$xs"
-        borderRadius="$tile"
-        overflow="hidden"
-        style={{ backgroundColor: isOutsideEdition ? palette.pageBackground : palette.swatchTint }}
+        style={[
+          styles.tile,
+          { backgroundColor: isOutsideEdition ? palette.pageBackground : palette.swatchTint },
+        ]}
       >
         <View
-          position="absolute"
-          top={0}
-          left={0}
-          right={0}
-          height={4}
-          borderBottomWidth={hasOutline ? 1 : 0}
-          borderColor="$border"
-          style={{ backgroundColor: isOutsideEdition ? palette.border : palette.swatch }}
+          style={[
+            styles.stripe,
+            { backgroundColor: isOutsideEdition ? palette.border : palette.swatch },
+            hasOutline && { borderBottomWidth: 1, borderColor: palette.border },
+          ]}
         />
-        {hasOutline && <View {...FILL_PARENT} borderRadius="$tile" borderWidth={1} borderColor="$border" />}
+        {hasOutline && <View style={[styles.outline, { borderColor: palette.border }]} />}
         <AppText variant="row" maxScale={1.2} color={isOutsideEdition ? '$secondaryText' : numberColor}>
           {splitIsoDate(day.date).day}
         </AppText>
-        <XStack height={14} alignItems="center" gap={3}>
+        <View style={styles.signs}>
           {isListedFeast(day, edition) && (
             <FeastSignIcon
               feast={day}
@@ -115,7 +128,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
             />
           )}
           <FastIcon fast={day.fast} size={10} />
-        </XStack>
+        </View>
         {hasTitle && (
           <AppText
             variant="caption"
@@ -132,23 +145,18 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           </AppText>
         )}
         {hasNameDay && (
-          <View position="absolute" top={6} left={3}>
+          <View style={styles.nameDayMark}>
             <NameDayMark />
           </View>
         )}
         {day.hasOrders && (
-          <View position="absolute" top={6} right={4}>
+          <View style={styles.ordersMark}>
             <SeveralOrdersMark />
           </View>
         )}
       </View>
       {(isToday || isSelected) && (
-        <View
-          {...FILL_PARENT}
-          borderRadius="$control"
-          borderWidth={2}
-          borderColor={isToday ? '$primaryText' : '$accent'}
-        />
+        <View style={[styles.ring, { borderColor: isToday ? palette.primaryText : routePalette.accent }]} />
       )}
     </Touchable>
   );

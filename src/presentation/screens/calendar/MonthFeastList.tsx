@@ -1,3 +1,5 @@
+import { memo, useDeferredValue } from 'react';
+
 import type { IsoDate } from '../../../core/date/isoDate';
 import type { DaySummary } from '../../../core/day/daySummary';
 import { formatWeekday } from '../../../core/i18n/formatDate';
@@ -14,7 +16,9 @@ interface MonthFeastListProps {
   onDayPress: (date: IsoDate) => void;
 }
 
-export function MonthFeastList({ days, onDayPress }: MonthFeastListProps) {
+const NO_DAYS: DaySummary[] = [];
+
+const FeastRows = memo(function FeastRows({ days, onDayPress }: MonthFeastListProps) {
   const language = useSetting('language');
   const edition = useSetting('edition');
   const feasts = days.filter((day) => isListedFeast(day, edition));
@@ -33,4 +37,9 @@ export function MonthFeastList({ days, onDayPress }: MonthFeastListProps) {
       ))}
     </RowGroup>
   );
+});
+
+/** Renders after the grid has appeared, so that it delays neither opening the calendar nor a change of month. */
+export function MonthFeastList({ days, onDayPress }: MonthFeastListProps) {
+  return <FeastRows days={useDeferredValue(days, NO_DAYS)} onDayPress={onDayPress} />;
 }

@@ -1,4 +1,5 @@
-import { View, XStack } from 'tamagui';
+import { View } from 'react-native';
+import { XStack } from 'tamagui';
 
 import type { IsoDate } from '../../../core/date/isoDate';
 import type { DaySummary } from '../../../core/day/daySummary';
@@ -7,6 +8,9 @@ import { DayCell } from './DayCell';
 import { SwipeArea } from './SwipeArea';
 import { useCellMarks } from './useCellMarks';
 import { WeekdayLabel } from './WeekdayLabel';
+
+/** The grid has up to 49 such views, so they bypass Tamagui's style resolution. */
+const COLUMN_STYLE = { flex: 1 };
 
 interface MonthGridProps {
   days: DaySummary[];
@@ -22,7 +26,7 @@ export function MonthGrid({ days, selectedDate, hasTitles, onDayPress, onMonthSt
     <SwipeArea onSwipe={onMonthStep}>
       <XStack>
         {GRID_WEEKDAYS.map((weekday) => (
-          <View key={weekday} flex={1} flexBasis={0}>
+          <View key={weekday} style={COLUMN_STYLE}>
             <WeekdayLabel weekday={weekday} />
           </View>
         ))}
@@ -30,7 +34,7 @@ export function MonthGrid({ days, selectedDate, hasTitles, onDayPress, onMonthSt
       {buildMonthGrid(days).map((week, rowIndex) => (
         <XStack key={rowIndex}>
           {week.map((day, columnIndex) => (
-            <View key={columnIndex} flex={1} flexBasis={0}>
+            <View key={columnIndex} style={COLUMN_STYLE}>
               {day && (
                 <DayCell
                   day={day}
