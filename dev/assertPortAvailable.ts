@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { hasErrorCode } from '../server/storage/files';
+import { hasErrorCode } from '../server/hasErrorCode';
 
 /** Expo would skip its server on a busy port, and the other servers would fail only after publishing. */
 export async function assertPortAvailable(name: string, host: string, port: number): Promise<void> {

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 
-import { isDateInRange } from '../server/dateRange';
 import { getErrorMessage } from '../server/getErrorMessage';
 import { publishEdition } from '../server/publisher/publishEdition';
 import type { PublishOptions } from '../server/publisher/publishEdition';
 import { createConsoleReporter } from '../server/publisher/reporter';
+import { isDateInRange } from '../src/core/date/dateRange';
 import { addDays } from '../src/core/date/isoDate';
 import { getHorizonDate } from './officialApi/createFakeOfficialApi';
 import { listReferenceDates, REFERENCE_PAGE_DIRECTORY } from './officialApi/referenceDays';

@@ -1,7 +1,7 @@
 import type { WidgetFamily } from 'expo-widgets';
 import type { Widget, WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { HOUR_MS } from '../src/core/date/isWithinInterval';
+import { HOUR_MS } from '../src/core/date/durations';
 import { WIDGET_FONTS } from '../widgets/android/widgetFonts';
 import type { AndroidWidgetName, IosWidgetName } from '../widgets/widgetNames';
 import { DEFAULT_PICKER_TEXTS, getAndroidStringName } from './nativeStrings';

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 import { createEditionOption, getDateRange, parseDateArgument } from '../server/cli/options';
 import { runCommand } from '../server/cli/runCommand';
-import { hasErrorCode } from '../server/storage/files';
+import { hasErrorCode } from '../server/hasErrorCode';
 import { computeDay } from '../src/core/calendar/computeDay';
 import { listDates } from '../src/core/date/isoDate';
 import type { IsoDate } from '../src/core/date/isoDate';

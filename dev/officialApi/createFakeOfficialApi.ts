@@ -1,15 +1,8 @@
 import fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
 
-import { convertJulianToDayNumber } from '../../src/core/date/dayNumber';
-import {
-  addDays,
-  formatIsoDate,
-  getLocalDate,
-  getOldStyleDate,
-  isIsoDate,
-  splitIsoDate,
-} from '../../src/core/date/isoDate';
+import { convertOldStyleToCivil } from '../../src/core/date/convertOldStyleToCivil';
+import { addDays, getLocalDate, getOldStyleDate, isIsoDate } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { createSampleReply } from './createSampleReply';
 import { readReferenceReply } from './referenceDays';
@@ -21,10 +14,9 @@ export function getHorizonDate(): IsoDate {
   return addDays(getLocalDate(new Date()), HORIZON_DAYS);
 }
 
-/** Null unless `oldStyleDate` is an existing Julian date. */
-function convertToCivilDate(oldStyleDate: string): IsoDate | null {
-  const { year, month, day } = splitIsoDate(oldStyleDate);
-  const date = formatIsoDate(convertJulianToDayNumber(year, month, day));
+/** The civil date; null unless `oldStyleDate` is an existing Julian date. */
+function parseRequestDate(oldStyleDate: string): IsoDate | null {
+  const date = convertOldStyleToCivil(oldStyleDate);
   return isIsoDate(date) && getOldStyleDate(date) === oldStyleDate ? date : null;
 }
 
@@ -32,7 +24,7 @@ function convertToCivilDate(oldStyleDate: string): IsoDate | null {
 export function createFakeOfficialApi(): FastifyInstance {
   const server = fastify();
   server.get<{ Params: { oldStyleDate: string } }>('/v1/events/:oldStyleDate', async (request, reply) => {
-    const date = convertToCivilDate(request.params.oldStyleDate);
+    const date = parseRequestDate(request.params.oldStyleDate);
     if (!date) return reply.code(404).send();
 
     const referenceReply = await readReferenceReply(date);

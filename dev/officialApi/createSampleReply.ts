@@ -9,6 +9,7 @@ import type { IsoDate } from '../../src/core/date/isoDate';
 import { FEAST_SIGN } from '../../src/core/day/dayEntry';
 import type { DayEntry, Order, OrderId, Section } from '../../src/core/day/dayEntry';
 import { listOrders } from '../../src/core/day/orders';
+import { formatWeekday } from '../../src/core/i18n/formatDate';
 import { dateMessages } from '../../src/core/i18n/messages/dateMessages';
 import { generateDay } from '../../src/core/typikon/generateDay';
 import {
@@ -23,7 +24,6 @@ import { createTemplateDay } from './templateDay';
 const SAMPLE_NOTICE =
   '<strong>Образец для разработки.</strong> Это не официальные указания: текст составлен программой, служить по нему нельзя.';
 
-const WEEKDAY_NAMES = ['Неделя', 'Понедельник', 'Вторник', 'Среда', 'Четверг', 'Пятница', 'Суббота'] as const;
 /** By feast sign; the signs above a vigil are worded as a vigil. */
 const RANK_PHRASES = ['не имеет праздничного знака', 'шестеричная', 'славословная', 'полиелейная', 'бденная'];
 /** The old-style days of the month that link to the day a week earlier. */
@@ -39,7 +39,7 @@ function renderHeader(day: DayEntry): string {
   const dayTitles =
     weekday === SUNDAY
       ? [day.weekTitle, day.tone && `Глас ${day.tone}-й`].filter(Boolean)
-      : [WEEKDAY_NAMES[weekday]];
+      : [formatWeekday(day.date, 'ru')];
   const sentences = new Set([getJulianDate(dayNumber).day, ...dayTitles, ...listServedNames(day)]);
   return `<div class="ln-head"><p><strong>${encode([...sentences].join('. '))}.</strong></p></div>`;
 }

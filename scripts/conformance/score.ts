@@ -13,6 +13,11 @@ export interface Score {
 /** The default export of each file in `checks/`. */
 export type ConformanceCheck = () => Score[] | Promise<Score[]>;
 
+/** A score in which each of `differences` is one mismatch among `totalCount` items. */
+export function createScore(fields: Required<Omit<Score, 'matchCount' | 'notes'>>): Score {
+  return { ...fields, matchCount: fields.totalCount - fields.differences.length };
+}
+
 export function isPassingScore({ matchCount, totalCount, threshold }: Score): boolean {
   return threshold === null || (totalCount > 0 && matchCount / totalCount >= threshold);
 }

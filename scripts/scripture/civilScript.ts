@@ -1,3 +1,5 @@
+import { capitalizeText } from '../../src/core/utils/capitalizeText';
+
 /** The lower-case civil spelling of each normalized Slavonic word. */
 export type CivilDictionary = ReadonlyMap<string, string>;
 
@@ -71,8 +73,6 @@ export function convertToCivilScript(slavonicText: string, dictionary: CivilDict
     const civilWord = (findCivilWord(slavonicWord, dictionary) ?? transliterateWord(slavonicWord)).normalize(
       'NFC',
     );
-    return isCapitalized(slavonicWord, civilWord)
-      ? civilWord.charAt(0).toUpperCase() + civilWord.slice(1)
-      : civilWord;
+    return isCapitalized(slavonicWord, civilWord) ? capitalizeText(civilWord) : civilWord;
   });
 }

@@ -3,10 +3,10 @@ import { existsSync, statSync } from 'node:fs';
 import { InvalidArgumentError, Option } from 'commander';
 import type { Command } from 'commander';
 
+import type { DateRange } from '../../src/core/date/dateRange';
 import { isIsoDate } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { EDITIONS } from '../../src/core/day/dayEntry';
-import type { DateRange } from '../dateRange';
 
 export function createEditionOption(): Option {
   return new Option('--edition <edition>', 'church and calendar').choices(EDITIONS).makeOptionMandatory();

@@ -1,5 +1,5 @@
-import { isDateInRange } from '../dateRange';
-import type { DateRange } from '../dateRange';
+import type { DateRange } from '../../src/core/date/dateRange';
+import { isDateInRange } from '../../src/core/date/dateRange';
 import { listSavedPages, readSavedPage } from '../official/savedPages';
 import type { PublishRun } from './publishRun';
 import { ReplyPublisher } from './replyPublisher';

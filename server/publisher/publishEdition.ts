@@ -1,6 +1,6 @@
+import type { DateRange } from '../../src/core/date/dateRange';
 import { ROMANIAN_EDITION_RANGE } from '../../src/core/day/editionRange';
 import { generateDay } from '../../src/core/typikon/generateDay';
-import type { DateRange } from '../dateRange';
 import { addCircuitBreaker } from '../official/circuitBreaker';
 import { createOfficialClient } from '../official/officialClient';
 import type { OfficialClientOptions } from '../official/officialClient';

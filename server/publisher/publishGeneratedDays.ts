@@ -1,8 +1,8 @@
+import type { DateRange } from '../../src/core/date/dateRange';
 import { listDates } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { dayEntrySchema } from '../../src/core/day/dayEntry';
 import type { DayEntry, Edition } from '../../src/core/day/dayEntry';
-import type { DateRange } from '../dateRange';
 import { DayError } from './publishRun';
 import type { PublishRun } from './publishRun';
 

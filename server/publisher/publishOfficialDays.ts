@@ -1,7 +1,7 @@
+import type { DateRange } from '../../src/core/date/dateRange';
 import { addDays, getLocalDate, listDates } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { FIRST_ARCHIVE_DATE } from '../../src/core/day/manifest';
-import type { DateRange } from '../dateRange';
 import { DateJournal } from '../storage/dateJournal';
 import type { ReplyPublisher } from './replyPublisher';
 

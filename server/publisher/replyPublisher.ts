@@ -1,8 +1,8 @@
+import type { DateRange } from '../../src/core/date/dateRange';
+import { isDateInRange } from '../../src/core/date/dateRange';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { dayEntrySchema } from '../../src/core/day/dayEntry';
 import type { DayEntry } from '../../src/core/day/dayEntry';
-import { isDateInRange } from '../dateRange';
-import type { DateRange } from '../dateRange';
 import { SourceUnavailableError } from '../official/circuitBreaker';
 import type { FetchReply } from '../official/circuitBreaker';
 import { hasVisibleText } from '../official/officialReply';

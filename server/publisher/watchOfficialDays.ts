@@ -1,15 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { DateRange } from '../../src/core/date/dateRange';
+import { DAY_MS, MINUTE_MS } from '../../src/core/date/durations';
 import type { IsoDate } from '../../src/core/date/isoDate';
-import type { DateRange } from '../dateRange';
 import { SourceUnavailableError } from '../official/circuitBreaker';
 import { backfillDates, listBackfillDates, pollCurrentDays } from './publishOfficialDays';
 import type { ReplyPublisher } from './replyPublisher';
 
 /** A change is published within an hour even if one poll fails. */
-const POLL_INTERVAL_MS = 20 * 60_000;
+const POLL_INTERVAL_MS = 20 * MINUTE_MS;
 /** The minimum time between two attempts at an archive date that failed. */
-const BACKFILL_INTERVAL_MS = 24 * 60 * 60_000;
+const BACKFILL_INTERVAL_MS = DAY_MS;
 
 /**
  * Polls the current days of `range` and backfills the earlier ones in the time between two polls.

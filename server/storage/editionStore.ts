@@ -6,10 +6,9 @@ import { z } from 'zod';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import type { DayEntry, Edition } from '../../src/core/day/dayEntry';
 import type { Manifest } from '../../src/core/day/manifest';
+import { MANIFEST_DAY_COUNT } from '../../src/core/day/manifest';
 import { ignoreMissingFile, listFileDates, readJsonFile, writeJsonFile } from './files';
 import { getDateFilePath, getDayDirectory, getManifestPath, getStateDirectory } from './outputPaths';
-
-const MANIFEST_DAY_COUNT = 120;
 
 /** Requires only `version`, so that a file in an earlier wire format still yields its version. */
 const versionedFileSchema = z.looseObject({ version: z.int() });

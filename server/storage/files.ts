@@ -5,10 +5,7 @@ import type { z } from 'zod';
 
 import { isIsoDate } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
-}
+import { hasErrorCode } from '../hasErrorCode';
 
 /** A rejection handler that maps ENOENT to null. */
 export function ignoreMissingFile(error: unknown): null {

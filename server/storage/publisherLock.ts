@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import lockfile from 'proper-lockfile';
 
-import { hasErrorCode } from './files';
+import { hasErrorCode } from '../hasErrorCode';
 
 /** The holder renews its lock every second; the lock of a killed process is stale after 5 s. */
 const LOCK_TIMING = { update: 1000, stale: 5000 };

@@ -1,8 +1,10 @@
-import { HOUR_MS, isWithinInterval } from '../core/date/isWithinInterval';
+import { isDateInRange } from '../core/date/dateRange';
+import { DAY_MS, HOUR_MS } from '../core/date/durations';
+import { isWithinInterval } from '../core/date/isWithinInterval';
 import type { DayEntry } from '../core/day/dayEntry';
 import { getDayKey } from '../core/day/dayKey';
 import type { DayId } from '../core/day/dayKey';
-import { getEditionRange, isInRange } from '../core/day/editionRange';
+import { getEditionRange } from '../core/day/editionRange';
 import { listLinkedDates } from '../core/day/listLinkedDates';
 import type { CachedManifest } from '../data/local/manifestCache';
 import type { DayDownloader, DayResult } from './dayDownloader';
@@ -12,7 +14,7 @@ import type { ManifestService } from './manifestService';
 
 const REVALIDATION_INTERVAL_MS = HOUR_MS;
 /** Offline, an older manifest is no evidence that a later date is still unpublished. */
-const MAX_OFFLINE_MANIFEST_AGE_MS = 24 * HOUR_MS;
+const MAX_OFFLINE_MANIFEST_AGE_MS = DAY_MS;
 
 interface DayRefresherOptions {
   manifests: ManifestService;
@@ -67,7 +69,7 @@ export function createDayRefresher({ manifests, downloader, daySync, getCurrentT
   async function refreshDay(dayId: DayId, cachedDay: DayEntry | null): Promise<DayResult> {
     const manifest = await manifests.readKnownManifest(dayId.edition);
     const result = await resolveDay(dayId, cachedDay, manifest);
-    if (!result.day && !isInRange(dayId.date, getEditionRange(dayId.edition, manifest))) {
+    if (!result.day && !isDateInRange(dayId.date, getEditionRange(dayId.edition, manifest))) {
       return { outcome: 'unpublished', day: null };
     }
     if (result.day && (result.outcome === 'downloaded' || result.outcome === 'current')) {

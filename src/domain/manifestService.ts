@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '../core/date/durations';
 import type { IsoDate } from '../core/date/isoDate';
-import { isWithinInterval, MINUTE_MS } from '../core/date/isWithinInterval';
+import { isWithinInterval } from '../core/date/isWithinInterval';
 import type { Edition } from '../core/day/dayEntry';
 import type { Manifest } from '../core/day/manifest';
 import type { FileStore } from '../core/dependencies/fileStore';

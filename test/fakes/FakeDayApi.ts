@@ -1,11 +1,9 @@
 import type { IsoDate } from '../../src/core/date/isoDate';
 import type { DayEntry, Edition } from '../../src/core/day/dayEntry';
 import { getDayKey } from '../../src/core/day/dayKey';
-import { FIRST_ARCHIVE_DATE } from '../../src/core/day/manifest';
+import { FIRST_ARCHIVE_DATE, MANIFEST_DAY_COUNT } from '../../src/core/day/manifest';
 import type { Manifest } from '../../src/core/day/manifest';
 import type { DayApi } from '../../src/data/remote/dayApi';
-
-const LISTED_DATE_COUNT = 120;
 
 /** One server. A day that has not been published is a 404. */
 export class FakeDayApi implements DayApi {
@@ -45,7 +43,7 @@ export class FakeDayApi implements DayApi {
       firstDate: days[0]?.date ?? FIRST_ARCHIVE_DATE,
       lastDate: days.at(-1)?.date ?? FIRST_ARCHIVE_DATE,
       version: days.reduce((total, day) => total + day.version, 0),
-      dayVersions: Object.fromEntries(days.slice(-LISTED_DATE_COUNT).map((day) => [day.date, day.version])),
+      dayVersions: Object.fromEntries(days.slice(-MANIFEST_DAY_COUNT).map((day) => [day.date, day.version])),
     };
   }
 

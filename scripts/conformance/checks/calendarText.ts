@@ -4,8 +4,10 @@ import { listCommemorations, UNLINKED_ID_PREFIX } from '../../../server/parser/e
 import { parseCalendarText } from '../../../server/parser/essentials/parseCalendarText';
 import { computeDayFacts } from '../../../src/core/calendar/computeDay';
 import type { Reading } from '../../../src/core/day/dayEntry';
+import { parseRomanNumeral } from '../../../src/core/utils/parseRomanNumeral';
 import { readReferenceJson } from '../../referenceData';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 interface Sample {
   date: string;
@@ -15,16 +17,6 @@ interface Sample {
 const READINGS_PARAGRAPH = /<p class="reading">(.*?)<\/p>/s;
 /** The source wraps each passage in a link of its own, which gives a count independent of the parser. */
 const LINKED_PASSAGE = /<a [^>]*>(.*?)<\/a>/gs;
-
-const ROMAN_DIGITS: Record<string, number> = { I: 1, V: 5, X: 10, L: 50 };
-
-function parseRomanNumeral(numeral: string): number {
-  const values = [...numeral].map((digit) => ROMAN_DIGITS[digit] ?? 0);
-  return values.reduce(
-    (sum, value, index) => (value < (values[index + 1] ?? 0) ? sum - value : sum + value),
-    0,
-  );
-}
 
 /** True when the passage's chapters and verses are, in order, among the ends of the reading's ranges. */
 function containsPassage({ verseRanges }: Reading, passage: string): boolean {
@@ -53,8 +45,7 @@ function scoreReferences(samples: Sample[]): Score {
       .filter((passage) => !readings.some((reading) => containsPassage(reading, passage)))
       .map((passage) => `${date}: ${passage}`);
   });
-  const matchCount = totalCount - differences.length;
-  return { name: 'Passages of .reading parsed', matchCount, totalCount, threshold: 1, differences };
+  return createScore({ name: 'Passages of .reading parsed', totalCount, threshold: 1, differences });
 }
 
 function scoreLinkedSaints(samples: Sample[]): Score {
@@ -64,13 +55,12 @@ function scoreLinkedSaints(samples: Sample[]): Score {
     return all.map((item) => ({ ...item, date }));
   });
   const unlinkedItems = items.filter(({ id }) => id.startsWith(UNLINKED_ID_PREFIX));
-  return {
+  return createScore({
     name: 'Official commemorations linked to the computed calendar',
-    matchCount: items.length - unlinkedItems.length,
     totalCount: items.length,
     threshold: null,
     differences: unlinkedItems.map(({ date, printedName }) => `${date}: ${printedName}`),
-  };
+  });
 }
 
 export default function checkCalendarText(): Score[] {

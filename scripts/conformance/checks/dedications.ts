@@ -4,6 +4,7 @@ import { classifyParagraph } from '../../../src/core/document/dedicationEmphasis
 import { DEDICATIONS } from '../../../src/core/settings/settings';
 import { getReferencePath, readReferenceText } from '../../referenceData';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 const TEXT_DIRECTORY = 'instructions-ru/text-2025';
 const BRANCH_PATTERN = /^(?:\S+ )?в храме\d* /i;
@@ -20,12 +21,11 @@ export default function checkDedications(): Score[] {
     .filter((paragraph) => BRANCH_PATTERN.test(paragraph));
   const differences = branches.filter((paragraph) => !isRecognised(paragraph));
   return [
-    {
+    createScore({
       name: 'dedication branches recognised',
-      matchCount: branches.length - differences.length,
       totalCount: branches.length,
       threshold: 0.97,
       differences,
-    },
+    }),
   ];
 }

@@ -2,11 +2,12 @@ import { decode } from 'html-entities';
 
 import { buildOfficialDay } from '../../../server/parser/buildOfficialDay';
 import type { DayEntry, Section } from '../../../src/core/day/dayEntry';
-import { listOrders } from '../../../src/core/day/orders';
+import { listAllSections, listOrders } from '../../../src/core/day/orders';
 import { EXPECTED_STRUCTURE } from '../instructions/expectedStructure';
 import { readRealDays } from '../instructions/readRealDays';
 import type { RealDay } from '../instructions/readRealDays';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 /** Returns null when the day conforms, else what differs. */
 type DayCheck = (realDay: RealDay) => string | null;
@@ -21,8 +22,7 @@ function listTokens(html: string): string[] {
 }
 
 function joinBodyHtml(day: DayEntry): string {
-  const sections = [...day.sections, ...listOrders(day).flatMap(({ order }) => order.sections)];
-  return [day.preambleHtml, ...sections.map(({ html }) => html)].join('');
+  return [day.preambleHtml, ...listAllSections(day).map(({ html }) => html)].join('');
 }
 
 const checkText: DayCheck = (realDay) => {
@@ -78,8 +78,7 @@ function scoreDays(name: string, realDays: RealDay[], checkDay: DayCheck): Score
     const difference = checkDay(realDay);
     return difference === null ? [] : `${realDay.date}: ${difference}`;
   });
-  const totalCount = realDays.length;
-  return { name, matchCount: totalCount - differences.length, totalCount, threshold: 1, differences };
+  return createScore({ name, totalCount: realDays.length, threshold: 1, differences });
 }
 
 export default function checkInstructions(): Score[] {

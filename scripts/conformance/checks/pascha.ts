@@ -3,6 +3,7 @@ import { formatDateParts, formatIsoDate } from '../../../src/core/date/isoDate';
 import { computePascha } from '../../../src/core/paschalion/computePascha';
 import { readReferenceText } from '../../referenceData';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 function formatRow(year: number): string {
   const pascha = computePascha(year);
@@ -16,12 +17,11 @@ export default function checkPascha(): Score[] {
     return computedRow === row ? [] : `expected ${row}, computed ${computedRow}`;
   });
   return [
-    {
+    createScore({
       name: 'Pascha in both styles',
-      matchCount: rows.length - differences.length,
       totalCount: rows.length,
       threshold: 1,
       differences,
-    },
+    }),
   ];
 }

@@ -1,4 +1,5 @@
 import { computeDay } from '../../../src/core/calendar/computeDay';
+import { isDateInRange } from '../../../src/core/date/dateRange';
 import { getWeekday, SUNDAY } from '../../../src/core/date/dayNumber';
 import { parseIsoDate } from '../../../src/core/date/isoDate';
 import type { DayEntry } from '../../../src/core/day/dayEntry';
@@ -8,6 +9,7 @@ import * as comparisons from '../romanianCalendar/compareDay';
 import type { Comparison } from '../romanianCalendar/compareDay';
 import { readDailyReadings, readPublishedYear } from '../romanianCalendar/publishedDays';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 const OFFICIAL_YEAR = 2026;
 const POOLED_YEARS = [2021, 2023, 2025];
@@ -31,7 +33,7 @@ const POOLED_MEASURES: [name: string, compare: Comparison, threshold: number | n
   ['fish or no fish', comparisons.compareFish, 0.97],
 ];
 
-function createScore<Source extends { date: string }>(
+function scoreDays<Source extends { date: string }>(
   name: string,
   sourceDays: Source[],
   compare: Comparison<Source>,
@@ -43,28 +45,26 @@ function createScore<Source extends { date: string }>(
     return differences ? { date: sourceDay.date, differences } : [];
   });
   const mismatches = outcomes.filter(({ differences }) => differences.length > 0);
-  return {
+  return createScore({
     name,
-    matchCount: outcomes.length - mismatches.length,
     totalCount: outcomes.length,
     threshold,
     differences: mismatches.map(({ date, differences }) => `${date} ${differences.join('; ')}`),
-  };
+  });
 }
 
 export default function checkRomanianCalendar(): Score[] {
-  const { firstDate, lastDate } = ROMANIAN_EDITION_RANGE;
   const officialDays = readPublishedYear(OFFICIAL_YEAR);
-  const editionDays = officialDays.filter(({ date }) => date >= firstDate && date <= lastDate);
+  const editionDays = officialDays.filter(({ date }) => isDateInRange(date, ROMANIAN_EDITION_RANGE));
   const pooledDays = POOLED_YEARS.flatMap(readPublishedYear);
   const heldOutDays = readPublishedYear(HELD_OUT_YEAR);
   const buildPublishedDay = (date: string) => generateDay('ro', date) ?? computeDay('ro', date);
 
   return [
     ...OFFICIAL_MEASURES.map(([name, compare]) =>
-      createScore(`published days: ${name}`, editionDays, compare, 1),
+      scoreDays(`published days: ${name}`, editionDays, compare, 1),
     ),
-    createScore(
+    scoreDays(
       'published days: four services',
       editionDays,
       comparisons.compareServices,
@@ -72,19 +72,19 @@ export default function checkRomanianCalendar(): Score[] {
       buildPublishedDay,
     ),
     ...OFFICIAL_MEASURES.map(([name, compare]) =>
-      createScore(`${OFFICIAL_YEAR}: ${name}`, officialDays, compare, null),
+      scoreDays(`${OFFICIAL_YEAR}: ${name}`, officialDays, compare, null),
     ),
     ...POOLED_MEASURES.map(([name, compare, threshold]) =>
-      createScore(`${POOLED_YEARS.join(', ')}: ${name}`, pooledDays, compare, threshold),
+      scoreDays(`${POOLED_YEARS.join(', ')}: ${name}`, pooledDays, compare, threshold),
     ),
     ...POOLED_MEASURES.map(([name, compare]) =>
-      createScore(`held out ${HELD_OUT_YEAR}: ${name}`, heldOutDays, compare, null),
+      scoreDays(`held out ${HELD_OUT_YEAR}: ${name}`, heldOutDays, compare, null),
     ),
     ...[OFFICIAL_YEAR, OFFICIAL_YEAR + 1].map((year) => {
       const weekdays = readDailyReadings(year).filter(
         ({ date }) => getWeekday(parseIsoDate(date)) !== SUNDAY,
       );
-      return createScore(`${year}: weekday readings`, weekdays, comparisons.compareDailyReadings, null);
+      return scoreDays(`${year}: weekday readings`, weekdays, comparisons.compareDailyReadings, null);
     }),
   ];
 }

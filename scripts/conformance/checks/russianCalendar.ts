@@ -2,6 +2,7 @@ import { compareDay } from '../russianCalendar/compareDay';
 import type { DayOutcomes } from '../russianCalendar/compareDay';
 import { readPublishedYears } from '../russianCalendar/publishedYears';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 /** No rule or data file was adjusted to these years, so they estimate the accuracy in other years. */
 const HELD_OUT_YEARS = [2013, 2022];
@@ -25,7 +26,7 @@ export default function checkRussianCalendar(): Score[] {
     days.map((day) => ({ year, date: day.date, outcomes: compareDay(day) })),
   );
 
-  function createScore(
+  function scoreMeasure(
     measure: keyof DayOutcomes,
     years: number[],
     threshold: number | null,
@@ -36,28 +37,22 @@ export default function checkRussianCalendar(): Score[] {
     const differences = days.flatMap(({ date, outcomes }) =>
       outcomes[measure].flatMap((outcome) => (outcome === null ? [] : `${date} ${outcome}`)),
     );
-    return {
-      name: `${scope}: ${MEASURE_NAMES[measure]}`,
-      matchCount: totalCount - differences.length,
-      totalCount,
-      threshold,
-      differences,
-    };
+    return createScore({ name: `${scope}: ${MEASURE_NAMES[measure]}`, totalCount, threshold, differences });
   }
 
   return [
-    ...allYears.flatMap((year) => YEARLY_MEASURES.map((measure) => createScore(measure, [year], null))),
+    ...allYears.flatMap((year) => YEARLY_MEASURES.map((measure) => scoreMeasure(measure, [year], null))),
     ...YEARLY_MEASURES.map((measure) =>
-      createScore(measure, HELD_OUT_YEARS, null, `held out ${HELD_OUT_YEARS.join(', ')}`),
+      scoreMeasure(measure, HELD_OUT_YEARS, null, `held out ${HELD_OUT_YEARS.join(', ')}`),
     ),
-    createScore('recall', allYears, 0.95, 'all years'),
-    createScore('precision', allYears, 0.95, 'all years'),
-    createScore('recall', RECENT_YEARS, 0.96),
-    createScore('precision', RECENT_YEARS, 0.96),
-    createScore('wording', allYears, null, 'all years'),
-    createScore('lentenReadings', allYears, null, 'all years'),
-    createScore('tones', allYears, 1, 'all years'),
-    createScore('fasts', allYears, 0.95, 'all years'),
-    createScore('saints', [2026], 0.98),
+    scoreMeasure('recall', allYears, 0.95, 'all years'),
+    scoreMeasure('precision', allYears, 0.95, 'all years'),
+    scoreMeasure('recall', RECENT_YEARS, 0.96),
+    scoreMeasure('precision', RECENT_YEARS, 0.96),
+    scoreMeasure('wording', allYears, null, 'all years'),
+    scoreMeasure('lentenReadings', allYears, null, 'all years'),
+    scoreMeasure('tones', allYears, 1, 'all years'),
+    scoreMeasure('fasts', allYears, 0.95, 'all years'),
+    scoreMeasure('saints', [2026], 0.98),
   ].filter(({ totalCount, threshold }) => totalCount > 0 || threshold !== null);
 }

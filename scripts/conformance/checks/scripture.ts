@@ -11,6 +11,7 @@ import { loadSourceFile } from '../../scripture/loadSourceFile';
 import sources from '../../scripture/sources.json';
 import { readPublishedYears } from '../russianCalendar/publishedYears';
 import type { Score } from '../score';
+import { createScore } from '../score';
 
 interface ResolvedReading {
   description: string;
@@ -34,8 +35,7 @@ function scoreResolution(name: string, resolvedReadings: ResolvedReading[]): Sco
   const differences = resolvedReadings
     .filter(({ passage }) => !hasCleanTexts(passage))
     .map(({ description, passage }) => `${description}: ${passage.status}`);
-  const totalCount = resolvedReadings.length;
-  return { name, matchCount: totalCount - differences.length, totalCount, threshold: 1, differences };
+  return createScore({ name, totalCount: resolvedReadings.length, threshold: 1, differences });
 }
 
 /** Counts each word of each distinct verse once, however often the verse is read. */

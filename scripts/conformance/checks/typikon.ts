@@ -6,6 +6,7 @@ import { hasServicePlan } from '../../../src/core/typikon/hasServicePlan';
 import { readReferenceText } from '../../referenceData';
 import { readRealDays } from '../instructions/readRealDays';
 import type { Score } from '../score';
+import { createScore } from '../score';
 import { convertHtmlToText, readStatedValues } from '../typikon/readStatedValues';
 import type { Feature, StatedValues } from '../typikon/readStatedValues';
 
@@ -35,7 +36,12 @@ function compareDay(date: IsoDate, officialText: string): Comparison {
 }
 
 /** A day matches when every value of our default order is stated by some official order. */
-function scoreFeature(comparisons: Comparison[], feature: Feature): Omit<Score, 'name' | 'threshold'> {
+function scoreFeature(
+  name: string,
+  comparisons: Comparison[],
+  feature: Feature,
+  threshold: number | null,
+): Score {
   const stated = comparisons.filter(({ official }) => official[feature].length > 0);
   const differences = stated
     .filter(
@@ -47,7 +53,7 @@ function scoreFeature(comparisons: Comparison[], feature: Feature): Omit<Score, 
       ({ date, official, generated }) =>
         `${date}: ${generated[feature].join(' | ')}; official: ${official[feature].join(' | ')}`,
     );
-  return { matchCount: stated.length - differences.length, totalCount: stated.length, differences };
+  return createScore({ name, totalCount: stated.length, threshold, differences });
 }
 
 export default function checkTypikon(): Score[] {
@@ -58,15 +64,11 @@ export default function checkTypikon(): Score[] {
     .filter(({ date }) => !date.startsWith('2025') && hasServicePlan('ru', date))
     .map(({ date, content }) => compareDay(date, convertHtmlToText(content)));
   return [
-    ...FEATURES.map(({ feature, name, threshold }) => ({
-      name: `Typikon, 2025: ${name}`,
-      threshold,
-      ...scoreFeature(scoredDays, feature),
-    })),
-    ...FEATURES.map(({ feature, name }) => ({
-      name: `Typikon, held-out days: ${name}`,
-      threshold: null,
-      ...scoreFeature(heldOutDays, feature),
-    })),
+    ...FEATURES.map(({ feature, name, threshold }) =>
+      scoreFeature(`Typikon, 2025: ${name}`, scoredDays, feature, threshold),
+    ),
+    ...FEATURES.map(({ feature, name }) =>
+      scoreFeature(`Typikon, held-out days: ${name}`, heldOutDays, feature, null),
+    ),
   ];
 }

@@ -1,6 +1,5 @@
 import { BOOKS } from '../../../src/core/scripture/books';
-
-const ROMAN_DIGITS: Record<string, number> = { I: 1, V: 5, X: 10 };
+import { parseRomanNumeral } from '../../../src/core/utils/parseRomanNumeral';
 
 /** The source of the weekday readings names the books in English. */
 // prettier-ignore
@@ -13,11 +12,6 @@ const ROMANIAN_BOOK_NAMES: Record<string, string> = {
 
 const BOOK_PATTERN = BOOKS.map(({ romanianName }) => romanianName).join('|');
 const REFERENCE_PATTERN = new RegExp(`(${BOOK_PATTERN}) (\\d(?:(?!${BOOK_PATTERN})[\\d ,;:–-]|și)*)`, 'g');
-
-function parseRomanNumeral(numeral: string): number {
-  const digits = Array.from(numeral, (letter) => ROMAN_DIGITS[letter] ?? 0);
-  return digits.reduce((sum, digit, index) => sum + (digit < (digits[index + 1] ?? 0) ? -digit : digit), 0);
-}
 
 /** A chapter that is repeated after a semicolon is dropped: `5:22-24; 5:35-43` equals `5, 22-24, 35-43`. */
 function listNumbers(verses: string): string[] {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { dayEntrySchema } from '../../../src/core/day/dayEntry';
 import type { DayEntry } from '../../../src/core/day/dayEntry';
-import { listOrders } from '../../../src/core/day/orders';
+import { listAllSections, listOrders } from '../../../src/core/day/orders';
+import { createMutatedText } from '../../../test/fixtures/createMutatedText';
 import { getErrorMessage } from '../../getErrorMessage';
 import { createOrderLines, joinParagraphs, parseDayFixture, SERVICE_LINES } from './parserFixtures';
 
@@ -78,16 +79,9 @@ function createNumberedText(fragments: string[]): fc.Arbitrary<string> {
 }
 
 /** `html` with ranges replaced by fragments or arbitrary characters, also inside its tags. */
-function createMutatedText(html: string): fc.Arbitrary<string> {
+function createMutatedHtml(html: string): fc.Arbitrary<string> {
   const insertion = fc.oneof(fc.constantFrom(...ALL_FRAGMENTS), fc.string(), fc.string({ unit: 'binary' }));
-  return fc
-    .array(fc.tuple(fc.nat(html.length), fc.nat(20), insertion), { maxLength: 8 })
-    .map((edits) =>
-      edits.reduce(
-        (text, [index, length, inserted]) => text.slice(0, index) + inserted + text.slice(index + length),
-        html,
-      ),
-    );
+  return createMutatedText(html, insertion, 20);
 }
 
 function listNumberedWords(text: string): string[] {
@@ -95,18 +89,15 @@ function listNumberedWords(text: string): string[] {
 }
 
 function joinHtml(day: DayEntry): string {
-  const orderSections = listOrders(day).flatMap(({ order }) => order.sections);
-  return [
-    day.preambleHtml,
-    ...[...day.sections, ...orderSections, ...day.footnotes].map(({ html }) => html),
-  ].join('');
+  const fragments = [...listAllSections(day), ...day.footnotes];
+  return [day.preambleHtml, ...fragments.map(({ html }) => html)].join('');
 }
 
 /** Checks every mutated day that is not rejected as malformed; any other error fails the test. */
 function assertMutatedDays(checkDay: (day: DayEntry) => void): void {
   const property = fc.property(
-    createMutatedText(VALID_BODY),
-    createMutatedText(VALID_CALENDAR_TEXT),
+    createMutatedHtml(VALID_BODY),
+    createMutatedHtml(VALID_CALENDAR_TEXT),
     (body, calendarText) => {
       try {
         checkDay(parseDayFixture(body, { calendarText }));

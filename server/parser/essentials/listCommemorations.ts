@@ -3,11 +3,12 @@ import type { DayFacts } from '../../../src/core/calendar/dayFacts';
 import { FEAST_SIGN } from '../../../src/core/day/dayEntry';
 import { matchCommemoration } from '../../../src/core/saints/matchCommemoration';
 import { splitCommemorations } from '../../../src/core/saints/splitCommemorations';
+import { capitalizeText } from '../../../src/core/utils/capitalizeText';
 import { normalizeWording } from '../markup/normalizeWording';
 import { WEEKDAY_SOURCE } from '../structure/weekdayNames';
 import { dividePersons } from './dividePersons';
 import { linkItems } from './linkItems';
-import { capitalise, listSubjects } from './saintNames';
+import { listSubjects } from './saintNames';
 
 export interface ListedCommemoration extends Commemoration {
   /** As the official source prints it; `title` is the computed calendar's where that has the commemoration. */
@@ -64,7 +65,7 @@ function splitHeaderItems(lines: string[]): string[] {
 
 /** The printed name without its years and other annotations. */
 function createTitle(printedName: string): string {
-  return capitalise(normalizeWording(printedName).replace(ANNOTATION, ''));
+  return capitalizeText(normalizeWording(printedName).replace(ANNOTATION, ''));
 }
 
 /** A commemoration known only by its printed name. */
@@ -101,7 +102,7 @@ function isRedundant(itemText: string, facts: DayFacts): boolean {
 }
 
 function listCalendarItems(calendarLines: string[], facts: DayFacts): ListedCommemoration[] {
-  const printedNames = splitCalendarItems(calendarLines).map(capitalise);
+  const printedNames = splitCalendarItems(calendarLines).map(capitalizeText);
   const links = linkItems(printedNames, facts.commemorations);
   const items = printedNames.flatMap((printedName, index) => {
     const link = links[index];

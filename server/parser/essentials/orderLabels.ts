@@ -1,6 +1,7 @@
 import { FEAST_SIGN } from '../../../src/core/day/dayEntry';
+import { capitalizeText } from '../../../src/core/utils/capitalizeText';
 import { declaresAlleluia } from './parseDeclaration';
-import { capitalise, listProperNames } from './saintNames';
+import { listProperNames } from './saintNames';
 
 interface LabelSource {
   declaration: string;
@@ -122,7 +123,7 @@ export function createOrderLabels(orders: LabelSource[]): string[] {
       LABEL_FORMATS.filter((format) =>
         orders.every((other) => other === order || format(other) !== format(order)),
       )
-        .map((format) => capitalise(format(order)))
+        .map((format) => capitalizeText(format(order)))
         .find((candidate) => !labels.includes(candidate)) ?? `Вариант ${labels.length + 1}`;
     labels.push(label);
   }

@@ -32,7 +32,7 @@ const TITLE_BY_SUBJECT = new RegExp(
   'gi',
 );
 const LEADING_TITLE = new RegExp(`^${TITLE_SOURCE}`, 'i');
-const CAPITALISED_WORD = /(?<![а-яё])[А-Я][а-яё]{2,}\.?/g;
+const CAPITALIZED_WORD = /(?<![а-яё])[А-Я][а-яё]{2,}\.?/g;
 /** Capitalised words that do not tell one commemoration from another. */
 const COMMON_WORD =
   /^(?:Божи|Матер|Пресвят|Свят(?:ого|ых|ой)|Служб|Чтени|Если|Октоих|Триод|Мине[еияй]|Постной|Цветной|Устав|Типикон|Литурги|Евангели|Бог$|Господ|Память|Преставлени|Обретени|Перенесени|Прославлени|Собор)/;
@@ -47,7 +47,7 @@ export function listSubjects(text: string): Subject[] {
 
 /** The personal names, epithets and names of feasts in `text`, as printed. */
 export function listProperNames(text: string): string[] {
-  return (text.match(CAPITALISED_WORD) ?? [])
+  return (text.match(CAPITALIZED_WORD) ?? [])
     .filter((word) => !LEADING_TITLE.test(word))
     .map((word) => word.replace('.', ''))
     .filter((word) => !COMMON_WORD.test(word));
@@ -55,8 +55,4 @@ export function listProperNames(text: string): string[] {
 
 export function listNameStems(text: string): string[] {
   return listProperNames(text).map((name) => name.replaceAll('ё', 'е').replace(CASE_ENDING, ''));
-}
-
-export function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 
+import type { DateRange } from '../../../src/core/date/dateRange';
 import { createReplyFixture } from '../../../test/server/fakeReplySource';
 import { setUpTemporaryOutput } from '../../../test/server/temporaryOutput';
-import type { DateRange } from '../../dateRange';
 import { importSavedPages } from '../importSavedPages';
 import { runPublisher } from '../publishRun';
 

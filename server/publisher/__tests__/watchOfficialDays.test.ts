@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../src/core/date/durations';
 import { FakeReplySource } from '../../../test/server/fakeReplySource';
 import { setUpFakeDate } from '../../../test/server/setUpFakeDate';
 import { setUpTemporaryOutput } from '../../../test/server/temporaryOutput';
@@ -6,7 +7,6 @@ import { FULL_ARCHIVE_RANGE } from '../publishOfficialDays';
 import { watchOfficialDays } from '../watchOfficialDays';
 
 const TODAY = '2026-11-22';
-const HOUR_MS = 3_600_000;
 
 setUpFakeDate(new Date(2026, 10, 22, 9));
 const output = setUpTemporaryOutput();

@@ -1,10 +1,10 @@
 import { getWeekday, MONDAY, SUNDAY } from '../date/dayNumber';
 import type { DayNumber } from '../date/dayNumber';
+import { groupByKey, listGroupItems } from '../utils/groupByKey';
 import { resolveMenaionDay } from './calendarStyle';
 import type { CalendarStyle } from './calendarStyle';
 import { getRuleWeekday, listExactDateRules, resolveDateRule } from './dateRule';
 import { getMeetingDay } from './festalPeriod';
-import { groupByKey, listGroupItems } from './groupByKey';
 import type { LiturgicalDate } from './liturgicalDate';
 import type { CommemorationRecord } from './commemorationRecord';
 

@@ -1,9 +1,9 @@
 import { FEAST_SIGN } from '../day/dayEntry';
+import { groupByKey, listGroupItems } from '../utils/groupByKey';
 import type { Commemoration, Subject } from './commemoration';
 import { listExactDateRules } from './dateRule';
 import type { FestalPeriod, FixedFeastId, SpecialDayId } from './dayFacts';
 import { getFestalPeriod } from './festalPeriod';
-import { groupByKey, listGroupItems } from './groupByKey';
 import { isInMovableRange } from './liturgicalDate';
 import type { LiturgicalDate } from './liturgicalDate';
 import { isGreatCanonDay } from './liturgyType';

@@ -1,6 +1,3 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-
 /** Whether less than `intervalMs` has elapsed since `startMs`. False when the clock has been set back. */
 export function isWithinInterval(currentTime: Date, startMs: number, intervalMs: number): boolean {
   const elapsedMs = currentTime.getTime() - startMs;

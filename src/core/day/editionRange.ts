@@ -1,11 +1,6 @@
-import type { IsoDate } from '../date/isoDate';
+import type { DateRange } from '../date/dateRange';
 import type { Edition } from './dayEntry';
 import { FIRST_ARCHIVE_DATE } from './manifest';
-
-export interface DateRange {
-  firstDate: IsoDate;
-  lastDate: IsoDate;
-}
 
 /** What the publisher generates by default, and what the app assumes until it has a manifest. */
 export const ROMANIAN_EDITION_RANGE: DateRange = { firstDate: '2026-09-01', lastDate: '2026-12-31' };
@@ -16,8 +11,4 @@ export const NAVIGABLE_RANGE: DateRange = { firstDate: FIRST_ARCHIVE_DATE, lastD
 /** The dates that an edition covers. The Russian edition has no end: its days keep being published. */
 export function getEditionRange(edition: Edition, manifestRange: DateRange | null): DateRange {
   return edition === 'ro' ? (manifestRange ?? ROMANIAN_EDITION_RANGE) : NAVIGABLE_RANGE;
-}
-
-export function isInRange(date: IsoDate, { firstDate, lastDate }: DateRange): boolean {
-  return date >= firstDate && date <= lastDate;
 }

@@ -1,5 +1,5 @@
 import { ORDER_IDS } from './dayEntry';
-import type { DayEntry, Order, OrderId } from './dayEntry';
+import type { DayEntry, Order, OrderId, Section } from './dayEntry';
 
 /** A day as one order serves it: title, rank, colour, sections, readings and served saints are that order's. */
 export interface OrderedDay extends DayEntry {
@@ -12,6 +12,11 @@ export function listOrders(day: DayEntry): { id: OrderId; order: Order }[] {
     const order = day.orders?.[id];
     return order ? [{ id, order }] : [];
   });
+}
+
+/** The sections of `day` and of each of its orders. */
+export function listAllSections(day: DayEntry): Section[] {
+  return [...day.sections, ...listOrders(day).flatMap(({ order }) => order.sections)];
 }
 
 /** Uses the default order when `requestedOrderId` is null or the day has no such order. */

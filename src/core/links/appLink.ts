@@ -1,6 +1,7 @@
+import { isDateInRange } from '../date/dateRange';
 import { addDays, isIsoDate } from '../date/isoDate';
 import type { IsoDate } from '../date/isoDate';
-import { isInRange, NAVIGABLE_RANGE } from '../day/editionRange';
+import { NAVIGABLE_RANGE } from '../day/editionRange';
 
 export const LINK_SCHEME = 'canonarch';
 
@@ -24,5 +25,5 @@ export function resolveLink(url: string, today: IsoDate): LinkTarget {
   if (path === 'day/tomorrow') return { tab: 'Day', date: addDays(today, 1) };
 
   const date = path.replace(/^day\//, '');
-  return { tab: 'Day', date: isIsoDate(date) && isInRange(date, NAVIGABLE_RANGE) ? date : today };
+  return { tab: 'Day', date: isIsoDate(date) && isDateInRange(date, NAVIGABLE_RANGE) ? date : today };
 }

@@ -1,10 +1,27 @@
-import { getWeekday } from '../date/dayNumber';
+import {
+  FRIDAY,
+  getWeekday,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+} from '../date/dayNumber';
 import type { Weekday } from '../date/dayNumber';
 import { parseIsoDate } from '../date/isoDate';
 import type { IsoDate } from '../date/isoDate';
 
-/** The weekday of each column, Monday first. */
-export const GRID_WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
+/** The weekday of each column. */
+export const GRID_WEEKDAYS: readonly Weekday[] = [
+  MONDAY,
+  TUESDAY,
+  WEDNESDAY,
+  THURSDAY,
+  FRIDAY,
+  SATURDAY,
+  SUNDAY,
+];
 
 /** Arranges consecutive days in rows of seven. Null fills the cells of the adjacent months. */
 export function buildMonthGrid<Day extends { date: IsoDate }>(days: readonly Day[]): (Day | null)[][] {

@@ -25,7 +25,6 @@ export const mySaintSchema = draftSchema.extend({ id: z.uuid(), createdAt: z.iso
 
 export type MySaint = z.infer<typeof mySaintSchema>;
 export type MySaintDraft = Omit<MySaint, 'createdAt'>;
-export type Relation = MySaint['relation'];
 
 function getDuplicateKey({ saintId, personLabel }: MySaintDraft): string {
   return `${saintId} ${normalizeSpelling(personLabel).toLowerCase().replace(WHITESPACE, '')}`;

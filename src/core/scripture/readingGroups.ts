@@ -1,4 +1,5 @@
 import type { Reading, ServiceKind } from '../day/dayEntry';
+import { groupByKey } from '../utils/groupByKey';
 import type { ReadingKind } from './books';
 
 /** A service, or for the Liturgy, whose Epistles and Gospels have different readers, a kind of reading. */
@@ -18,10 +19,7 @@ export function groupReadings<Id>(
   readings: readonly Reading[],
   getId: (reading: Reading) => Id,
 ): ReadingGroup<Id>[] {
-  return [...new Set(readings.map(getId))].map((id) => ({
-    id,
-    readings: readings.filter((reading) => getId(reading) === id),
-  }));
+  return [...groupByKey(readings, getId)].map(([id, group]) => ({ id, readings: group }));
 }
 
 /** The requested group if the day has it, else the Epistle, else the first group. */

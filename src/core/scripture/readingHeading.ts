@@ -1,4 +1,5 @@
 import type { Reading } from '../day/dayEntry';
+import { capitalizeText } from '../utils/capitalizeText';
 import { findBook } from './books';
 
 /** «К Ефесянам 4:1–6». A composite or misprinted reading keeps its abbreviated reference. */
@@ -13,5 +14,5 @@ export function formatReadingLabel(label: string): string {
   const expandedLabel = label
     .replace(/^Ряд(?:\.|овое(?: чтение)?)?(?![а-я])/, 'Рядовое чтение')
     .replace(/^Ев\. (?=\d)/, 'Воскресное Евангелие ');
-  return expandedLabel.charAt(0).toUpperCase() + expandedLabel.slice(1);
+  return capitalizeText(expandedLabel);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { IsoDate } from '../../core/date/isoDate';
+import type { DateRange } from '../../core/date/dateRange';
 import { getIsoMonth, listMonthDates } from '../../core/date/isoMonth';
 import type { IsoMonth } from '../../core/date/isoMonth';
 import { dayEntrySchema } from '../../core/day/dayEntry';
@@ -29,7 +29,7 @@ export interface CacheStatistics {
   dayCount: number;
   byteCount: number;
   /** The earliest and latest cached dates, with possible gaps between them; null when `dayCount` is 0. */
-  range: { firstDate: IsoDate; lastDate: IsoDate } | null;
+  range: DateRange | null;
 }
 
 function ignoreNewerSchema(error: unknown): null {

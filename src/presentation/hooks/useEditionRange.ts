@@ -1,5 +1,5 @@
+import type { DateRange } from '../../core/date/dateRange';
 import { getEditionRange } from '../../core/day/editionRange';
-import type { DateRange } from '../../core/day/editionRange';
 import { useAppSelector } from '../store/hooks';
 
 /** The dates that the selected edition covers. */

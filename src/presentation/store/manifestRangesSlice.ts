@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
+import type { DateRange } from '../../core/date/dateRange';
 import type { Edition } from '../../core/day/dayEntry';
-import type { DateRange } from '../../core/day/editionRange';
 import type { Manifest } from '../../core/day/manifest';
 
 const initialState: Record<Edition, DateRange | null> = { ru: null, ro: null };

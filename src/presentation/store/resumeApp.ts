@@ -1,4 +1,5 @@
-import { HOUR_MS, isWithinInterval, MINUTE_MS } from '../../core/date/isWithinInterval';
+import { HOUR_MS, MINUTE_MS } from '../../core/date/durations';
+import { isWithinInterval } from '../../core/date/isWithinInterval';
 import { displayedDateExpired } from './dateSlice';
 import { loadDisplayedDay, refreshToday } from './dayThunks';
 import { appResumed } from './downloadsSlice';

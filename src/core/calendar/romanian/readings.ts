@@ -1,8 +1,8 @@
 import { SUNDAY } from '../../date/dayNumber';
 import { formatIsoDate } from '../../date/isoDate';
+import { groupByKey } from '../../utils/groupByKey';
 import type { Commemoration } from '../commemoration';
 import type { AppointedReading } from '../dayFacts';
-import { groupByKey } from '../groupByKey';
 import { assembleReadings } from '../lectionary/assembleReadings';
 import type { ReadingLabels, ServiceFacts } from '../lectionary/assembleReadings';
 import { findMovableDayReadings, getWeekReadings } from '../lectionary/ordinaryLectionary';

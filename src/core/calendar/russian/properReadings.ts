@@ -1,7 +1,7 @@
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY } from '../../date/dayNumber';
+import { groupByKey } from '../../utils/groupByKey';
 import type { MenaionDay } from '../calendarStyle';
 import type { Commemoration } from '../commemoration';
-import { groupByKey } from '../groupByKey';
 import type { ReadingSet, ReadingSource } from '../lectionary/readingSet';
 import type { LiturgicalDate } from '../liturgicalDate';
 import fixedReadings from './data/readings/fixed.json';

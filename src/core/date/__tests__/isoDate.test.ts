@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 
+import { DAY_MS } from '../durations';
 import { addDays, formatIsoDate, getOldStyleDate, isIsoDate, listDates, parseIsoDate } from '../isoDate';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 it('formats a day number of years 1 to 9999 as Date does in UTC', () => {
   const unixEpochDay = parseIsoDate('1970-01-01');
   const dayNumbers = fc.integer({ min: parseIsoDate('0001-01-01'), max: parseIsoDate('9999-12-31') });
   fc.assert(
     fc.property(dayNumbers, (dayNumber) => {
-      const expected = new Date((dayNumber - unixEpochDay) * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+      const expected = new Date((dayNumber - unixEpochDay) * DAY_MS).toISOString().slice(0, 10);
       expect(formatIsoDate(dayNumber)).toBe(expected);
     }),
     { seed: 1, numRuns: 2000 },

@@ -1,14 +1,10 @@
-import type { DaySaint } from '../dayEntry';
+import { createDaySaintFixture } from '../../../../test/fixtures/createDayFixture';
 import { listFurtherCommemorations } from '../listFurtherCommemorations';
-
-function createSaint(name: string, overrides: Partial<DaySaint> = {}): DaySaint {
-  return { id: name, name, served: false, personIds: [], feastSign: 0, printedSign: null, ...overrides };
-}
 
 describe('listFurtherCommemorations', () => {
   it('omits each commemoration that the title names, also in other words', () => {
     const saints = ['Мучеников Ониси́фора и Порфирия', 'Прп. Матроны', 'Прп. Феоктисты'].map((name) =>
-      createSaint(name),
+      createDaySaintFixture(name),
     );
     expect(
       listFurtherCommemorations({ feastTitle: 'Мчч. Онисифора и Порфирия. Прп. Матроны', saints }),
@@ -16,7 +12,7 @@ describe('listFurtherCommemorations', () => {
   });
 
   it('omits the commemoration of a Romanian title', () => {
-    const saints = [createSaint('Sf. Ier. Nicolae'), createSaint('Sf. Mc. Filofteia')];
+    const saints = [createDaySaintFixture('Sf. Ier. Nicolae'), createDaySaintFixture('Sf. Mc. Filofteia')];
     expect(listFurtherCommemorations({ feastTitle: 'Sf. Ier. Nicolae', saints })).toEqual([
       'Sf. Mc. Filofteia',
     ]);
@@ -24,9 +20,9 @@ describe('listFurtherCommemorations', () => {
 
   it('lists the served ones first, then by rank', () => {
     const saints = [
-      createSaint('Мч. Антония'),
-      createSaint('Свт. Тихона', { feastSign: 3 }),
-      createSaint('Прп. Матроны', { served: true }),
+      createDaySaintFixture('Мч. Антония'),
+      createDaySaintFixture('Свт. Тихона', { feastSign: 3 }),
+      createDaySaintFixture('Прп. Матроны', { served: true }),
     ];
     expect(listFurtherCommemorations({ feastTitle: 'Пасха', saints })).toEqual([
       'Прп. Матроны',
@@ -36,7 +32,7 @@ describe('listFurtherCommemorations', () => {
   });
 
   it('removes years and nested remarks', () => {
-    const saints = [createSaint('Прпп. Евстолии (610) и Сосипатры (память (625))')];
+    const saints = [createDaySaintFixture('Прпп. Евстолии (610) и Сосипатры (память (625))')];
     expect(listFurtherCommemorations({ feastTitle: 'Пасха', saints })).toEqual([
       'Прпп. Евстолии и Сосипатры',
     ]);

@@ -1,19 +1,11 @@
-import { createDayFixture, createOrderFixture } from '../../../../test/fixtures/createDayFixture';
-import type { DayEntry, OrderId, Reading } from '../dayEntry';
+import {
+  createDayFixture,
+  createDaySaintFixture,
+  createOrderFixture,
+} from '../../../../test/fixtures/createDayFixture';
+import { createReadingFixture } from '../../../../test/fixtures/createReadingFixture';
+import type { DayEntry } from '../dayEntry';
 import { applyOrder } from '../orders';
-
-function createReading(ref: string, orderIds: OrderId[] | null): Reading {
-  return {
-    kind: 'gospel',
-    service: 'liturgy',
-    ref,
-    pericopeNumber: null,
-    label: null,
-    note: null,
-    orderIds,
-    verseRanges: [],
-  };
-}
 
 const DAY: DayEntry = createDayFixture({
   hasOrders: true,
@@ -28,15 +20,12 @@ const DAY: DayEntry = createDayFixture({
     }),
     B: createOrderFixture({ servedSaintIds: ['second'] }),
   },
-  readings: [createReading('shared', null), createReading('only A', ['A']), createReading('only B', ['B'])],
-  saints: ['first', 'second'].map((id) => ({
-    id,
-    name: id,
-    served: id === 'second',
-    personIds: [],
-    feastSign: 0,
-    printedSign: null,
-  })),
+  readings: [
+    createReadingFixture('LUK 1:1', { ref: 'shared', orderIds: null }),
+    createReadingFixture('LUK 1:1', { ref: 'only A', orderIds: ['A'] }),
+    createReadingFixture('LUK 1:1', { ref: 'only B', orderIds: ['B'] }),
+  ],
+  saints: [createDaySaintFixture('first'), createDaySaintFixture('second', { served: true })],
 });
 
 it('uses the default order when none is requested', () => {

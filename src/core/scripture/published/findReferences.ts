@@ -1,4 +1,5 @@
 import type { VerseRange } from '../../day/dayEntry';
+import { parseRomanNumeral } from '../../utils/parseRomanNumeral';
 import { BOOKS } from '../books';
 import { isOrderedRange } from '../parseVerseRanges';
 
@@ -15,9 +16,6 @@ export interface PrintedReference {
 
 /** No chapter of the lectionary is longer; a greater number has a footnote digit attached. */
 const MAX_VERSE_NUMBER = 100;
-
-/** The Cyrillic «Х» and «І» occur in place of the Latin letters. */
-const ROMAN_DIGIT_VALUES: Record<string, number> = { I: 1, І: 1, V: 5, X: 10, Х: 10, L: 50 };
 
 function normalizeBookName(name: string): string {
   return name.replace(/[ ._]/g, '');
@@ -47,11 +45,6 @@ const REFERENCE_PATTERN = new RegExp(
 );
 const RANGE_PATTERN = new RegExp(`(${CHAPTER})?(\\d+)(?:${DASH}(${CHAPTER})?(\\d+))?`, 'g');
 const FRAGMENT_PATTERN = new RegExp(`\\d ?зач\\.|${CHAPTER}\\d|(?<!\\d)\\d{1,2}${DASH}\\d`);
-
-function parseRomanNumeral(numeral: string): number {
-  const values = [...numeral].map((digit) => ROMAN_DIGIT_VALUES[digit] ?? 0);
-  return values.reduce((sum, value, index) => sum + (value < (values[index + 1] ?? 0) ? -value : value), 0);
-}
 
 function parsePrintedVerses(book: string, versesText: string): VerseRange[] {
   let chapter = 0;

@@ -94,7 +94,7 @@ describe.each(EDITIONS)('edition %s', (edition) => {
           hasServicePlan(edition, date),
         );
       }),
-      { numRuns: 500 },
+      { seed: 1, numRuns: 500 },
     );
   });
 });

@@ -5,6 +5,7 @@ import type { Weekday } from '../../date/dayNumber';
 import type { Edition, Footnote, Section } from '../../day/dayEntry';
 import { FOOTNOTE_ATTRIBUTE } from '../../day/instructionMarkup';
 import { formatMonthDay } from '../../i18n/formatDate';
+import { capitalizeText } from '../../utils/capitalizeText';
 import type {
   Citation,
   Paragraph,
@@ -82,9 +83,7 @@ function renderParagraph(
   const opening = dedications ? phrases.openDedicationBranch(dedications) : serviceOpening;
   const sentences = steps
     .flatMap((step) => renderStep(step, phrases, dedications !== undefined))
-    .map((clause, index) =>
-      index === 0 && opening ? `${opening} ${clause}` : clause.charAt(0).toUpperCase() + clause.slice(1),
-    )
+    .map((clause, index) => (index === 0 && opening ? `${opening} ${clause}` : capitalizeText(clause)))
     .map(mergeAdjacentRemarks)
     .map(endSentence);
   return `<p>${sentences.join(' ')}${citation ? addFootnote(citation, context) : ''}</p>`;

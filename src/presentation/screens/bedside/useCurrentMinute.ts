@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE_MS } from '../../../core/date/isWithinInterval';
+import { MINUTE_MS } from '../../../core/date/durations';
 import { useDependencies } from '../../hooks/useDependencies';
 
 /** The current time, updated at the start of each minute and on returning to the foreground. */

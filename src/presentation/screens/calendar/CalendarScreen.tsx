@@ -2,9 +2,9 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack, YStack } from 'tamagui';
 
+import { isDateInRange } from '../../../core/date/dateRange';
 import { getIsoMonth } from '../../../core/date/isoMonth';
 import type { DaySummary } from '../../../core/day/daySummary';
-import { isInRange } from '../../../core/day/editionRange';
 import { formatFullDate } from '../../../core/i18n/formatDate';
 import { calendarMessages } from '../../../core/i18n/messages/calendarMessages';
 import { SPACE } from '../../../core/theme/metrics';
@@ -36,7 +36,7 @@ const SCROLL_CONTENT_STYLE = { gap: SPACE.md, paddingHorizontal: SPACE.gutter, p
 function OutsideEditionBanner({ days }: { days: DaySummary[] }) {
   const language = useSetting('language');
   const range = useEditionRange();
-  if (days.every(({ date }) => isInRange(date, range))) return null;
+  if (days.every(({ date }) => isDateInRange(date, range))) return null;
   const { formatOutsideEdition, outsideEditionDetail } = calendarMessages[language];
   const title = formatOutsideEdition(
     formatFullDate(range.firstDate, language),

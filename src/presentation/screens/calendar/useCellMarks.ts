@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { isDateInRange } from '../../../core/date/dateRange';
 import type { DaySummary } from '../../../core/day/daySummary';
-import { isInRange } from '../../../core/day/editionRange';
 import { useEditionRange } from '../../hooks/useEditionRange';
 import { useNameDays } from '../../hooks/useNameDays';
 import { selectToday } from '../../store/dateSlice';
@@ -14,7 +14,7 @@ export function useCellMarks(days: DaySummary[]) {
   const nameDays = useNameDays(useMemo(() => days.map(({ date }) => date), [days]));
   return ({ date }: DaySummary) => ({
     isToday: date === today,
-    isOutsideEdition: !isInRange(date, editionRange),
+    isOutsideEdition: !isDateInRange(date, editionRange),
     hasNameDay: nameDays.has(date),
   });
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { isDateInRange } from '../../../core/date/dateRange';
 import { addMonths, getIsoMonth } from '../../../core/date/isoMonth';
 import type { IsoMonth } from '../../../core/date/isoMonth';
-import { isInRange, NAVIGABLE_RANGE } from '../../../core/day/editionRange';
+import { NAVIGABLE_RANGE } from '../../../core/day/editionRange';
 import { selectDisplayedDate } from '../../store/dateSlice';
 import { useAppSelector } from '../../store/hooks';
 
@@ -19,7 +20,7 @@ export function useVisibleMonth() {
   }
 
   const canStepMonth = (monthCount: number) =>
-    isInRange(`${addMonths(month, monthCount)}-01`, NAVIGABLE_RANGE);
+    isDateInRange(`${addMonths(month, monthCount)}-01`, NAVIGABLE_RANGE);
   const stepMonth = (monthCount: number) => {
     if (canStepMonth(monthCount)) setMonth(addMonths(month, monthCount));
   };

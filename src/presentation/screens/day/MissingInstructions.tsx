@@ -1,7 +1,7 @@
+import type { DateRange } from '../../../core/date/dateRange';
 import type { IsoDate } from '../../../core/date/isoDate';
 import { getDayKey } from '../../../core/day/dayKey';
 import type { DayId } from '../../../core/day/dayKey';
-import type { DateRange } from '../../../core/day/editionRange';
 import { formatFullDate } from '../../../core/i18n/formatDate';
 import { commonMessages } from '../../../core/i18n/messages/commonMessages';
 import { dayMessages } from '../../../core/i18n/messages/dayMessages';

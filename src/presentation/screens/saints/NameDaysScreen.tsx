@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { groupByKey } from '../../../core/calendar/groupByKey';
 import { getOldStyleDate, splitIsoDate } from '../../../core/date/isoDate';
 import type { IsoDate } from '../../../core/date/isoDate';
 import { getIsoMonth } from '../../../core/date/isoMonth';
@@ -11,6 +10,7 @@ import { saintsMessages } from '../../../core/i18n/messages/saintsMessages';
 import { toolsMessages } from '../../../core/i18n/messages/toolsMessages';
 import { findNameDayAfterBirthday, findNameDays, suggestNames } from '../../../core/saints/nameDays';
 import type { NameDay } from '../../../core/saints/nameDays';
+import { groupByKey } from '../../../core/utils/groupByKey';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';

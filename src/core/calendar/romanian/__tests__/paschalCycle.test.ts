@@ -2,10 +2,10 @@ import { getWeekday, SUNDAY } from '../../../date/dayNumber';
 import { listDates, parseIsoDate } from '../../../date/isoDate';
 import type { DayEntry } from '../../../day/dayEntry';
 import { computePascha } from '../../../paschalion/computePascha';
+import { groupByKey } from '../../../utils/groupByKey';
 import { testYearInvariants } from '../../__tests__/yearInvariants';
 import { getMenaionDay, NEW_STYLE } from '../../calendarStyle';
 import { computeDay } from '../../computeDay';
-import { groupByKey } from '../../groupByKey';
 
 const MAX_WIDGET_TITLE_LENGTH = 44;
 

@@ -4,10 +4,10 @@ import { convertJulianToDayNumber } from '../../../date/dayNumber';
 import { formatIsoDate, listDates } from '../../../date/isoDate';
 import type { DayEntry } from '../../../day/dayEntry';
 import { computePascha } from '../../../paschalion/computePascha';
+import { groupByKey } from '../../../utils/groupByKey';
 import { listLiturgyReferences, testYearInvariants } from '../../__tests__/yearInvariants';
 import { getMenaionDay, OLD_STYLE } from '../../calendarStyle';
 import { computeDay } from '../../computeDay';
-import { groupByKey } from '../../groupByKey';
 
 /** A year's calendar depends on the date of Pascha and on the leap day. */
 const yearsByType = groupByKey(

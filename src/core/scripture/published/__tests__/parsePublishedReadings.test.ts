@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createMutatedText } from '../../../../../test/fixtures/createMutatedText';
 import { isOrderedRange } from '../../parseVerseRanges';
 import { parseFootnoteReadings, parsePublishedReadings } from '../parsePublishedReadings';
 import type { PublishedReading } from '../parsePublishedReadings';
@@ -176,23 +177,14 @@ describe('mutated input', () => {
   const PARAMETERS = { seed: 20_270_109, numRuns: 3000 };
   const PLAIN_TEXT = `Утр. – Ев. 3-е, ${GOSPEL}*. Лит. – ${EPISTLE}, и за среду: ${EPISTLE}. Ев. составное: ${GOSPEL}; Ин., XIX, 31–37.`;
 
-  function createMutatedText(text: string, insertions: string[]): fc.Arbitrary<string> {
-    const edit = fc.tuple(fc.nat(text.length), fc.nat(6), fc.constantFrom('', ...insertions));
-    return fc
-      .array(edit, { minLength: 1, maxLength: 8 })
-      .map((edits) =>
-        edits.reduce(
-          (mutatedText, [index, deleteCount, insertion]) =>
-            mutatedText.slice(0, index) + insertion + mutatedText.slice(index + deleteCount),
-          text,
-        ),
-      );
+  function createMutatedReadings(text: string, insertions: string[]): fc.Arbitrary<string> {
+    return createMutatedText(text, fc.constantFrom('', ...insertions), 6);
   }
 
   it('never throws or returns a reversed range', () => {
     const text = `${PLAIN_TEXT} ( Если есть бдение, то на литургии – чтения дня и святого: ${EPISTLE}.)`;
     const property = fc.property(
-      createMutatedText(text, [...'(){}*.,;:–09IХ\n', '{0}', 'Если ']),
+      createMutatedReadings(text, [...'(){}*.,;:–09IХ\n', '{0}', 'Если ']),
       (mutatedText) => parseField(mutatedText, 'verseRanges').flat().every(isOrderedRange),
     );
     expect(fc.check(property, PARAMETERS).counterexample).toBeNull();
@@ -200,7 +192,7 @@ describe('mutated input', () => {
 
   it('returns a reading or a misprint for any text that has a pericope number', () => {
     const property = fc.property(
-      createMutatedText(`Прп.: ${EPISTLE}.`, [...'*.,;:–09IХя ']),
+      createMutatedReadings(`Прп.: ${EPISTLE}.`, [...'*.,;:–09IХя ']),
       (mutatedText) => {
         const { readings, misprints } = parsePublishedReadings(mutatedText);
         return !/\d зач\./.test(mutatedText) || readings.length + misprints.length > 0;

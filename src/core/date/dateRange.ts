@@ -1,4 +1,4 @@
-import type { IsoDate } from '../src/core/date/isoDate';
+import type { IsoDate } from './isoDate';
 
 /** Both ends are included. */
 export interface DateRange {
