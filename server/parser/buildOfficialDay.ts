@@ -1,6 +1,6 @@
 import { buildDayEntry, pickReadingFields } from '../../src/core/calendar/buildDayEntry';
 import type { DayDescription } from '../../src/core/calendar/buildDayEntry';
-import { computeDayFacts, describeDay } from '../../src/core/calendar/computeDay';
+import { computeDayFacts, describeOrder } from '../../src/core/calendar/computeDay';
 import type { DayFacts } from '../../src/core/calendar/dayFacts';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import type { DayEntry, DaySaint, Order } from '../../src/core/day/dayEntry';
@@ -34,15 +34,13 @@ interface DescribedOrder extends DeclaredOrder, ServedOrder {
 const SOURCE_PAGE_URL = 'https://patriarchia.ru/bu/';
 const ALLELUIA_RANK = 'Аллилуйная служба';
 
-function describeOrder(
+function describeDeclaredOrder(
   order: DeclaredOrder,
   commemorations: DayCommemorations,
   facts: DayFacts,
 ): DescribedOrder {
   const served = findServed(order.declaration, commemorations, facts);
-  const servedIds = served.map(({ id }) => id);
-  const unserved = facts.commemorations.filter(({ id }) => !servedIds.includes(id));
-  const description = describeDay({ ...facts, commemorations: [...served, ...unserved], servedIds });
+  const description = describeOrder(facts, served);
   const serviceRank = declaresAlleluia(order.declaration) ? ALLELUIA_RANK : description.serviceRank;
   return { ...order, served, description: { ...description, serviceRank } };
 }
@@ -89,7 +87,9 @@ function parseDay({ date, content, calendarText }: OfficialDaySource): DayEntry 
   const facts = computeDayFacts('ru', date);
   const commemorations = listCommemorations(facts, instructions.header.lines, calendar.commemorationLines);
 
-  const describedOrders = instructions.orders.map((order) => describeOrder(order, commemorations, facts));
+  const describedOrders = instructions.orders.map((order) =>
+    describeDeclaredOrder(order, commemorations, facts),
+  );
   const defaultOrder = describedOrders.reduce((current, order) =>
     order.id === instructions.defaultOrderId ? order : current,
   );

@@ -67,3 +67,7 @@ export interface Commemoration {
 export function getHighestFeastSign(commemorations: Pick<Commemoration, 'feastSign'>[]): number {
   return Math.max(FEAST_SIGN.none, ...commemorations.map(({ feastSign }) => feastSign));
 }
+
+export function isForefeastOrAfterfeast({ kind }: Commemoration): boolean {
+  return kind === 'forefeast' || kind === 'afterfeast';
+}

@@ -2,6 +2,7 @@ import type { IsoDate } from '../date/isoDate';
 import type { DayEntry, Edition } from '../day/dayEntry';
 import { buildDayEntry } from './buildDayEntry';
 import type { DayDescription } from './buildDayEntry';
+import type { Commemoration } from './commemoration';
 import type { DayFacts } from './dayFacts';
 import type { EditionCalendar } from './editionCalendar';
 
@@ -23,9 +24,16 @@ export function computeDayFacts(edition: Edition, date: IsoDate): DayFacts {
   return getCalendar(edition).computeDayFacts(date);
 }
 
-/** Titles, rank, colour and fast. They follow `facts.servedIds`, so other ids describe another order. */
+/** Titles, rank, colour and fast of the service to `facts.servedIds`. */
 export function describeDay(facts: DayFacts): DayDescription {
   return getCalendar(facts.edition).describeDay(facts);
+}
+
+/** Describes the order that sings `served`, which replace the commemorations of `facts` with the same ids. */
+export function describeOrder(facts: DayFacts, served: Commemoration[]): DayDescription {
+  const servedIds = served.map(({ id }) => id);
+  const unserved = facts.commemorations.filter(({ id }) => !servedIds.includes(id));
+  return describeDay({ ...facts, commemorations: [...served, ...unserved], servedIds });
 }
 
 /** The essentials, saints and readings of a civil date, without instructions. */

@@ -1,5 +1,6 @@
 import type { DayEntry } from '../day/dayEntry';
 import type { Commemoration } from './commemoration';
+import { isForefeastOrAfterfeast } from './commemoration';
 
 /** The second commemoration of a heading is abbreviated, and then omitted, to stay within this length. */
 const MAX_HEADING_LENGTH = 100;
@@ -11,9 +12,7 @@ export function getFeastTitles(
   separator: string,
 ): Pick<DayEntry, 'feastTitle' | 'shortTitle'> {
   const { title, shortTitle } = principal;
-  const second = served.find(
-    (other) => other !== principal && other.kind !== 'forefeast' && other.kind !== 'afterfeast',
-  );
+  const second = served.find((other) => other !== principal && !isForefeastOrAfterfeast(other));
   const secondTitle = [second?.title, second?.shortTitle].find(
     (candidate) => candidate && title.length + candidate.length <= MAX_HEADING_LENGTH,
   );

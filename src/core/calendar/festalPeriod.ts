@@ -3,6 +3,7 @@ import { computePascha } from '../paschalion/computePascha';
 import { resolveMenaionDay } from './calendarStyle';
 import type { CalendarStyle, MenaionDay } from './calendarStyle';
 import type { FestalPeriod, FixedFeastId } from './dayFacts';
+import { GREAT_FEAST_DAY } from './greatFeastDays';
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
 
@@ -12,16 +13,18 @@ interface FestalDates<Day> {
   leavetaking: Day;
 }
 
-const FIXED_FEASTS: (FestalDates<MenaionDay> & { feast: FixedFeastId })[] = [
-  { feast: 'theophany', forefeastStart: '01-02', feastDay: '01-06', leavetaking: '01-14' },
-  { feast: 'annunciation', forefeastStart: '03-24', feastDay: '03-25', leavetaking: '03-26' },
-  { feast: 'transfiguration', forefeastStart: '08-05', feastDay: '08-06', leavetaking: '08-13' },
-  { feast: 'dormition', forefeastStart: '08-14', feastDay: '08-15', leavetaking: '08-23' },
-  { feast: 'nativityOfTheotokos', forefeastStart: '09-07', feastDay: '09-08', leavetaking: '09-12' },
-  { feast: 'exaltation', forefeastStart: '09-13', feastDay: '09-14', leavetaking: '09-21' },
-  { feast: 'entryOfTheotokos', forefeastStart: '11-20', feastDay: '11-21', leavetaking: '11-25' },
-  { feast: 'nativity', forefeastStart: '12-20', feastDay: '12-25', leavetaking: '12-31' },
+const PERIOD_LIMITS: { feast: FixedFeastId; forefeastStart: MenaionDay; leavetaking: MenaionDay }[] = [
+  { feast: 'theophany', forefeastStart: '01-02', leavetaking: '01-14' },
+  { feast: 'annunciation', forefeastStart: '03-24', leavetaking: '03-26' },
+  { feast: 'transfiguration', forefeastStart: '08-05', leavetaking: '08-13' },
+  { feast: 'dormition', forefeastStart: '08-14', leavetaking: '08-23' },
+  { feast: 'nativityOfTheotokos', forefeastStart: '09-07', leavetaking: '09-12' },
+  { feast: 'exaltation', forefeastStart: '09-13', leavetaking: '09-21' },
+  { feast: 'entryOfTheotokos', forefeastStart: '11-20', leavetaking: '11-25' },
+  { feast: 'nativity', forefeastStart: '12-20', leavetaking: '12-31' },
 ];
+
+const FIXED_PERIODS = PERIOD_LIMITS.map((limits) => ({ ...limits, feastDay: GREAT_FEAST_DAY[limits.feast] }));
 
 /** The approach of Lent shortens the afterfeast of the Meeting (Typikon, 2 February). In days from Pascha. */
 const MEETING_LEAVETAKINGS = [
@@ -42,7 +45,7 @@ function getPhase<Day>(day: Day, dates: FestalDates<Day>): FestalPeriod['phase']
 /** When 2 February is the first day of Lent, the Meeting moves to the Sunday before. */
 export function getMeetingDay(style: CalendarStyle, year: number): DayNumber {
   return Math.min(
-    resolveMenaionDay(style, year, '02-02'),
+    resolveMenaionDay(style, year, GREAT_FEAST_DAY.meeting),
     computePascha(year) + MOVABLE_DAY.cheesefareSunday,
   );
 }
@@ -66,7 +69,7 @@ export function getFestalPeriod(date: LiturgicalDate): FestalPeriod | null {
     const phase = getPhase(date.paschaOffset, getMeetingDates(date));
     return phase && { feast: 'meeting', phase };
   }
-  for (const dates of FIXED_FEASTS) {
+  for (const dates of FIXED_PERIODS) {
     const phase = getPhase(date.menaionDay, dates);
     if (phase === null) continue;
     // From Lazarus Saturday on, the Annunciation is celebrated for one day only.

@@ -1,4 +1,4 @@
-import { getCivilDate, getWeekday, SATURDAY, SUNDAY } from '../date/dayNumber';
+import { FRIDAY, getCivilDate, getWeekday, SATURDAY, SUNDAY, WEDNESDAY } from '../date/dayNumber';
 import type { DateParts, DayNumber, Weekday } from '../date/dayNumber';
 import { computePascha } from '../paschalion/computePascha';
 import { formatMenaionDay } from './calendarStyle';
@@ -28,7 +28,7 @@ export function getLiturgicalDate(style: CalendarStyle, dayNumber: DayNumber): L
     month,
     day,
     weekday: getWeekday(dayNumber),
-    menaionDay: formatMenaionDay(month, day),
+    menaionDay: formatMenaionDay({ month, day }),
     paschaOffset,
     daysSincePascha: paschaOffset >= 0 ? paschaOffset : dayNumber - computePascha(civilYear - 1),
   };
@@ -53,6 +53,10 @@ export function isInMovableRange(date: LiturgicalDate, firstOffset: number, last
 
 export function isWeekend({ weekday }: LiturgicalDate): boolean {
   return weekday === SATURDAY || weekday === SUNDAY;
+}
+
+export function isWednesdayOrFriday({ weekday }: Pick<LiturgicalDate, 'weekday'>): boolean {
+  return weekday === WEDNESDAY || weekday === FRIDAY;
 }
 
 /** Monday to Friday of Great Lent and Holy Week. */

@@ -1,22 +1,24 @@
 import { FRIDAY, MONDAY, SUNDAY, WEDNESDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import type { LiturgyType } from '../day/dayEntry';
+import { GREAT_FEAST_DAY } from './greatFeastDays';
 import { isInMenaionRange, isInMovableRange, isLentenWeekday, isWeekend } from './liturgicalDate';
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
 
 /** The Great Canon moves to Tuesday when the Annunciation falls on its Thursday. */
 export function isGreatCanonDay({ paschaOffset, menaionDay }: LiturgicalDate): boolean {
-  if (paschaOffset === MOVABLE_DAY.greatCanonThursday) return menaionDay !== '03-25';
+  if (paschaOffset === MOVABLE_DAY.greatCanonThursday) return menaionDay !== GREAT_FEAST_DAY.annunciation;
   return paschaOffset === MOVABLE_DAY.greatCanonThursday - 2 && menaionDay === '03-23';
 }
 
 function hasLiturgyOfBasil(date: LiturgicalDate): boolean {
   const { menaionDay, paschaOffset, weekday } = date;
   if (menaionDay === '12-24' || menaionDay === '01-05') return !isWeekend(date);
-  if (menaionDay === '12-25' || menaionDay === '01-06') return weekday === SUNDAY || weekday === MONDAY;
+  if (menaionDay === GREAT_FEAST_DAY.nativity || menaionDay === GREAT_FEAST_DAY.theophany)
+    return weekday === SUNDAY || weekday === MONDAY;
   return (
-    menaionDay === '01-01' ||
+    menaionDay === GREAT_FEAST_DAY.circumcision ||
     paschaOffset === MOVABLE_DAY.greatThursday ||
     paschaOffset === MOVABLE_DAY.greatSaturday ||
     (weekday === SUNDAY && isInMovableRange(date, MOVABLE_DAY.orthodoxySunday, MOVABLE_DAY.lazarusSaturday))

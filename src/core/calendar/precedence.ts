@@ -1,6 +1,7 @@
 import { SATURDAY, SUNDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import type { Commemoration } from './commemoration';
+import { isForefeastOrAfterfeast } from './commemoration';
 import { isInMovableRange } from './liturgicalDate';
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
@@ -29,13 +30,13 @@ const NAMED_DAY_PRECEDENCE = FEAST_SIGN.vigil + 0.5;
 const FESTAL_PERIOD_PRECEDENCE = FEAST_SIGN.sixStichera + 0.5;
 
 function getPrecedence(commemoration: TemporalCommemoration | CommemorationRecord): number {
-  const { kind, feastSign } = commemoration;
+  const { feastSign } = commemoration;
   if (!('minMenaionSign' in commemoration)) {
     return isMovableRecord(commemoration) ? Math.max(feastSign, FEAST_SIGN.doxology) : feastSign;
   }
   if (feastSign === FEAST_SIGN.twelveGreat) return MOVABLE_FEAST_PRECEDENCE;
   const isFestalPeriod =
-    (kind === 'forefeast' || kind === 'afterfeast') && commemoration.minMenaionSign === FEAST_SIGN.none;
+    isForefeastOrAfterfeast(commemoration) && commemoration.minMenaionSign === FEAST_SIGN.none;
   return isFestalPeriod ? FESTAL_PERIOD_PRECEDENCE : NAMED_DAY_PRECEDENCE;
 }
 

@@ -1,8 +1,10 @@
 import { SATURDAY, SUNDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import type { Colour } from '../day/dayEntry';
+import { formatMenaionDay } from './calendarStyle';
 import type { Commemoration, Subject } from './commemoration';
 import type { DayFacts, FixedFeastId } from './dayFacts';
+import { GREAT_FEAST_DAY } from './greatFeastDays';
 import { MOVABLE_DAY } from './movableDays';
 
 /** What the colour rule reads of a served commemoration. */
@@ -62,8 +64,6 @@ const MOVABLE_DAY_COLOURS: Partial<Record<number, Colour>> = {
   [MOVABLE_DAY.greatSaturday]: 'white',
 };
 
-const BEHEADING_OF_FORERUNNER = { month: 8, day: 29 };
-
 function getMovableCycleColour(
   { paschaOffset, weekday }: DayFacts,
   served: ColourSource[],
@@ -97,8 +97,7 @@ function getSeasonColour(
   served: ColourSource[],
   paschalColour: Colour,
 ): SeasonColour | null {
-  const { month, day } = facts.menaionDate;
-  const isBeheading = month === BEHEADING_OF_FORERUNNER.month && day === BEHEADING_OF_FORERUNNER.day;
+  const isBeheading = formatMenaionDay(facts.menaionDate) === GREAT_FEAST_DAY.beheading;
   if (isBeheading) return { colour: 'red', minFeastSign: Infinity };
   if (facts.paschaOffset === MOVABLE_DAY.pascha) return { colour: paschalColour, minFeastSign: Infinity };
 

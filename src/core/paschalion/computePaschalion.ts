@@ -1,7 +1,10 @@
 import { OLD_STYLE, resolveMenaionDay } from '../calendar/calendarStyle';
 import type { MenaionDay } from '../calendar/calendarStyle';
-import type { FastFreePeriodId, LongFastId } from '../calendar/fastSeason';
+import type { FastFreePeriodId, FastSeasonId, LongFastId } from '../calendar/fastSeason';
+import { FAST_SEASON_LIMITS, ONE_DAY_FASTS } from '../calendar/fastSeason';
 import { getMeetingDay } from '../calendar/festalPeriod';
+import type { GreatFeastId } from '../calendar/greatFeastDays';
+import { GREAT_FEAST_DAY } from '../calendar/greatFeastDays';
 import { MOVABLE_DAY } from '../calendar/movableDays';
 import { listMemorialDays } from '../calendar/russian/memorialDays';
 import type { MemorialDayId } from '../calendar/russian/memorialDays';
@@ -28,33 +31,10 @@ const MOVABLE_FEAST_IDS = [
   'allSaintsSunday',
 ] as const;
 
-/** The fixed feasts among the Twelve, and the five other great feasts. */
-const FIXED_FEAST_DAYS = [
-  ['circumcision', '01-01'],
-  ['theophany', '01-06'],
-  ['meeting', '02-02'],
-  ['annunciation', '03-25'],
-  ['nativityOfForerunner', '06-24'],
-  ['peterAndPaul', '06-29'],
-  ['transfiguration', '08-06'],
-  ['dormition', '08-15'],
-  ['beheading', '08-29'],
-  ['nativityOfTheotokos', '09-08'],
-  ['exaltation', '09-14'],
-  ['protection', '10-01'],
-  ['entryOfTheotokos', '11-21'],
-  ['nativity', '12-25'],
-] as const;
-
-const ONE_DAY_FASTS = [
-  ['theophanyEve', '01-05'],
-  ['beheading', '08-29'],
-  ['exaltation', '09-14'],
-] as const;
+const GREAT_FEAST_IDS = Object.keys(GREAT_FEAST_DAY) as GreatFeastId[];
 
 type MovableFeastId = (typeof MOVABLE_FEAST_IDS)[number];
-type GreatFeastId = (typeof FIXED_FEAST_DAYS)[number][0];
-type OneDayFastId = (typeof ONE_DAY_FASTS)[number][0];
+type OneDayFastId = (typeof ONE_DAY_FASTS)[number]['id'];
 
 export interface PaschalionDay<Id extends string = string> {
   id: Id;
@@ -109,29 +89,32 @@ function createPeriod<Id extends string>(
 
 function computeChurchYear(year: number): ChurchYear {
   const pascha = computePascha(year);
-  const getMovableDay = (id: keyof typeof MOVABLE_DAY) => pascha + MOVABLE_DAY[id];
-  const getFixedDay = (menaionDay: MenaionDay) => resolveMenaionDay(OLD_STYLE, year, menaionDay);
+  const resolveDay = (day: MenaionDay | number) =>
+    typeof day === 'number' ? pascha + day : resolveMenaionDay(OLD_STYLE, year, day);
+  const [christmastideStart, christmastideEnd] = FAST_SEASON_LIMITS.christmastide;
+
+  function resolveSeason<Id extends FastSeasonId>(id: Id): PaschalionPeriod<Id> {
+    const [firstDay, lastDay] = FAST_SEASON_LIMITS[id];
+    return createPeriod(id, resolveDay(firstDay), resolveDay(lastDay));
+  }
+
   return {
     pascha,
-    movableFeasts: MOVABLE_FEAST_IDS.map((id) => ({ id, day: getMovableDay(id) })),
-    fixedFeasts: FIXED_FEAST_DAYS.map(([id, menaionDay]) => ({
+    movableFeasts: MOVABLE_FEAST_IDS.map((id) => ({ id, day: resolveDay(MOVABLE_DAY[id]) })),
+    fixedFeasts: GREAT_FEAST_IDS.map((id) => ({
       id,
-      day: id === 'meeting' ? getMeetingDay(OLD_STYLE, year) : getFixedDay(menaionDay),
+      day: id === 'meeting' ? getMeetingDay(OLD_STYLE, year) : resolveDay(GREAT_FEAST_DAY[id]),
     })),
     memorialDays: listMemorialDays(year),
-    fasts: [
-      createPeriod('greatLent', getMovableDay('cleanMonday'), getMovableDay('greatSaturday')),
-      createPeriod('apostlesFast', getMovableDay('apostlesFastStart'), getFixedDay('06-28')),
-      createPeriod('dormitionFast', getFixedDay('08-01'), getFixedDay('08-14')),
-      createPeriod('nativityFast', getFixedDay('11-15'), getFixedDay('12-24')),
-    ],
-    oneDayFasts: ONE_DAY_FASTS.map(([id, menaionDay]) => ({ id, day: getFixedDay(menaionDay) })),
+    fasts: (['greatLent', 'apostlesFast', 'dormitionFast', 'nativityFast'] as const).map(resolveSeason),
+    oneDayFasts: ONE_DAY_FASTS.map(({ id, menaionDay }) => ({ id, day: resolveDay(menaionDay) })),
     fastFreePeriods: [
-      createPeriod('christmastide', resolveMenaionDay(OLD_STYLE, year - 1, '12-25'), getFixedDay('01-04')),
-      createPeriod('publicanWeek', getMovableDay('publicanSunday') + 1, getMovableDay('prodigalSunday')),
-      createPeriod('cheesefareWeek', getMovableDay('meatfareSunday') + 1, getMovableDay('cheesefareSunday')),
-      createPeriod('brightWeek', pascha, getMovableDay('brightSaturday')),
-      createPeriod('trinityWeek', getMovableDay('holySpiritMonday'), getMovableDay('allSaintsSunday')),
+      createPeriod(
+        'christmastide',
+        resolveMenaionDay(OLD_STYLE, year - 1, christmastideStart),
+        resolveDay(christmastideEnd),
+      ),
+      ...(['publicanWeek', 'cheesefareWeek', 'brightWeek', 'trinityWeek'] as const).map(resolveSeason),
     ],
   };
 }

@@ -1,8 +1,9 @@
 import type { MenaionDay } from '../calendar/calendarStyle';
+import { formatMenaionDay } from '../calendar/calendarStyle';
 import type { Commemoration, CommemorationKind } from '../calendar/commemoration';
 import { listServedCommemorations } from '../calendar/dayFacts';
 import type { DayFacts, FestalPeriod, FixedFeastId, SpecialDayId } from '../calendar/dayFacts';
-import { formatDateParts } from '../date/isoDate';
+import { GREAT_FEAST_DAY } from '../calendar/greatFeastDays';
 import { FEAST_SIGN } from '../day/dayEntry';
 import { GREAT_FEASTS } from './greatFeasts';
 import type { FixedSource, Source } from './hymn';
@@ -65,10 +66,6 @@ const SAINT_OF_THE_DAY: Celebration = {
   book: {},
 };
 
-export function getMenaionDay({ menaionDate }: DayFacts): MenaionDay {
-  return formatDateParts({ year: 0, ...menaionDate }).slice('0000-'.length);
-}
-
 export function hasOwnService({ kind, subject, feastSign }: Commemoration): boolean {
   // A commemoration of the Lord without a sign, such as the eve of a feast, only names the day.
   if (subject === 'lord' && feastSign === FEAST_SIGN.none) return false;
@@ -85,9 +82,9 @@ function getBook(facts: DayFacts, usage: Usage, key: string): MenaionService {
 function getPeriodFeast(facts: DayFacts, usage: Usage): FeastCelebration | null {
   if (!facts.festalPeriod) return null;
   const { feast: greatFeastId, phase } = facts.festalPeriod;
-  const { menaionDay, subject, canonCounts } = GREAT_FEASTS[greatFeastId];
-  const feastBook = getBook(facts, usage, menaionDay);
-  const dayBook = getBook(facts, usage, getMenaionDay(facts));
+  const { subject, canonCounts } = GREAT_FEASTS[greatFeastId];
+  const feastBook = getBook(facts, usage, GREAT_FEAST_DAY[greatFeastId]);
+  const dayBook = getBook(facts, usage, formatMenaionDay(facts.menaionDate));
   const { troparion, kontakion, prokeimenon } = feastBook;
   const books: Record<FestalPeriod['phase'], MenaionService> = {
     forefeast: { ...dayBook, prokeimenon: null },
@@ -122,7 +119,7 @@ function listSpecialSundayFathers(facts: DayFacts, usage: Usage): Celebration[] 
 }
 
 function listOneDayPeriods(facts: DayFacts, usage: Usage, served: Commemoration[]): Celebration[] {
-  const menaionDay = getMenaionDay(facts);
+  const menaionDay = formatMenaionDay(facts.menaionDate);
   const source = ONE_DAY_PERIOD_SOURCES[menaionDay];
   if (!source || served.some(({ feastSign }) => feastSign >= FEAST_SIGN.polyeleos)) return [];
   return [{ source, rank: FEAST_SIGN.none, book: getBook(facts, usage, menaionDay) }];

@@ -1,5 +1,5 @@
 import { buildDayEntry } from '../calendar/buildDayEntry';
-import { computeDayFacts, describeDay } from '../calendar/computeDay';
+import { computeDayFacts, describeDay, describeOrder } from '../calendar/computeDay';
 import type { DayFacts } from '../calendar/dayFacts';
 import { addDays } from '../date/isoDate';
 import type { IsoDate } from '../date/isoDate';
@@ -14,12 +14,10 @@ const FIRST_DATE = '0001-01-01';
 
 function createOrder(facts: DayFacts, { servedCommemorations }: PlannedOrder, sections: Section[]): Order {
   const servedSaintIds = servedCommemorations.map(({ id }) => id);
-  const unserved = facts.commemorations.filter(({ id }) => !servedSaintIds.includes(id));
-  const { feastTitle, shortTitle, serviceRank, feastSign, colour } = describeDay({
-    ...facts,
-    commemorations: [...servedCommemorations, ...unserved],
-    servedIds: servedSaintIds,
-  });
+  const { feastTitle, shortTitle, serviceRank, feastSign, colour } = describeOrder(
+    facts,
+    servedCommemorations,
+  );
   const principal = servedCommemorations.find(hasOwnService);
   const label = principal?.shortTitle ?? principal?.title ?? feastTitle;
   return { label, feastTitle, shortTitle, serviceRank, feastSign, colour, servedSaintIds, sections };

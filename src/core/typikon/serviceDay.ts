@@ -1,10 +1,11 @@
 import type { MenaionDay } from '../calendar/calendarStyle';
+import { formatMenaionDay, splitMenaionDay } from '../calendar/calendarStyle';
 import type { DayFacts } from '../calendar/dayFacts';
 import { SATURDAY, SUNDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import { countSaints, findCase } from './cases/findCase';
 import type { Role, Shares, TypikonCase } from './cases/typikonCase';
-import { getMenaionDay, listCelebrations } from './celebration';
+import { listCelebrations } from './celebration';
 import type { Celebration, Celebrations } from './celebration';
 import type { Source } from './hymn';
 import type { Citation } from './servicePlan';
@@ -73,10 +74,7 @@ function reduceToKontakion(saint: Celebration): Celebration {
 }
 
 export function citeMenaionDay(menaionDay: MenaionDay): Citation {
-  return {
-    chapter: 48,
-    menaionDate: { month: Number(menaionDay.slice(0, 2)), day: Number(menaionDay.slice(3)) },
-  };
+  return { chapter: 48, menaionDate: splitMenaionDay(menaionDay) };
 }
 
 /** Saints for whom the case has no role are left out: the Typikon moves them to Compline or to another day. */
@@ -84,7 +82,7 @@ export function createServiceDay(facts: DayFacts, usage: Usage): ServiceDay {
   const candidates = listCelebrations(facts, usage);
   const typikonCase = findCase(facts, candidates);
   const { chapter, printedUnder, isAnalogy } = typikonCase;
-  const menaionDay = getMenaionDay(facts);
+  const menaionDay = formatMenaionDay(facts.menaionDate);
   const { feast } = candidates;
   const saints = candidates.saints
     .slice(0, countSaints(typikonCase))

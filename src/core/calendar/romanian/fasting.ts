@@ -1,12 +1,18 @@
-import { FRIDAY, WEDNESDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayEntry, Fast } from '../../day/dayEntry';
 import type { MenaionDay } from '../calendarStyle';
 import { getHighestFeastSign } from '../commemoration';
 import type { DayFacts } from '../dayFacts';
-import { getFastSeason } from '../fastSeason';
+import { getFastSeason, ONE_DAY_FASTS } from '../fastSeason';
 import type { FastSeasonId } from '../fastSeason';
-import { isInMenaionRange, isInMovableRange, isWeekend, shiftLiturgicalDate } from '../liturgicalDate';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
+import {
+  isInMenaionRange,
+  isInMovableRange,
+  isWednesdayOrFriday,
+  isWeekend,
+  shiftLiturgicalDate,
+} from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
 import { YEAR_OVERRIDES } from './yearOverrides';
@@ -37,17 +43,10 @@ const FASTS_BY_EVE: Partial<Record<MenaionDay, FastSeasonId>> = {
   '07-31': 'dormitionFast',
   '11-14': 'nativityFast',
 };
-/** The eve of Theophany, the Beheading of the Forerunner and the Exaltation. */
-const ONE_DAY_FASTS: MenaionDay[] = ['01-05', '08-29', '09-14'];
 /** Bartholomew and Barnabas, Jude and the Conception of the Theotokos have the dispensation of a day with a sign. */
 const UNSIGNED_FISH_DAYS: MenaionDay[] = ['06-11', '06-19', '12-09'];
-const THEOPHANY = '01-06';
 const SYNAXIS_OF_APOSTLES = '06-30';
 const STRICT_DAYS: number[] = [MOVABLE_DAY.cleanMonday, MOVABLE_DAY.cleanMonday + 1, MOVABLE_DAY.greatFriday];
-
-function isWednesdayOrFriday({ weekday }: LiturgicalDate): boolean {
-  return weekday === WEDNESDAY || weekday === FRIDAY;
-}
 
 function getSeason(date: LiturgicalDate): FastSeasonId | null {
   return (isWednesdayOrFriday(date) ? FASTS_BY_EVE[date.menaionDay] : null) ?? getFastSeason(date);
@@ -62,9 +61,9 @@ function getMildFastDiet(date: LiturgicalDate, feastSign: number): Diet {
 }
 
 function getOrdinaryDiet(date: LiturgicalDate, feastSign: number): Diet {
-  if (ONE_DAY_FASTS.includes(date.menaionDay)) return 'oneDayFast';
+  if (ONE_DAY_FASTS.some(({ menaionDay }) => menaionDay === date.menaionDay)) return 'oneDayFast';
   if (!isWednesdayOrFriday(date)) return 'unrestricted';
-  if (date.menaionDay === THEOPHANY) return 'fastFree';
+  if (date.menaionDay === GREAT_FEAST_DAY.theophany) return 'fastFree';
   const allowsFish =
     feastSign >= FEAST_SIGN.great ||
     date.menaionDay === SYNAXIS_OF_APOSTLES ||

@@ -6,28 +6,12 @@ import { createRecordLister, isMovableRecord } from '../menaionRecords';
 import { COMMON_MOVABLE_TRANSFERS } from '../transfers';
 import type { EditionMenaion } from '../transfers';
 import movableRecords from './data/commemorations/movable.json';
+import { loadMonthCommemorations } from './loadCommemorations';
 
-// Metro bundles only literal paths. Each file is evaluated on its first use.
-const MONTH_LOADERS = [
-  () => require('./data/commemorations/01.json') as CommemorationRecord[],
-  () => require('./data/commemorations/02.json') as CommemorationRecord[],
-  () => require('./data/commemorations/03.json') as CommemorationRecord[],
-  () => require('./data/commemorations/04.json') as CommemorationRecord[],
-  () => require('./data/commemorations/05.json') as CommemorationRecord[],
-  () => require('./data/commemorations/06.json') as CommemorationRecord[],
-  () => require('./data/commemorations/07.json') as CommemorationRecord[],
-  () => require('./data/commemorations/08.json') as CommemorationRecord[],
-  () => require('./data/commemorations/09.json') as CommemorationRecord[],
-  () => require('./data/commemorations/10.json') as CommemorationRecord[],
-  () => require('./data/commemorations/11.json') as CommemorationRecord[],
-  () => require('./data/commemorations/12.json') as CommemorationRecord[],
-];
-
-export function loadMonthRecords(month: number): CommemorationRecord[] {
-  return MONTH_LOADERS[month - 1]?.() ?? [];
-}
-
-const listRecordsOfAnyYear = createRecordLister(loadMonthRecords, movableRecords as CommemorationRecord[]);
+const listRecordsOfAnyYear = createRecordLister(
+  loadMonthCommemorations,
+  movableRecords as CommemorationRecord[],
+);
 
 /**
  * In the data, `isRegular` marks the service of the Menaion that all Churches share. A saint with a higher sign,

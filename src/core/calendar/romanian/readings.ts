@@ -3,6 +3,7 @@ import { formatIsoDate } from '../../date/isoDate';
 import { groupByKey } from '../../utils/groupByKey';
 import type { Commemoration } from '../commemoration';
 import type { AppointedReading } from '../dayFacts';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
 import { assembleReadings } from '../lectionary/assembleReadings';
 import type { ReadingLabels, ServiceFacts } from '../lectionary/assembleReadings';
 import { findMovableDayReadings, getWeekReadings } from '../lectionary/ordinaryLectionary';
@@ -45,7 +46,6 @@ const READING_LABELS: ReadingLabels = {
 
 const ORDINARY_LABEL = 'De rând';
 const TYPIKON_NOTE = 'După Tipicul slavon.';
-const TRANSFIGURATION = '08-06';
 
 /** The 28th Sunday is that of the Forefathers, which reads the Epistle of the 29th; the 29th reads that of the 28th. */
 const EXCHANGED_SUNDAY_EPISTLES: Partial<Record<number, number>> = { 28: 29, 29: 28 };
@@ -87,7 +87,7 @@ function listProperSources(
 /** A feast of the Lord replaces the readings of a Sunday. The others fall on Sundays that have no number. */
 function getSundayReadings(date: LiturgicalDate): ReadingSet {
   const sundayNumber = findSundayNumber(date);
-  if (sundayNumber === null || date.menaionDay === TRANSFIGURATION) return {};
+  if (sundayNumber === null || date.menaionDay === GREAT_FEAST_DAY.transfiguration) return {};
   const { epistle } = getWeekReadings(EXCHANGED_SUNDAY_EPISTLES[sundayNumber] ?? sundayNumber, SUNDAY);
   return { liturgy: [epistle, getWeekReadings(sundayNumber, SUNDAY).gospel] };
 }

@@ -6,7 +6,7 @@ import type { PrintedSign } from '../../day/dayEntry';
 import type { DayDescription } from '../buildDayEntry';
 import { buildDayFacts } from '../buildDayFacts';
 import { NEW_STYLE } from '../calendarStyle';
-import { getHighestFeastSign } from '../commemoration';
+import { getHighestFeastSign, isForefeastOrAfterfeast } from '../commemoration';
 import type { Commemoration } from '../commemoration';
 import { listServedCommemorations } from '../dayFacts';
 import type { DayFacts } from '../dayFacts';
@@ -73,7 +73,7 @@ function findHeadingCommemoration(served: Commemoration[]): Commemoration | unde
   const signed = SYMBOLS_BY_RANK.map((symbol) =>
     served.find(({ printedSign }) => printedSign?.symbol === symbol),
   );
-  return signed.find(Boolean) ?? served.find(({ kind }) => kind !== 'forefeast' && kind !== 'afterfeast');
+  return signed.find(Boolean) ?? served.find((commemoration) => !isForefeastOrAfterfeast(commemoration));
 }
 
 function describeDay(facts: DayFacts): DayDescription {

@@ -1,9 +1,10 @@
-import { FRIDAY, THURSDAY, TUESDAY, WEDNESDAY } from '../../date/dayNumber';
+import { THURSDAY, TUESDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { DayEntry, Fast } from '../../day/dayEntry';
 import { getFastSeason } from '../fastSeason';
 import type { FastSeasonId } from '../fastSeason';
-import { isInMovableRange, isWeekend, shiftLiturgicalDate } from '../liturgicalDate';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
+import { isInMovableRange, isWednesdayOrFriday, isWeekend, shiftLiturgicalDate } from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { isGreatCanonDay } from '../liturgyType';
 import { MOVABLE_DAY } from '../movableDays';
@@ -32,10 +33,6 @@ const SEASON_NOTES: Record<FastSeasonId, string> = {
   brightWeek: 'Сплошная седмица.',
   trinityWeek: 'Сплошная седмица.',
 };
-
-function isWednesdayOrFriday({ weekday }: LiturgicalDate): boolean {
-  return weekday === WEDNESDAY || weekday === FRIDAY;
-}
 
 function isTuesdayOrThursday({ weekday }: LiturgicalDate): boolean {
   return weekday === TUESDAY || weekday === THURSDAY;
@@ -83,8 +80,8 @@ function getNativityFastDiet(date: LiturgicalDate, feastSign: number): Diet {
 function getOrdinaryDiet(date: LiturgicalDate, feastSign: number): Diet {
   const { menaionDay, paschaOffset } = date;
   if (menaionDay === '01-05') return isWeekend(date) ? 'oil' : 'dryFood';
-  if (menaionDay === '08-29' || menaionDay === '09-14') return 'oil';
-  if (menaionDay === '01-06' || !isWednesdayOrFriday(date)) return 'unrestricted';
+  if (menaionDay === GREAT_FEAST_DAY.beheading || menaionDay === GREAT_FEAST_DAY.exaltation) return 'oil';
+  if (menaionDay === GREAT_FEAST_DAY.theophany || !isWednesdayOrFriday(date)) return 'unrestricted';
   // By Russian custom fish is allowed from Theophany to Meatfare, as it is from Pascha to Pentecost.
   const allowsFish =
     feastSign >= FEAST_SIGN.great ||

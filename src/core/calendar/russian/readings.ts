@@ -2,6 +2,7 @@ import { SATURDAY, SUNDAY } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Commemoration } from '../commemoration';
 import type { AppointedReading } from '../dayFacts';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
 import { assembleReadings } from '../lectionary/assembleReadings';
 import type { ReadingLabels, ServiceFacts } from '../lectionary/assembleReadings';
 import type { ReadingSource } from '../lectionary/readingSet';
@@ -59,7 +60,9 @@ function precedesOrdinaryReadings(
   { readOnly }: RankedCommemorations,
 ): boolean {
   if (feastSign === FEAST_SIGN.twelveGreat) {
-    return date.menaionDay === '03-25' ? isAnnunciationReadFirst(date) : date.weekday !== SUNDAY;
+    return date.menaionDay === GREAT_FEAST_DAY.annunciation
+      ? isAnnunciationReadFirst(date)
+      : date.weekday !== SUNDAY;
   }
   return (
     date.weekday === SATURDAY &&

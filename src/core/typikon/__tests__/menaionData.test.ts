@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { loadMonthRecords } from '../../calendar/romanian/menaion';
+import { loadMonthCommemorations } from '../../calendar/romanian/loadCommemorations';
 import { loadAllCommemorations } from '../../calendar/russian/loadCommemorations';
 import { EDITIONS, FEAST_SIGN } from '../../day/dayEntry';
 import type { Edition } from '../../day/dayEntry';
@@ -72,7 +72,7 @@ it('keys every Russian service by a commemoration, a date or a special Sunday', 
 });
 
 it('keys every Romanian service by a commemoration, a date or a special Sunday', () => {
-  const records = Array.from({ length: 12 }, (_, index) => loadMonthRecords(index + 1)).flat();
+  const records = Array.from({ length: 12 }, (_, index) => loadMonthCommemorations(index + 1)).flat();
   expect(
     listUnknownKeys(
       'ro',

@@ -1,8 +1,8 @@
+import { formatMenaionDay } from '../../calendar/calendarStyle';
 import type { DayFacts } from '../../calendar/dayFacts';
 import { SATURDAY, SUNDAY } from '../../date/dayNumber';
 import type { Weekday } from '../../date/dayNumber';
 import { FEAST_SIGN } from '../../day/dayEntry';
-import { getMenaionDay } from '../celebration';
 import type { Celebration, Celebrations } from '../celebration';
 import { DATED_CASES } from './datedCases';
 import { FESTAL_CASES } from './festalCases';
@@ -42,7 +42,7 @@ function meetsCondition(when: CaseCondition, facts: DayFacts, { feast, saints }:
   return (
     (when.weekday === undefined || when.weekday === facts.weekday) &&
     (when.specialDays?.some((id) => facts.specialDays.includes(id)) ?? true) &&
-    (when.menaionDays?.includes(getMenaionDay(facts)) ?? true) &&
+    (when.menaionDays?.includes(formatMenaionDay(facts.menaionDate)) ?? true) &&
     (when.phases?.some((phase) => phase === feast?.phase) ?? true) &&
     (when.feastSubject === undefined || when.feastSubject === feast?.subject) &&
     (when.hasTwoCanons === undefined || (feast ?? saints[0])?.book.hasTwoCanons === true) &&

@@ -1,11 +1,11 @@
 import type { MenaionDay } from '../../calendar/calendarStyle';
 import type { SpecialDayId } from '../../calendar/dayFacts';
+import { GREAT_FEAST_DAY } from '../../calendar/greatFeastDays';
 import { getWeekday, SATURDAY, SUNDAY } from '../../date/dayNumber';
 import { addDays, parseIsoDate } from '../../date/isoDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import { parseVerseRanges } from '../../scripture/parseVerseRanges';
 import type { Celebration } from '../celebration';
-import { GREAT_FEASTS } from '../greatFeasts';
 import type { FixedTextId } from '../hymn';
 import { findMenaionService } from '../menaion';
 import { citeMenaionDay } from '../serviceDay';
@@ -91,7 +91,7 @@ export function buildRoyalHours(day: ServiceDay, forefeast: Celebration, eve: Ev
 /** Vespers of the feast, served on the day of the eve: with the Liturgy of Saint Basil, or alone at a weekend. */
 export function buildVespersOfFeast(day: ServiceDay, eve: Eve): PlannedService {
   const { facts, usage } = day;
-  const { menaionDay } = GREAT_FEASTS[eve.feastId];
+  const menaionDay = GREAT_FEAST_DAY[eve.feastId];
   const book = findMenaionService(usage.menaion, facts.menaionDate.month, menaionDay) ?? {};
   const feast: Celebration = { source: 'feast', rank: FEAST_SIGN.twelveGreat, book };
   const feastWeekday = getWeekday(parseIsoDate(facts.date) + 1);

@@ -1,4 +1,4 @@
-import { FRIDAY, WEDNESDAY } from '../../date/dayNumber';
+import { isWednesdayOrFriday } from '../../calendar/liturgicalDate';
 import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Celebration } from '../celebration';
 import type { Ending, FixedSource, Hymn, Source } from '../hymn';
@@ -59,7 +59,7 @@ export function createFestalEnding(feast: Celebration, slot: SticheraSlot, saint
 
 /** On Wednesday and Friday a service without the Great Doxology has stavrotheotokia. */
 export function isDayOfTheCross({ facts, hasGreatDoxology }: ServiceDay): boolean {
-  return !hasGreatDoxology && (facts.weekday === WEDNESDAY || facts.weekday === FRIDAY);
+  return !hasGreatDoxology && isWednesdayOrFriday(facts);
 }
 
 /** The theotokion that `source` prints after the hymns. */

@@ -12,12 +12,12 @@ import pericopeLimits from '../data/readings/pericopeLimits.json';
 import publishedReadings from '../data/readings/published.json';
 import typikonReadings from '../data/readings/typikon.json';
 import temporalRecords from '../data/temporal.json';
-import { loadMonthRecords } from '../menaion';
+import { loadMonthCommemorations } from '../loadCommemorations';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const MIN_SIGNS = { '†': FEAST_SIGN.polyeleos, '†)': FEAST_SIGN.vigil, '(†)': FEAST_SIGN.great };
 
-const fixedRecords = MONTHS.flatMap(loadMonthRecords);
+const fixedRecords = MONTHS.flatMap(loadMonthCommemorations);
 const recordIds = [...fixedRecords, ...movableRecords, ...temporalRecords].map(({ id }) => id);
 const days = listDates('2026-01-01', '2037-12-31').map((date) => computeDayFacts('ro', date));
 
