@@ -18,7 +18,7 @@ interface Backend {
   closeServers: () => Promise<void>;
 }
 
-/** Publishes both editions from the fake official API, then serves them and the Scripture assets on `host`. */
+/** Runs the publisher against the fake API, then serves its output and the Scripture assets on `host`. */
 export async function startBackend(host: string): Promise<Backend> {
   const officialApi = createFakeOfficialApi();
   const serversByPort = new Map<number, FastifyInstance>([

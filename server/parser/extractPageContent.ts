@@ -16,8 +16,8 @@ function findElementEnd(html: string): number {
 
 /**
  * The instructions of a page saved from the earlier official site, without its title and navigation.
- * They end at the links to the adjacent days, so an unbalanced tag in them neither cuts them short
- * nor takes in the sidebar.
+ * They end at the links to the adjacent days, so an unbalanced tag in them neither truncates them
+ * nor includes the sidebar.
  */
 export function extractPageContent(pageHtml: string): string {
   const startIndex = pageHtml.search(MAIN_START);

@@ -12,7 +12,7 @@ import { ReplyStore } from '../storage/replyStore';
 import { DayError } from './publishRun';
 import type { DayOutcome, PublishRun } from './publishRun';
 
-function parseReply(date: IsoDate, reply: OfficialReply): DayEntry | DayError {
+function buildReplyDay(date: IsoDate, reply: OfficialReply): DayEntry | DayError {
   try {
     const calendarText = reply.calendar_text ?? null;
     return dayEntrySchema.parse(buildOfficialDay({ date, content: reply.content, calendarText }));
@@ -47,7 +47,7 @@ export class ReplyPublisher {
     if (!reply) return 'absent';
 
     const completeReply = await this.restoreCalendarText(date, reply);
-    const day = parseReply(date, completeReply);
+    const day = buildReplyDay(date, completeReply);
     if (day instanceof DayError) {
       await this.rejectedReplies.writeReply(date, completeReply);
       throw day;
@@ -68,7 +68,7 @@ export class ReplyPublisher {
   private async republishDate(date: IsoDate): Promise<DayOutcome> {
     const rejectedReply = await this.rejectedReplies.readReply(date);
     if (rejectedReply) {
-      const day = parseReply(date, rejectedReply);
+      const day = buildReplyDay(date, rejectedReply);
       if (!(day instanceof DayError)) return this.acceptReply(rejectedReply, day);
     }
 
@@ -79,7 +79,7 @@ export class ReplyPublisher {
       if (!rejectedReply) this.run.reporter.reportError(`${date}: discarded a corrupt stored reply`);
       return 'absent';
     }
-    const day = parseReply(date, acceptedReply);
+    const day = buildReplyDay(date, acceptedReply);
     if (day instanceof DayError) throw day;
     return this.run.store.writeDay(day);
   }

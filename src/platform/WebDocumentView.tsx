@@ -11,7 +11,7 @@ function isInlineDocument({ url }: { url: string }): boolean {
   return url === 'about:blank';
 }
 
-/** Has no `androidLayerType` or opacity: on Android a tall WebView crashes when it gets a hardware layer. */
+/** Sets no `androidLayerType` or opacity: either adds a hardware layer, which crashes Android on a long document. */
 export function WebDocumentView({
   ref,
   html,

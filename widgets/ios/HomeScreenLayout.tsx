@@ -5,7 +5,7 @@ import type { WidgetEnvironment } from 'expo-widgets';
 import type { FEAST_SIGN } from '../../src/core/day/dayEntry';
 import type { WidgetContent } from '../../src/core/widget/widgetTimeline';
 
-// Babel turns a 'widget' function into a string, which the widget extension evaluates with these globals.
+// A function marked 'widget' is compiled to source text, which the extension evaluates with these globals.
 // It can therefore use nothing else from outside its body: no import, constant or Babel helper (spread, destructuring).
 declare const Circle: typeof Views.Circle;
 declare const HStack: typeof Views.HStack;

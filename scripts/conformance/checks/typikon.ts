@@ -61,7 +61,7 @@ export default function checkTypikon(): Score[] {
     compareDay(date, readReferenceText(`instructions-ru/text-2025/${date}.txt`)),
   );
   const heldOutDays = readRealDays()
-    .filter(({ date }) => !date.startsWith('2025') && hasServicePlan('ru', date))
+    .filter(({ date }) => !date.startsWith('2025') && hasServicePlan(date))
     .map(({ date, content }) => compareDay(date, convertHtmlToText(content)));
   return [
     ...FEATURES.map(({ feature, name, threshold }) =>

@@ -5,7 +5,7 @@ import { extractPageContent } from '../../../server/parser/extractPageContent';
 import { getReferencePath, readReferenceJson, readReferenceText } from '../../referenceData';
 
 export interface RealDay extends OfficialDaySource {
-  /** The instructions, cut from the file without the parser's help. */
+  /** The instructions, extracted from the file independently of the parser. */
   sourceHtml: string;
 }
 

@@ -1,10 +1,10 @@
 import type { DayEntry, DaySaint, Fast, Reading, Section, ServiceKind } from '../../../src/core/day/dayEntry';
-import { normalizeSpelling } from './publishedDays';
-import type { DailyReadings, PublishedDay } from './publishedDays';
+import { normalizeRomanianText } from './publishedDays';
+import type { DailyReadings, PublishedRomanianDay } from './publishedDays';
 import { getPericopeStart, listReferenceKeys } from './references';
 
 /** Returns the differences, or null when the source does not state the value. */
-export type Comparison<Source = PublishedDay> = (published: Source, day: DayEntry) => string[] | null;
+export type Comparison<Source = PublishedRomanianDay> = (published: Source, day: DayEntry) => string[] | null;
 
 const SIGN_PATTERN = /^(\(†\)|†\)|†) /;
 const REQUIRED_SERVICES: ServiceKind[] = ['vespers', 'matins', 'hours', 'liturgy'];
@@ -19,8 +19,8 @@ function listWords(text: string): string[] {
 }
 
 /** The commemorations of an official title, without its Sunday part and its notes in parentheses. */
-function listCommemorations({ title = '' }: PublishedDay): string[] {
-  return normalizeSpelling(title)
+function listTitleCommemorations({ title = '' }: PublishedRomanianDay): string[] {
+  return normalizeRomanianText(title)
     .replace(/[;:]? (Duminica|Toate ale) .*/, '')
     .replace(/\((?!†)[^()]*\)/g, '')
     .split(';')
@@ -51,13 +51,15 @@ function compareLiturgyReadings(text: string, day: DayEntry): string[] {
 
 export const compareCommemorations: Comparison = (published, day) => {
   const computedWords = day.saints.flatMap(({ name }) => listWords(name));
-  return listCommemorations(published)
+  return listTitleCommemorations(published)
     .filter((commemoration) => listWords(commemoration).some((word) => !computedWords.includes(word)))
     .map((commemoration) => `missing ${commemoration}`);
 };
 
 export const compareSigns: Comparison = (published, day) => {
-  const signed = listCommemorations(published).filter((commemoration) => SIGN_PATTERN.test(commemoration));
+  const signed = listTitleCommemorations(published).filter((commemoration) =>
+    SIGN_PATTERN.test(commemoration),
+  );
   return [
     ...compareValues(
       `${signed.length} signs`,
@@ -74,7 +76,7 @@ export const compareSigns: Comparison = (published, day) => {
 };
 
 export const compareSundayTitle: Comparison = ({ sundayTitle }, day) =>
-  sundayTitle ? compareValues(normalizeSpelling(sundayTitle), day.weekTitle) : null;
+  sundayTitle ? compareValues(normalizeRomanianText(sundayTitle), day.weekTitle) : null;
 
 export const compareTone: Comparison = ({ tone }, day) => (tone ? compareValues(tone, day.tone) : null);
 
@@ -82,7 +84,7 @@ export const compareResurrectionGospel: Comparison = ({ resurrectionGospel }, da
   resurrectionGospel ? compareValues(resurrectionGospel, day.resurrectionGospel) : null;
 
 export const compareSundayReadings: Comparison = ({ gospel, title = '' }, day) =>
-  gospel ? compareLiturgyReadings(normalizeSpelling(title), day) : null;
+  gospel ? compareLiturgyReadings(normalizeRomanianText(title), day) : null;
 
 export const compareDailyReadings: Comparison<DailyReadings> = ({ apostle = [], gospel = [] }, day) =>
   compareLiturgyReadings([...apostle, ...gospel].join('. '), day);
@@ -101,16 +103,16 @@ const FASTS_BY_NOTE: Record<string, Fast> = { Harți: 'none', Post: 'fast', 'Dez
 /** The official calendar prints exceptions only. The same terms must occur in `fastNote`, and no others. */
 export const compareFastNotes: Comparison = ({ title = '', fast }, day) => {
   const listTerms = (text: string) => (text.match(NOTE_TERMS) ?? []).sort().join(', ');
-  const notes = normalizeSpelling(title).match(/\([^()]*\)/g) ?? [];
+  const notes = normalizeRomanianText(title).match(/\([^()]*\)/g) ?? [];
   return [
     ...compareValues(listTerms(notes.join(' ')), listTerms(day.fastNote ?? '')),
-    ...(fast ? compareValues(FASTS_BY_NOTE[normalizeSpelling(fast)] ?? 'dairy', day.fast) : []),
+    ...(fast ? compareValues(FASTS_BY_NOTE[normalizeRomanianText(fast)] ?? 'dairy', day.fast) : []),
   ];
 };
 
 /** Whether the day has the dispensation for fish. That of Cheesefare Week counts, a day without a fast does not. */
 export const compareFish: Comparison = ({ fast = '' }, day) =>
-  normalizeSpelling(fast).includes('pește') === (day.fast === 'fish' || day.fast === 'dairy')
+  normalizeRomanianText(fast).includes('pește') === (day.fast === 'fish' || day.fast === 'dairy')
     ? []
     : compareValues(fast || 'no note', day.fast);
 

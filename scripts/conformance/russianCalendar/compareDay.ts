@@ -3,13 +3,13 @@ import type { DayEntry, Fast, Reading } from '../../../src/core/day/dayEntry';
 import { matchCommemoration } from '../../../src/core/saints/matchCommemoration';
 import { parsePublishedReadings } from '../../../src/core/scripture/published/parsePublishedReadings';
 import { listPublishedCommemorations } from './publishedCommemorations';
-import type { PublishedDay } from './publishedYears';
+import type { PublishedRussianDay } from './publishedYears';
 
 /** One compared item: null when it agrees, else a description of the difference. */
 type Outcome = string | null;
 
 export type DayOutcomes = Record<
-  'recall' | 'precision' | 'wording' | 'lentenReadings' | 'tones' | 'fasts' | 'saints',
+  'recall' | 'precision' | 'wording' | 'oldTestamentRecall' | 'tones' | 'fasts' | 'saints',
   Outcome[]
 >;
 
@@ -41,23 +41,25 @@ function compareReadings(publishedText: string, computedDay: DayEntry) {
   const computed = indexReadings(computedDay.readings);
 
   const isNewTestament = ([, { kind }]: [string, Reading]) => kind !== 'oldTestament';
-  const describe = ({ ref, pericopeNumber }: Reading) => `${ref} #${pericopeNumber}`;
+  const formatReading = ({ ref, pericopeNumber }: Reading) => `${ref} #${pericopeNumber}`;
   const checkComputed = ([key, reading]: [string, Reading]) =>
-    computed.has(key) ? null : `missing ${describe(reading)} (${reading.label})`;
+    computed.has(key) ? null : `missing ${formatReading(reading)} (${reading.label})`;
   const publishedPericopes = [...published].filter(isNewTestament);
   return {
     recall: publishedPericopes.map(checkComputed),
     precision: [...computed]
       .filter(isNewTestament)
       .filter(([key]) => publishedText !== '' && (published.has(key) || !footnoted.has(key)))
-      .map(([key, reading]) => (published.has(key) ? null : `extra ${describe(reading)} (${reading.label})`)),
+      .map(([key, reading]) =>
+        published.has(key) ? null : `extra ${formatReading(reading)} (${reading.label})`,
+      ),
     wording: publishedPericopes.flatMap(([key, reading]) => {
       const computedReading = computed.get(key);
       if (!computedReading) return [];
-      const [expected, actual] = [describe(reading), describe(computedReading)];
+      const [expected, actual] = [formatReading(reading), formatReading(computedReading)];
       return expected === actual ? null : `expected ${expected}, computed ${actual}`;
     }),
-    lentenReadings: [...published].filter((entry) => !isNewTestament(entry)).map(checkComputed),
+    oldTestamentRecall: [...published].filter((entry) => !isNewTestament(entry)).map(checkComputed),
   };
 }
 
@@ -69,7 +71,7 @@ function compareValue<Value extends string | number>(
   return [expected === actual ? null : `expected ${expected}, computed ${actual}`];
 }
 
-export function compareDay(publishedDay: PublishedDay): DayOutcomes {
+export function compareDay(publishedDay: PublishedRussianDay): DayOutcomes {
   const computedDay = computeDay('ru', publishedDay.date);
   const [, tone] = /Глас (\d)/.exec(publishedDay.title) ?? [];
   const [, fast] = PUBLISHED_FASTS.find(([pattern]) => pattern.test(publishedDay.fast ?? '')) ?? [];

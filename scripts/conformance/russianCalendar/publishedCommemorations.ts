@@ -1,6 +1,6 @@
 import { normalizeSpelling } from '../../../src/core/saints/normalizeText';
 import { splitCommemorations } from '../../../src/core/saints/splitCommemorations';
-import type { PublishedDay } from './publishedYears';
+import type { PublishedRussianDay } from './publishedYears';
 
 /** The opening words of a service note, which runs to the end of its paragraph. */
 const SERVICE_NOTE =
@@ -9,7 +9,7 @@ const SERVICE_NOTE =
 const SEASON_NAME = /^(?:Неделя|Седмица|Глас|День постный|Поста нет)|[Сс]едмиц|[Пп]ост\b|пост$|^Святки/;
 
 /** The saints and feasts of a published day, without its service notes. */
-export function listPublishedCommemorations({ title, commemorations }: PublishedDay): string[] {
+export function listPublishedCommemorations({ title, commemorations }: PublishedRussianDay): string[] {
   return [title, ...commemorations]
     .flatMap((paragraph) => {
       const items = splitCommemorations(normalizeSpelling(paragraph));

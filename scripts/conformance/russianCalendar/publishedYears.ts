@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import type { IsoDate } from '../../../src/core/date/isoDate';
 import { getReferencePath, readReferenceJson } from '../../referenceData';
 
-export interface PublishedDay {
+export interface PublishedRussianDay {
   date: IsoDate;
   title: string;
   /** Paragraphs; some of them are service notes. */
@@ -14,7 +14,7 @@ export interface PublishedDay {
 
 interface PublishedYear {
   year: number;
-  days: PublishedDay[];
+  days: PublishedRussianDay[];
 }
 
 /** Every `calendar-ru/published-<year>.json` of the reference data, in order of year. */
@@ -24,7 +24,7 @@ export function readPublishedYears(): PublishedYear[] {
     .flatMap((fileName) => {
       const [, year] = /^published-(\d{4})\.json$/.exec(fileName) ?? [];
       return year
-        ? { year: Number(year), days: readReferenceJson<PublishedDay[]>(`calendar-ru/${fileName}`) }
+        ? { year: Number(year), days: readReferenceJson<PublishedRussianDay[]>(`calendar-ru/${fileName}`) }
         : [];
     });
 }

@@ -62,11 +62,11 @@ function readKatavasia(description: string): string {
 /** Reads the official and the generated text alike, by the customary formulas. */
 export function readStatedValues(text: string): StatedValues {
   const lines = listRubricLines(text);
-  const capture = (pattern: RegExp) => lines.flatMap((line) => pattern.exec(line)?.[1] ?? []);
-  const sticheraShares = capture(STICHERA_PATTERN)
+  const listCaptures = (pattern: RegExp) => lines.flatMap((line) => pattern.exec(line)?.[1] ?? []);
+  const sticheraShares = listCaptures(STICHERA_PATTERN)
     .map((description) => [...description.matchAll(STICHERA_SHARE)])
     .filter((shares) => shares.length > 0);
-  const kathismata = capture(KATHISMATA_PATTERN).map((list) => (list.match(/\d+/g) ?? []).join(', '));
+  const kathismata = listCaptures(KATHISMATA_PATTERN).map((list) => (list.match(/\d+/g) ?? []).join(', '));
   return {
     sticheronCount: sticheraShares.map((shares) =>
       String(shares.reduce((sum, share) => sum + Number(share[2]), 0)),
@@ -75,8 +75,8 @@ export function readStatedValues(text: string): StatedValues {
     // A memorial Saturday gives each of its kathismata a paragraph.
     kathismata:
       kathismata.length > 1 && !kathismata.join().includes(', ') ? [kathismata.join(', ')] : kathismata,
-    katavasia: capture(KATAVASIA_PATTERN).map(readKatavasia),
-    resurrectionGospel: capture(/Евангелие (?:– )?воскресное (\d+)/),
+    katavasia: listCaptures(KATAVASIA_PATTERN).map(readKatavasia),
+    resurrectionGospel: listCaptures(/Евангелие (?:– )?воскресное (\d+)/),
     canonSplit: lines.filter((line) => CANON_PATTERN.test(line)).map(readCanonSplit),
   };
 }

@@ -59,10 +59,13 @@ function collectEvidence(order: ServedOrder): OrderEvidence {
   };
 }
 
-/** Evidence that fits no order is ignored. */
-function narrowOrders(orders: OrderEvidence[], fits: (order: OrderEvidence) => boolean): OrderEvidence[] {
-  const fittingOrders = orders.filter(fits);
-  return fittingOrders.length > 0 ? fittingOrders : orders;
+/** Returns all of `orders` when `predicate` matches none. */
+function narrowOrders(
+  orders: OrderEvidence[],
+  predicate: (order: OrderEvidence) => boolean,
+): OrderEvidence[] {
+  const matchingOrders = orders.filter(predicate);
+  return matchingOrders.length > 0 ? matchingOrders : orders;
 }
 
 /** True for a reading that a note cites for another service: «Если совершается…, то читается…». */

@@ -9,7 +9,7 @@ export function linkItems(itemTexts: string[], commemorations: Commemoration[]):
   const items = itemTexts.map((title) => ({ title, link: matchCommemoration(title, commemorations) }));
   const listUnlinked = () => commemorations.filter(({ id }) => !items.some(({ link }) => link?.id === id));
 
-  // Of the namesakes that match one commemoration, it stays with the closest; the others try the remainder.
+  // When several items match one commemoration, the closest is linked and the others are matched again.
   for (const commemoration of commemorations) {
     const namesakes = items.filter(({ link }) => link === commemoration);
     if (namesakes.length < 2) continue;

@@ -28,7 +28,7 @@ const READINGS_WORDING = /^(?:Утр\.|Лит\.|На (?:\d-м часе:|веч\.
 const SERVICE_NOTE_WORDING = /^(?:Литурги[яи] |Служба |Совершае[тм]|На (?:вечерне|утрене|литургии) )/i;
 const CONDITIONAL_SENTENCE = /(?:^|(?<=\.) )(?:Если|В день совершения) /;
 
-function classifyParagraph({ role, wording }: Paragraph, preceding: ParagraphGroups): ParagraphKind {
+function getParagraphKind({ role, wording }: Paragraph, preceding: ParagraphGroups): ParagraphKind {
   if (LEADING_ASTERISKS.test(wording)) return 'footnote';
   if (role === 'readings' || role === 'serviceNote') return role;
   if (preceding.footnote.length > 0) return 'footnote';
@@ -90,7 +90,7 @@ export function parseCalendarText(html: string): CalendarText {
     footnote: [],
   };
   for (const paragraph of readParagraphs(html)) {
-    groups[classifyParagraph(paragraph, groups)].push(paragraph);
+    groups[getParagraphKind(paragraph, groups)].push(paragraph);
   }
 
   const readingsText = groups.readings.map(({ runs }) => joinRuns(runs)).join(' ');

@@ -6,7 +6,7 @@ export type Link =
   | { kind: 'anchor'; name: string };
 
 /** Text with one style. The runs of one source link share one `link` object. */
-export interface TextRun {
+export interface SourceRun {
   text: string;
   isBold: boolean;
   isItalic: boolean;
@@ -24,7 +24,7 @@ export type ParagraphRole = 'header' | 'readings' | 'serviceNote';
 
 /** One source paragraph, or one line of a paragraph that contains `<br>`. */
 export interface Paragraph {
-  runs: TextRun[];
+  runs: SourceRun[];
   /** The text for matching; see `normalizeWording`. */
   wording: string;
   role: ParagraphRole | null;
@@ -38,20 +38,20 @@ export interface Paragraph {
 
 const NUMBER_LABEL = /^\s*\[?(\d{1,3})\]?\s*$/;
 
-export function createPlainRun(text: string): TextRun {
+export function createPlainRun(text: string): SourceRun {
   return { text, isBold: false, isItalic: false, isSuperscript: false, link: null };
 }
 
-export function joinRuns(runs: TextRun[]): string {
+export function joinRuns(runs: SourceRun[]): string {
   return runs.map((run) => run.text).join('');
 }
 
 /** The number of a run whose whole text is "3" or "[3]". */
-export function getNumberLabel(run: TextRun): string | null {
+export function getNumberLabel(run: SourceRun): string | null {
   return NUMBER_LABEL.exec(run.text)?.[1] ?? null;
 }
 
-export function isNumberedAnchor(run: TextRun): boolean {
+export function isNumberedAnchor(run: SourceRun): boolean {
   return run.link?.kind === 'anchor' && getNumberLabel(run) !== null;
 }
 
@@ -60,12 +60,12 @@ export function isNumberedAnchor(run: TextRun): boolean {
  * A match for which it returns null stays as it is. `offset` is the match's index in the joined text.
  */
 export function replaceInRuns(
-  runs: TextRun[],
+  runs: SourceRun[],
   pattern: RegExp,
-  createRun: (match: RegExpExecArray, run: TextRun, offset: number) => TextRun | null,
-): TextRun[] {
+  createRun: (match: RegExpExecArray, run: SourceRun, offset: number) => SourceRun | null,
+): SourceRun[] {
   if (!runs.some(({ text }) => text.search(pattern) >= 0)) return runs;
-  const outputRuns: TextRun[] = [];
+  const outputRuns: SourceRun[] = [];
   let runOffset = 0;
   for (const run of runs) {
     let consumedLength = 0;

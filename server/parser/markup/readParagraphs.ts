@@ -1,6 +1,6 @@
 import { normalizeWording } from './normalizeWording';
 import { createPlainRun, isNumberedAnchor, joinRuns } from './paragraph';
-import type { Container, Link, Paragraph, ParagraphRole, TextRun } from './paragraph';
+import type { Container, Link, Paragraph, ParagraphRole, SourceRun } from './paragraph';
 import { walkHtml } from './walkHtml';
 import type { Attributes, HtmlVisitor } from './walkHtml';
 
@@ -27,8 +27,8 @@ const ROLES_BY_CLASS = new Map<string, ParagraphRole>([
   ['m-note', 'serviceNote'],
 ]);
 
-/** What an element passes on to its content. */
-interface Scope extends Omit<TextRun, 'text'> {
+/** The state that an element's content inherits. */
+interface Scope extends Omit<SourceRun, 'text'> {
   isText: boolean;
   role: ParagraphRole | null;
   container: Container | null;
@@ -76,7 +76,7 @@ function createScope(parent: Scope, tagName: string, attributes: Attributes): Sc
   return scope;
 }
 
-function hasSameStyle(run: TextRun, scope: Scope): boolean {
+function hasSameStyle(run: SourceRun, scope: Scope): boolean {
   return (
     run.isBold === scope.isBold &&
     run.isItalic === scope.isItalic &&
@@ -86,7 +86,7 @@ function hasSameStyle(run: TextRun, scope: Scope): boolean {
 }
 
 /** The separator has the styles that the text on both of its sides has. */
-function createSeparatorRun(text: string, previousRun: TextRun, scope: Scope): TextRun {
+function createSeparatorRun(text: string, previousRun: SourceRun, scope: Scope): SourceRun {
   return {
     text,
     isBold: previousRun.isBold && scope.isBold,
@@ -100,7 +100,7 @@ class ParagraphCollector implements HtmlVisitor {
   readonly paragraphs: Paragraph[] = [];
   private readonly parentScopes: Scope[] = [];
   private scope = ROOT_SCOPE;
-  private runs: TextRun[] = [];
+  private runs: SourceRun[] = [];
   /** The scope of the current paragraph's first text. */
   private paragraphScope = ROOT_SCOPE;
   /** A space or a cell separator, written only if more text follows in the paragraph. */
@@ -131,11 +131,10 @@ class ParagraphCollector implements HtmlVisitor {
   addText(sourceText: string): void {
     if (!this.scope.isText) return;
     const text = sourceText.trim().replace(/[ \t\r\n]{2,}|[\t\r\n]/g, ' ');
-    const [firstCharacter, lastCharacter] = [sourceText.charAt(0), sourceText.slice(-1)];
-    this.addSpace(firstCharacter);
+    this.addSpace(sourceText.charAt(0));
     if (text === '') return;
     this.appendRun(text);
-    this.addSpace(lastCharacter);
+    this.addSpace(sourceText.slice(-1));
   }
 
   endParagraph(): void {

@@ -1,5 +1,5 @@
 import { DATE_LINK_ATTRIBUTE, FOOTNOTE_ATTRIBUTE } from '../../../src/core/day/instructionMarkup';
-import type { Link, Paragraph, TextRun } from './paragraph';
+import type { Link, Paragraph, SourceRun } from './paragraph';
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
@@ -30,7 +30,7 @@ function formatLinkAttribute(link: Link | null): string | null {
 }
 
 /** From the outermost to the innermost. */
-function listStyleTags(run: TextRun): Tag[] {
+function listStyleTags(run: SourceRun): Tag[] {
   const tags = [];
   if (run.isBold) tags.push(BOLD_TAG);
   if (run.isItalic) tags.push(ITALIC_TAG);
@@ -46,7 +46,7 @@ function renderTagChange(openTags: Tag[], nextTags: Tag[]): string {
   return nextTags.slice(sharedCount).reduce((html, tag) => html + tag.start, endTags);
 }
 
-function renderRuns(runs: TextRun[]): string {
+function renderRuns(runs: SourceRun[]): string {
   let html = '';
   let openTags: Tag[] = [];
   for (const run of runs) {

@@ -1,5 +1,5 @@
 import { createPlainRun, getNumberLabel, isNumberedAnchor, replaceInRuns } from '../markup/paragraph';
-import type { Container, Paragraph, TextRun } from '../markup/paragraph';
+import type { Container, Paragraph, SourceRun } from '../markup/paragraph';
 
 export interface SourceFootnote {
   id: string;
@@ -18,8 +18,8 @@ function isInside(paragraph: Paragraph, ancestor: Container | null): boolean {
 }
 
 /** Replaces each marker, a numbered anchor or a plain "[3]", whose number `isFootnoteId` accepts. */
-function linkMarkers(runs: TextRun[], isFootnoteId: (id: string) => boolean): TextRun[] {
-  const createMarker = (id: string | null | undefined): TextRun | null =>
+function linkMarkers(runs: SourceRun[], isFootnoteId: (id: string) => boolean): SourceRun[] {
+  const createMarker = (id: string | null | undefined): SourceRun | null =>
     id && isFootnoteId(id) ? { ...createPlainRun(id), link: { kind: 'footnote', id } } : null;
   const linkedRuns = runs.map((run) =>
     isNumberedAnchor(run) ? (createMarker(getNumberLabel(run)) ?? run) : run,
@@ -27,7 +27,7 @@ function linkMarkers(runs: TextRun[], isFootnoteId: (id: string) => boolean): Te
   return replaceInRuns(linkedRuns, BRACKETED_MARKER, ([, id], { link }) => (link ? null : createMarker(id)));
 }
 
-function listMarkerIds(runs: TextRun[]): string[] {
+function listMarkerIds(runs: SourceRun[]): string[] {
   return linkMarkers(runs, () => true).flatMap(({ link }) => (link?.kind === 'footnote' ? link.id : []));
 }
 

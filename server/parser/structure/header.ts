@@ -19,7 +19,7 @@ const MAX_HEADER_PARAGRAPH_COUNT = 8;
 /** «3. Среда», «3 Среда» or «3 ноября, среда», but not a page title such as «16 ноября.» or «16.11.2026». */
 const DAY_NUMBER = /^(\d{1,2})(?: ?\.(?!\d) ?| (?=[А-Я])| [а-я]{2,7}[ая][.,] )/;
 /** «Воскресенье словущее» is a feast with a fixed date. */
-const WEEKDAY = new RegExp(`(?<![а-я])${WEEKDAY_SOURCE}(?! словущ)`, 'gi');
+const WEEKDAY_PATTERN = new RegExp(`(?<![а-я])${WEEKDAY_SOURCE}(?! словущ)`, 'gi');
 const TONE = /Глас ([1-8])/;
 const BODY_WORDING = /служб|соверша|бдение|^[АБВГAB]\./i;
 
@@ -30,7 +30,7 @@ function assertHeaderDate(dayText: string, firstLine: string, date: IsoDate): vo
     throw new Error(`wrong date: the header has old-style day ${dayText}, expected ${expectedDay}`);
   }
   // The day number alone does not reveal a reply from the book of another year.
-  const weekdayMatches = [...firstLine.matchAll(WEEKDAY)];
+  const weekdayMatches = [...firstLine.matchAll(WEEKDAY_PATTERN)];
   const leadingName = weekdayMatches.find(({ index }) => index === 0)?.[1];
   const namesExpectedWeekday = weekdayMatches.some(
     ([, name = '']) => parseWeekday(name) === getWeekday(dayNumber),

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../../src/core/date/isoDate';
 import { dateMessages } from '../../../src/core/i18n/messages/dateMessages';
 import { normalizeWording } from '../markup/normalizeWording';
 import { joinRuns, replaceInRuns } from '../markup/paragraph';
-import type { Paragraph, TextRun } from '../markup/paragraph';
+import type { Paragraph, SourceRun } from '../markup/paragraph';
 import { splitSentences } from './splitSentences';
 
 const MONTH_NAMES = dateMessages.ru.monthsInDate;
@@ -42,7 +42,7 @@ function resolveBookDate(day: number, monthName: string, date: IsoDate): IsoDate
   return getJulianDate(dayNumber).day === day ? formatIsoDate(dayNumber) : null;
 }
 
-function linkDates(runs: TextRun[], date: IsoDate): TextRun[] {
+function linkDates(runs: SourceRun[], date: IsoDate): SourceRun[] {
   let text: string | undefined;
   return replaceInRuns(runs, BOOK_DATE, ([dateText, dayText, monthName = ''], run, offset) => {
     text ??= joinRuns(runs);

@@ -36,7 +36,7 @@ function removeLetter(paragraph: Paragraph): Paragraph {
   return { ...paragraph, wording: paragraph.wording.replace(LEADING_LETTER, '') };
 }
 
-/** How surely a paragraph starts the order: 0 if it does not. */
+/** The confidence, from 0 to 3, that `paragraph` starts order `id`. */
 function scoreOrderStart(paragraph: Paragraph, id: OrderId, isDeclared: boolean): number {
   const letter = LEADING_LETTER.exec(paragraph.wording)?.[1] ?? '';
   if (parseOrderLetter(letter) !== id || paragraph.note) return 0;
@@ -82,7 +82,7 @@ function findOrderStarts(paragraphs: Paragraph[], declaredIds: OrderId[]): numbe
   return [firstIndex, secondIndex, thirdIndex, fourthIndex].filter((index) => index >= 0);
 }
 
-/** What an order says before its first service, such as a reference to another day, is of no service. */
+/** Text before the first service, such as a reference to another day, becomes a section with no `kinds`. */
 function listOrderSections(paragraphs: Paragraph[]): SourceSection[] {
   const { introduction, sections } = splitSections(paragraphs);
   return introduction.length > 0 ? [{ kinds: [], paragraphs: introduction }, ...sections] : sections;

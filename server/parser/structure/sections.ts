@@ -30,7 +30,7 @@ function matchBoldOpening({ runs }: Paragraph, current: SourceSection | undefine
   return isLater && boldRun !== runs[0] ? { kind, kinds: [kind], form: 'narrative' } : null;
 }
 
-/** The paragraph's opening, as far as it is one at this point of the day. */
+/** The opening of `paragraph`, or null when it has none that is valid after the `current` section. */
 function findOpening(paragraph: Paragraph, current: SourceSection | undefined): Opening | null {
   if (paragraph.note) return null;
   const opening = matchOpening(paragraph.wording) ?? matchBoldOpening(paragraph, current);

@@ -35,7 +35,7 @@ export interface AppointedReading extends Reading {
   commemorationId: string | null;
 }
 
-/** What a calendar knows of one day: the input of the Typikon rules. */
+/** The computed facts of one day: the input of the Typikon rules. */
 export interface DayFacts {
   edition: Edition;
   date: IsoDate;

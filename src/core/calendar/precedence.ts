@@ -24,7 +24,7 @@ export interface RankedCommemorations {
   optional: Commemoration[];
 }
 
-// A saint's precedence is the feast sign. These values place the temporal cycle between the signs.
+// A saint's precedence is the feast sign. These values rank the temporal cycle between the signs.
 const MOVABLE_FEAST_PRECEDENCE = FEAST_SIGN.twelveGreat + 0.5;
 const NAMED_DAY_PRECEDENCE = FEAST_SIGN.vigil + 0.5;
 const FESTAL_PERIOD_PRECEDENCE = FEAST_SIGN.sixStichera + 0.5;
@@ -72,7 +72,7 @@ function listAdmittedRecords(
   );
   if (!movableSaint) return admitted;
 
-  // The saint of a Lenten Sunday gives way to a feast of the Menaion.
+  // A feast of the Menaion displaces the saint of a Lenten Sunday.
   const isDisplaced =
     date.weekday === SUNDAY &&
     !hasPolyeleos(movableSaint) &&

@@ -24,7 +24,7 @@ function getCycleServiceName({ paschaOffset, weekday }: CyclePosition, names: Ra
   return weekday === SATURDAY ? null : names.lentenWeekday;
 }
 
-/** The badge text. Below polyeleos rank a Sunday or a season shapes the service more than the sign does. */
+/** The badge text. Below polyeleos rank the name of a Sunday or seasonal service replaces that of the sign. */
 export function getServiceRank(day: CyclePosition, feastSign: number, names: RankNames): string {
   if (day.paschaOffset === MOVABLE_DAY.pascha) return names.pascha;
   const cycleServiceName = feastSign < FEAST_SIGN.polyeleos ? getCycleServiceName(day, names) : null;

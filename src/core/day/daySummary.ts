@@ -4,7 +4,7 @@ import { dayEntrySchema } from './dayEntry';
 import type { DayEntry } from './dayEntry';
 import { applyOrder } from './orders';
 
-/** What a month grid needs to know of a day. */
+/** The fields of a day that the month grid uses. */
 export const daySummarySchema = dayEntrySchema.pick({
   date: true,
   feastTitle: true,

@@ -45,7 +45,7 @@ export function findPersons(personIds: string[]): Person[] {
 }
 
 /** The commemorations that name `person`, the principal one first. */
-export function listCommemorations(person: Person): CommemorationRecord[] {
+export function listPersonCommemorations(person: Person): CommemorationRecord[] {
   const commemorations = (commemorationsById ??= indexById(loadAllCommemorations()));
   return person.memorials.flatMap((id) => commemorations.get(id) ?? []);
 }

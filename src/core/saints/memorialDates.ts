@@ -3,7 +3,7 @@ import { resolveCommemorationDay } from '../calendar/russian/menaion';
 import { getJulianDate } from '../date/dayNumber';
 import { formatIsoDate, parseIsoDate } from '../date/isoDate';
 import type { IsoDate } from '../date/isoDate';
-import { listCommemorations } from './loadPersons';
+import { listPersonCommemorations } from './loadPersons';
 import type { Person } from './person';
 
 /** One occurrence of a commemoration that names `person`. */
@@ -29,7 +29,7 @@ export function compareByDate(first: { date: IsoDate }, second: { date: IsoDate 
 
 /** The first occurrence on or after `firstDate` of each of the person's memorials, the nearest first. */
 export function listNextMemorials(person: Person, firstDate: IsoDate): Memorial[] {
-  return listCommemorations(person)
+  return listPersonCommemorations(person)
     .map((commemoration) => ({
       person,
       commemoration,
@@ -39,6 +39,6 @@ export function listNextMemorials(person: Person, firstDate: IsoDate): Memorial[
 }
 
 export function findPrincipalMemorialDate(person: Person, firstDate: IsoDate): IsoDate | undefined {
-  const [commemoration] = listCommemorations(person);
+  const [commemoration] = listPersonCommemorations(person);
   return commemoration && findNextDate(commemoration, firstDate);
 }

@@ -1,5 +1,5 @@
 import { getSanctityTitle } from './describePerson';
-import { listCommemorations, loadPersons } from './loadPersons';
+import { listPersonCommemorations, loadPersons } from './loadPersons';
 import type { Person } from './person';
 
 /** Both strings are lower-case words with a space on each side, so `includes` finds a prefix or a whole word. */
@@ -23,7 +23,7 @@ let searchIndex: IndexEntry[] | undefined;
 function computeRank(person: Person): number {
   let highestSign = 0;
   let total = 0;
-  for (const { feastSign, recommendedSign = feastSign, hasService, personIds } of listCommemorations(
+  for (const { feastSign, recommendedSign = feastSign, hasService, personIds } of listPersonCommemorations(
     person,
   )) {
     const sign = personIds.length <= MAX_RANKED_GROUP_SIZE ? recommendedSign : 0;

@@ -31,7 +31,7 @@ function isBoundary(text: string, index: number): boolean {
 
 /**
  * Splits a published paragraph at the full stops and semicolons between its commemorations.
- * Each item keeps its spelling and parentheses and loses its closing punctuation.
+ * Each item retains its spelling and parentheses; its closing punctuation is removed.
  */
 export function splitCommemorations(text: string): string[] {
   const items: string[] = [];

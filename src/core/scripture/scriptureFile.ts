@@ -4,13 +4,13 @@
  */
 
 /** `civil` is the Slavonic text in accented civil script. */
-export type TextVariant = 'slavonic' | 'civil' | 'russian';
+export type ScriptureVariant = 'slavonic' | 'civil' | 'russian';
 
 /** Verse text by verse number. */
 export type Chapter = Map<number, string>;
 
 /** Lower case, without hyphens: Android derives a resource name from it. */
-export function getScriptureFileName(variant: TextVariant, bookCode: string): string {
+export function getScriptureFileName(variant: ScriptureVariant, bookCode: string): string {
   return `${variant}_${bookCode.toLowerCase()}.txt`;
 }
 

@@ -17,21 +17,22 @@ function isServiceFixed({ facts, rank, typikonCase }: ServiceDay): boolean {
 
 /** Another ranked saint; or the same saint with a higher rank; or the ordinary saints whom a ranked one displaced. */
 function listAlternatives({ facts, usage, rank }: ServiceDay): Commemoration[] {
-  const findBook = ({ id }: Commemoration) => findMenaionService(usage.menaion, facts.menaionDate.month, id);
+  const findService = ({ id }: Commemoration) =>
+    findMenaionService(usage.menaion, facts.menaionDate.month, id);
   const isServed = ({ id }: Commemoration) => facts.servedIds.includes(id);
   const candidates = facts.commemorations.filter(hasOwnService).map((candidate) => ({
     ...candidate,
-    feastSign: findBook(candidate)?.optionalRank ?? candidate.feastSign,
+    feastSign: findService(candidate)?.optionalRank ?? candidate.feastSign,
   }));
   const unserved = candidates.filter((candidate) => !isServed(candidate));
 
   const ranked =
     unserved.find(
       (candidate) =>
-        candidate.feastSign >= (findBook(candidate) ? FEAST_SIGN.sixStichera : FEAST_SIGN.polyeleos),
+        candidate.feastSign >= (findService(candidate) ? FEAST_SIGN.sixStichera : FEAST_SIGN.polyeleos),
     ) ?? candidates.find((candidate) => isServed(candidate) && candidate.feastSign > rank);
   if (ranked) return [ranked];
-  return rank > FEAST_SIGN.none && rank < FEAST_SIGN.vigil ? unserved.filter(findBook).slice(0, 2) : [];
+  return rank > FEAST_SIGN.none && rank < FEAST_SIGN.vigil ? unserved.filter(findService).slice(0, 2) : [];
 }
 
 /**

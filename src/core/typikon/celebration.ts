@@ -59,7 +59,7 @@ const PHASE_RANKS: Record<FestalPeriod['phase'], number> = {
   leavetaking: FEAST_SIGN.doxology,
 };
 
-/** Stands in when the calendar names no served saint, so that the instructions point to the Menaion. */
+/** The fallback when the calendar names no served saint; the instructions then refer to the Menaion. */
 const SAINT_OF_THE_DAY: Celebration = {
   source: { subject: 'other', gender: 'male', isPlural: false, label: null, position: null },
   rank: FEAST_SIGN.none,
@@ -75,7 +75,7 @@ export function hasOwnService({ kind, subject, feastSign }: Commemoration): bool
   );
 }
 
-function getBook(facts: DayFacts, usage: Usage, key: string): MenaionService {
+function getMenaionService(facts: DayFacts, usage: Usage, key: string): MenaionService {
   return findMenaionService(usage.menaion, facts.menaionDate.month, key) ?? {};
 }
 
@@ -83,8 +83,8 @@ function getPeriodFeast(facts: DayFacts, usage: Usage): FeastCelebration | null 
   if (!facts.festalPeriod) return null;
   const { feast: greatFeastId, phase } = facts.festalPeriod;
   const { subject, canonCounts } = GREAT_FEASTS[greatFeastId];
-  const feastBook = getBook(facts, usage, GREAT_FEAST_DAY[greatFeastId]);
-  const dayBook = getBook(facts, usage, formatMenaionDay(facts.menaionDate));
+  const feastBook = getMenaionService(facts, usage, GREAT_FEAST_DAY[greatFeastId]);
+  const dayBook = getMenaionService(facts, usage, formatMenaionDay(facts.menaionDate));
   const { troparion, kontakion, prokeimenon } = feastBook;
   const books: Record<FestalPeriod['phase'], MenaionService> = {
     forefeast: { ...dayBook, prokeimenon: null },
@@ -113,7 +113,12 @@ function listSpecialSundayFathers(facts: DayFacts, usage: Usage): Celebration[] 
       ({ subject }) => source === 'kinsmenOfTheLord' && subject === 'righteous',
     );
     return [
-      { source, rank: FEAST_SIGN.doxology, book: getBook(facts, usage, id), commemorationId: kinsmen?.id },
+      {
+        source,
+        rank: FEAST_SIGN.doxology,
+        book: getMenaionService(facts, usage, id),
+        commemorationId: kinsmen?.id,
+      },
     ];
   });
 }
@@ -122,7 +127,7 @@ function listOneDayPeriods(facts: DayFacts, usage: Usage, served: Commemoration[
   const menaionDay = formatMenaionDay(facts.menaionDate);
   const source = ONE_DAY_PERIOD_SOURCES[menaionDay];
   if (!source || served.some(({ feastSign }) => feastSign >= FEAST_SIGN.polyeleos)) return [];
-  return [{ source, rank: FEAST_SIGN.none, book: getBook(facts, usage, menaionDay) }];
+  return [{ source, rank: FEAST_SIGN.none, book: getMenaionService(facts, usage, menaionDay) }];
 }
 
 function isFeastOfLordOrTheotokos({ subject }: Commemoration): boolean {
@@ -149,20 +154,23 @@ function createCelebration(
   };
 }
 
-/** Sorts the served commemorations into the feast and the saints that the table of cases speaks of. */
+/** Sorts the served commemorations into the `feast` and `saints` roles of the case tables. */
 export function listCelebrations(facts: DayFacts, usage: Usage): Celebrations {
   const commemorations = listServedCommemorations(facts).filter(hasOwnService);
-  const convert = (commemoration: Commemoration) =>
-    createCelebration(commemoration, getBook(facts, usage, commemoration.id), commemorations);
+  const convertToCelebration = (commemoration: Commemoration) =>
+    createCelebration(commemoration, getMenaionService(facts, usage, commemoration.id), commemorations);
 
   const periodFeast = getPeriodFeast(facts, usage);
   const lesserFeast = periodFeast ? undefined : commemorations.find(isFeastOfLordOrTheotokos);
   const saints = [
     ...listSpecialSundayFathers(facts, usage),
     ...listOneDayPeriods(facts, usage, commemorations),
-    ...commemorations.filter((commemoration) => commemoration !== lesserFeast).map(convert),
+    ...commemorations.filter((commemoration) => commemoration !== lesserFeast).map(convertToCelebration),
   ];
   if (!lesserFeast) return { feast: periodFeast, saints: saints.length > 0 ? saints : [SAINT_OF_THE_DAY] };
   const subject = lesserFeast.subject === 'theotokos' ? 'theotokos' : 'lord';
-  return { feast: { ...convert(lesserFeast), phase: 'lesser', subject, greatFeastId: null }, saints };
+  return {
+    feast: { ...convertToCelebration(lesserFeast), phase: 'lesser', subject, greatFeastId: null },
+    saints,
+  };
 }

@@ -11,7 +11,7 @@ import type { Source } from './hymn';
 import type { Citation } from './servicePlan';
 import type { Usage } from './usage';
 
-/** One order of one day after its case is found: what the builder of each service works from. */
+/** One order of one day after its case is found: the input of each service's builder. */
 export interface ServiceDay extends Celebrations {
   facts: DayFacts;
   usage: Usage;

@@ -7,9 +7,9 @@ import type { Ending, HymnSequence, Source } from './hymn';
 import type { SticheraSlot } from './menaion';
 
 /** Chapters of the Slavonic Typikon that the rules cite, apart from chapter 48, which is cited by date. */
-export type Chapter = 2 | 3 | 4 | 5 | 9 | 11 | 12 | 13 | 15 | 17 | 19 | 20 | 21 | 47 | 52;
+export type TypikonChapter = 2 | 3 | 4 | 5 | 9 | 11 | 12 | 13 | 15 | 17 | 19 | 20 | 21 | 47 | 52;
 
-export type Citation = ({ chapter: Chapter } | { chapter: 48; menaionDate: MonthDay }) & {
+export type Citation = ({ chapter: TypikonChapter } | { chapter: 48; menaionDate: MonthDay }) & {
   isAnalogy?: boolean;
 };
 
@@ -139,7 +139,7 @@ export type Step =
   | { type: 'royalHour'; hour: number; psalms: number[]; readings: PlannedReading[] }
   | { type: 'vespersOnEve'; date: IsoDate; menaionDate: MonthDay };
 
-export interface Paragraph {
+export interface PlannedParagraph {
   steps: Step[];
   /** Present when the paragraph applies only in churches of these dedications. */
   dedications?: Dedication[];
@@ -163,7 +163,7 @@ export type ServiceId =
 
 export interface PlannedService {
   id: ServiceId;
-  paragraphs: Paragraph[];
+  paragraphs: PlannedParagraph[];
 }
 
 export interface PlannedOrder {

@@ -53,7 +53,7 @@ export function buildWidgetTimeline({
   const getDay = createDayLookup(edition, cachedDays);
   const today = getLocalDate(currentTime);
 
-  function buildDayEntry(style: WidgetStyle, time: Date): WidgetEntry {
+  function buildContentEntry(style: WidgetStyle, time: Date): WidgetEntry {
     const date = getWidgetDate(time);
     const weekDays = listDates(date, getWeekEndDate(date)).map(getDay);
     const content = buildDayContent(getDay(date), weekDays, { style, time, language, theme });
@@ -70,8 +70,8 @@ export function buildWidgetTimeline({
       .flatMap((date) => BOUNDARY_HOURS[style].map((hour) => getLocalInstant(date, hour)))
       .filter((time) => time > currentTime);
     return [
-      buildDayEntry(style, currentTime),
-      ...boundaries.map((time) => buildDayEntry(style, time)),
+      buildContentEntry(style, currentTime),
+      ...boundaries.map((time) => buildContentEntry(style, time)),
       buildPromptEntry(style, getLocalInstant(addDays(today, dayCount), 0)),
     ];
   }

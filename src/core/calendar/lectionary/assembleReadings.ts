@@ -45,9 +45,9 @@ function selectMatinsGospel(
   const feast = served.find(({ feastSign }) => feastSign === FEAST_SIGN.twelveGreat);
   if (!feast) return sources;
   // Early in Holy Week the Gospel of the Annunciation also replaces that of the day.
-  const keepsDayGospel = !isInMovableRange(date, MOVABLE_DAY.greatMonday, MOVABLE_DAY.greatWednesday);
+  const retainsDayGospel = !isInMovableRange(date, MOVABLE_DAY.greatMonday, MOVABLE_DAY.greatWednesday);
   return sources.map((source) =>
-    source.commemorationId === feast.id || (source.commemorationId === null && keepsDayGospel)
+    source.commemorationId === feast.id || (source.commemorationId === null && retainsDayGospel)
       ? source
       : omitSlot(source, 'matins'),
   );

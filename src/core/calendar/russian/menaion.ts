@@ -37,7 +37,7 @@ export const russianMenaion: EditionMenaion = {
     { id: '08-23-lupp-solunskiy', shift: -1, targetDay: '08-22' },
     { id: '09-21-kodrat', shift: 1, targetDay: '09-22' },
     { id: '12-31-melaniya-rimlyanynya', shift: -1, targetDay: '12-30' },
-    // These give way to the Sunday of the New Martyrs.
+    // The Sunday of the New Martyrs displaces these.
     { id: '01-25-grigoriy-bogoslov', shift: 1, targetDay: '01-26', weekday: SUNDAY },
     { id: '01-27-ioann-zlatoust-relics', shift: -1, targetDay: '01-26', weekday: SUNDAY },
   ],

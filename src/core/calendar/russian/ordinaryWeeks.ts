@@ -39,7 +39,7 @@ function getGospelWeek(date: LiturgicalDate, paschaYear: number): number {
   return elapsedWeek < FIRST_WEEK_OF_LUKE ? elapsedWeek : LAST_REPEATED_WEEK_OF_MATTHEW + 1 + weeksSinceJump;
 }
 
-/** The Sunday of the Forefathers always reads `forefathersWeek`, and the Sunday of that week reads its. */
+/** The Sunday of the Forefathers always reads `forefathersWeek`, and the two Sundays exchange their weeks. */
 function exchangeWithForefathers(week: number, forefathersWeek: number, weeksToForefathers: number): number {
   const isExchanged = weeksToForefathers === 0 || (weeksToForefathers > 0 && week === forefathersWeek);
   return isExchanged ? forefathersWeek + weeksToForefathers : week;

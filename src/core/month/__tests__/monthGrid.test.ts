@@ -6,7 +6,7 @@ function buildDayGrid(month: string): (number | null)[][] {
   return buildMonthGrid(days).map((row) => row.map((cell) => cell?.day ?? null));
 }
 
-it('puts a Sunday the first in the last column', () => {
+it('starts in the last column when the first day is a Sunday', () => {
   expect(buildDayGrid('2026-11')[0]).toEqual([null, null, null, null, null, null, 1]);
 });
 

@@ -1,5 +1,5 @@
 import { describeOccasion, describePerson, summarizePerson } from '../describePerson';
-import { listCommemorations } from '../loadPersons';
+import { listPersonCommemorations } from '../loadPersons';
 import { getPerson } from './getPerson';
 
 describe('describePerson', () => {
@@ -29,7 +29,7 @@ describe('summarizePerson', () => {
 
 describe('describeOccasion', () => {
   it('names every occasion but the plain memorial', () => {
-    expect(listCommemorations(getPerson('ioann-zlatoust')).map(describeOccasion)).toEqual([
+    expect(listPersonCommemorations(getPerson('ioann-zlatoust')).map(describeOccasion)).toEqual([
       undefined,
       'Преставление',
       'Перенесение мощей',

@@ -23,7 +23,7 @@ export interface PublishedReadings {
 }
 
 /** The readings under one heading, usually an Epistle and a Gospel. */
-interface ReadingGroup {
+interface HeadingGroup {
   service: ServiceKind;
   /** The service that resumes after a conditional sentence. */
   unconditionalService: ServiceKind;
@@ -35,7 +35,7 @@ interface ReadingGroup {
 
 const COMPOSITE_LABEL_PATTERN = /составно/;
 
-function createGroup(heading: Heading, previousGroup: ReadingGroup): ReadingGroup {
+function createGroup(heading: Heading, previousGroup: HeadingGroup): HeadingGroup {
   const condition = heading.condition ?? (heading.continuesSentence ? previousGroup.condition : null);
   const service = heading.service ?? (condition ? previousGroup.service : previousGroup.unconditionalService);
   return {
@@ -49,7 +49,7 @@ function createGroup(heading: Heading, previousGroup: ReadingGroup): ReadingGrou
 }
 
 /** A marker after a commemoration's Gospel also governs its Epistle, unless that has a marker of its own. */
-function applySuffix({ markers, remark, groupLabel }: Suffix, group: ReadingGroup): void {
+function applySuffix({ markers, remark, groupLabel }: Suffix, group: HeadingGroup): void {
   const lastReading = group.readings.at(-1);
   for (const reading of group.readings) {
     reading.label = groupLabel ?? reading.label;
@@ -71,7 +71,7 @@ function appendPart(reading: PublishedReading, { text, verseRanges }: PrintedRef
 function getReadingLabel(
   kind: ReadingKind,
   separator: string,
-  { label, readings }: ReadingGroup,
+  { label, readings }: HeadingGroup,
 ): string | null {
   if (readings.length === 0) return label;
   if (COMPOSITE_LABEL_PATTERN.test(label ?? '')) return null;
@@ -81,7 +81,7 @@ function getReadingLabel(
   return /[ ,]или ?$/.test(separator) || completesAlternativePair ? alternativeLabel : label;
 }
 
-function addReference(reference: PrintedReference, separator: string, group: ReadingGroup): void {
+function addReference(reference: PrintedReference, separator: string, group: HeadingGroup): void {
   const { text, book, pericopeNumber, verseRanges } = reference;
   const kind = getReadingKind(book);
   const lastReading = group.readings.at(-1);
@@ -110,7 +110,7 @@ function parseReferenceList(
   references: PrintedReference[],
   service: ServiceKind,
 ): PublishedReadings {
-  let group: ReadingGroup = {
+  let group: HeadingGroup = {
     service,
     unconditionalService: service,
     label: null,

@@ -41,7 +41,7 @@ describe.each(EDITIONS)('edition %s', (edition) => {
   }
 
   it('has a plan on exactly the days that hasServicePlan names', () => {
-    expect([...plans.keys()]).toEqual(DATES.filter((date) => hasServicePlan(edition, date)));
+    expect([...plans.keys()]).toEqual(DATES.filter((date) => hasServicePlan(date)));
   });
 
   it.each([
@@ -90,9 +90,7 @@ describe.each(EDITIONS)('edition %s', (edition) => {
   it('generates a valid entry on any date that has a plan', () => {
     fc.assert(
       fc.property(ANY_DATE, (date) => {
-        expect(dayEntrySchema.safeParse(generateDay(edition, date)).success).toBe(
-          hasServicePlan(edition, date),
-        );
+        expect(dayEntrySchema.safeParse(generateDay(edition, date)).success).toBe(hasServicePlan(date));
       }),
       { seed: 1, numRuns: 500 },
     );

@@ -3,7 +3,7 @@ import type { SpecialDayId } from '../../calendar/dayFacts';
 import type { Weekday } from '../../date/dayNumber';
 import type { FeastCelebration } from '../celebration';
 import type { FixedSource } from '../hymn';
-import type { Chapter } from '../servicePlan';
+import type { TypikonChapter } from '../servicePlan';
 
 /** `feast`, `saint` and `secondSaint` stand for the celebrations of the day. */
 export type Role = FixedSource | 'saint' | 'secondSaint';
@@ -30,7 +30,7 @@ export interface CaseCondition {
 
 export interface TypikonCase {
   id: string;
-  chapter: Chapter | 48;
+  chapter: TypikonChapter | 48;
   /** The date under which chapter 48 prints the case, when it is not the day's own date. */
   printedUnder?: MenaionDay;
   /** The Typikon does not print this combination; practice derives it from the cited chapter. */

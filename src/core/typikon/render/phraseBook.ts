@@ -17,7 +17,7 @@ import type { SticheraSlot } from '../menaion';
 import type {
   BeatitudesGroup,
   Canon,
-  Chapter,
+  TypikonChapter,
   HymnSlot,
   PlannedOrder,
   RubricId,
@@ -50,7 +50,7 @@ export interface Rubrics {
   seeMenaion: string;
   /** Precedes the citation of a chapter that applies by analogy. */
   compare: string;
-  chapterTitles: Record<Chapter, string>;
+  chapterTitles: Record<TypikonChapter, string>;
   /** Introduces the ranked commemorations that no order sings. */
   unsungServices: string;
   notice: string;
@@ -65,7 +65,7 @@ export interface PhraseBook extends Rubrics {
   /** The result is appended to a name, so it starts with its own punctuation. */
   formatTones(tones: number[] | 'unknown' | 'preceding'): string;
   /** `precedingKind` is given at "Glory" and "Both now", where the wording depends on the hymn before. */
-  nameHymn(hymn: Hymn & { kind: HymnKind }, precedingKind?: HymnKind): string;
+  formatHymnName(hymn: Hymn & { kind: HymnKind }, precedingKind?: HymnKind): string;
   formatSticheraGroup(group: SticheraGroup, tones: string, isAlone: boolean): string;
   /** `total` is given when several groups share the stichera. */
   formatStichera(slot: SticheraSlot, groups: string[], total: number | null): string;
@@ -79,8 +79,8 @@ export interface PhraseBook extends Rubrics {
   formatRoyalHour(hour: number, psalms: number[]): string;
   formatVespersOnEve(dateLink: string): string;
   /** The words with which the first paragraph of a service begins. */
-  openService(id: ServiceId, weekday: Weekday): string;
-  openDedicationBranch(dedications: Dedication[]): string;
+  formatServiceOpening(id: ServiceId, weekday: Weekday): string;
+  formatDedicationOpening(dedications: Dedication[]): string;
   /** `orderIndex` is null on a day with a single order. */
   describeOrder(order: PlannedOrder, orderIndex: number | null): string;
   citeChapter(chapter: number, subject: string): string;

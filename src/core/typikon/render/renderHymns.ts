@@ -28,7 +28,7 @@ function renderHymn(hymn: Hymn, phrases: PhraseBook, precedingKind?: HymnKind): 
   const { kind, text, repeatCount } = hymn;
   const incipit = text ? findIncipit(phrases.incipits, text) : hymn.incipit;
   return [
-    kind ? phrases.nameHymn({ ...hymn, kind }, precedingKind) : '',
+    kind ? phrases.formatHymnName({ ...hymn, kind }, precedingKind) : '',
     renderTone(hymn, phrases),
     incipit ? phrases.quoteIncipit(encode(incipit), kind !== undefined) : '',
     kind === 'communionHymn' && !incipit ? ` (${phrases.seeMenaion})` : '',

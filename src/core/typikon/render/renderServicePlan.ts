@@ -8,7 +8,7 @@ import { formatMonthDay } from '../../i18n/formatDate';
 import { capitalizeText } from '../../utils/capitalizeText';
 import type {
   Citation,
-  Paragraph,
+  PlannedParagraph,
   PlannedOrder,
   PlannedService,
   ServiceId,
@@ -75,12 +75,12 @@ function endSentence(clause: string): string {
 
 /** The first clause continues the sentence that a service or a dedication branch opens. */
 function renderParagraph(
-  { steps, dedications, citation }: Paragraph,
+  { steps, dedications, citation }: PlannedParagraph,
   serviceOpening: string,
   context: RenderContext,
 ): string {
   const { phrases } = context;
-  const opening = dedications ? phrases.openDedicationBranch(dedications) : serviceOpening;
+  const opening = dedications ? phrases.formatDedicationOpening(dedications) : serviceOpening;
   const sentences = steps
     .flatMap((step) => renderStep(step, phrases, dedications !== undefined))
     .map((clause, index) => (index === 0 && opening ? `${opening} ${clause}` : capitalizeText(clause)))
@@ -90,7 +90,7 @@ function renderParagraph(
 }
 
 function renderService({ id, paragraphs }: PlannedService, context: RenderContext): Section {
-  const opening = context.phrases.openService(id, context.weekday);
+  const opening = context.phrases.formatServiceOpening(id, context.weekday);
   const html = paragraphs.map((paragraph, index) =>
     renderParagraph(paragraph, index === 0 ? opening : '', context),
   );

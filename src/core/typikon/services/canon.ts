@@ -4,7 +4,7 @@ import { GREAT_FEASTS } from '../greatFeasts';
 import type { Hymn, HymnSequence } from '../hymn';
 import { listSaintsWithHymn, resolveShares } from '../serviceDay';
 import type { ServiceDay, Share } from '../serviceDay';
-import type { Canon, Paragraph, RubricId, Step } from '../servicePlan';
+import type { Canon, PlannedParagraph, RubricId, Step } from '../servicePlan';
 import { buildKatavasia } from './katavasia';
 import { listCanonKontakia } from './kontakia';
 import { branchByDedication, closeSequence, createHymnStep, createMenaionHymn, createRubrics } from './steps';
@@ -40,7 +40,7 @@ function createCanonsStep(day: ServiceDay, roleShares: Shares): Step {
   return { type: 'canons', canons };
 }
 
-export function listCanonParagraphs(day: ServiceDay): Paragraph[] {
+export function listCanonParagraphs(day: ServiceDay): PlannedParagraph[] {
   const { canons, canonsWithDedication = canons } = day.typikonCase;
   const branches = branchByDedication((dedication) =>
     createCanonsStep(day, dedication === 'saint' ? canons : canonsWithDedication),
@@ -126,7 +126,7 @@ function getAfterNinthOdeRubric(day: ServiceDay): RubricId {
 }
 
 /** From the canons to the exapostilaria. */
-export function buildCanon(day: ServiceDay): Paragraph[] {
+export function buildCanon(day: ServiceDay): PlannedParagraph[] {
   const { afterThirdOde, afterSixthOde } = listCanonKontakia(day);
   return [
     ...listCanonParagraphs(day),

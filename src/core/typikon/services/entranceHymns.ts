@@ -3,7 +3,7 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Dedication } from '../../settings/settings';
 import type { Hymn } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, Step } from '../servicePlan';
+import type { PlannedParagraph, Step } from '../servicePlan';
 import { createKontakion, hasKontakion, hasResurrectionKontakion } from './kontakia';
 import { abbreviateHymn, branchByDedication, createFixedHymn } from './steps';
 import { isDayOfTheCross } from './stichera';
@@ -71,12 +71,12 @@ function getFestalArrangement(
   if (typikonCase.isSaintKontakionOnly) return SYNAXIS_OF_THEOTOKOS;
   const { feastOfLord, feastOfTheotokos } = ARRANGEMENTS;
   const withoutDedication = feastOfLord.lord;
-  const fillsTheService =
+  const displacesDedication =
     feast &&
     (feast.rank >= FEAST_SIGN.great ||
       feast.phase === 'leavetaking' ||
       (isSunday && feast.phase === 'lesser'));
-  if (typikonCase.principal || fillsTheService) return withoutDedication;
+  if (typikonCase.principal || displacesDedication) return withoutDedication;
   // On Sunday the resurrection stands for a church of the Lord, and the feast always closes the kontakia.
   if (isSunday)
     return dedication === 'lord' || dedication === feast?.subject ? withoutDedication : feastOfLord.saint;
@@ -142,7 +142,7 @@ function createEntranceStep(day: ServiceDay, dedication: Dedication): Step {
   };
 }
 
-export function buildEntranceHymns(day: ServiceDay): Paragraph[] {
+export function buildEntranceHymns(day: ServiceDay): PlannedParagraph[] {
   const branches = branchByDedication((dedication) => createEntranceStep(day, dedication));
   if (branches.length === 1) return branches;
   // Chapter 52 covers ordinary weekdays; on other days the chapter of the day's case applies.

@@ -10,7 +10,7 @@ import type { FixedTextId } from '../hymn';
 import { findMenaionService } from '../menaion';
 import { citeMenaionDay } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, PlannedReading, PlannedService, Step } from '../servicePlan';
+import type { PlannedParagraph, PlannedReading, PlannedService, Step } from '../servicePlan';
 import { createKontakion } from './kontakia';
 import { listReadingSteps } from './liturgy';
 import { buildPsalterOnFeastOfLord } from './psalter';
@@ -80,7 +80,7 @@ export function buildRoyalHours(day: ServiceDay, forefeast: Celebration, eve: Ev
     id: 'royalHours',
     paragraphs: [
       { steps: [...createRubrics('royalHours'), hymns], citation: citeMenaionDay(eve.menaionDay) },
-      ...eve.royalHours.map(({ hour, psalms, readings }): Paragraph => ({
+      ...eve.royalHours.map(({ hour, psalms, readings }): PlannedParagraph => ({
         steps: [{ type: 'royalHour', hour, psalms, readings: readings.map(createReading) }],
       })),
       { steps: createRubrics('typika') },

@@ -11,7 +11,7 @@ function listSources(hymns: Hymn[]) {
   return hymns.flatMap(({ source }) => source ?? []);
 }
 
-/** An Hour has two troparia at most, so the second and later ones take turns at "Glory". */
+/** An Hour has two troparia at most, so the second and later ones alternate at "Glory". */
 function listTroparionSteps(day: ServiceDay): Step[] {
   const troparia = [
     ...(day.isSunday ? [createResurrectionTroparion(day)] : []),

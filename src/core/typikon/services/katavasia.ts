@@ -2,7 +2,7 @@ import type { MenaionDay } from '../../calendar/calendarStyle';
 import type { FixedFeastId } from '../../calendar/dayFacts';
 import type { FeastTextId, Hymn } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph } from '../servicePlan';
+import type { PlannedParagraph } from '../servicePlan';
 import { createHymnStep, createRubrics } from './steps';
 
 /** Typikon, chapter 19. Outside these dates the irmoi are those of the Annunciation, "I shall open my mouth". */
@@ -28,7 +28,7 @@ function listTextIds({ menaionDay, isSunday }: ServiceDay): FeastTextId[] {
   return menaionDay === DAY_OF_SAINT_SABBAS && !isSunday ? ['secondKatavasia'] : ['katavasia'];
 }
 
-export function buildKatavasia(day: ServiceDay): Paragraph {
+export function buildKatavasia(day: ServiceDay): PlannedParagraph {
   if (!day.hasGreatDoxology) return { steps: createRubrics('dailyKatavasia') };
   const season = KATAVASIA_SEASONS.find(
     ({ firstDay, lastDay }) => day.menaionDay >= firstDay && day.menaionDay <= lastDay,

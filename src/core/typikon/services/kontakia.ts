@@ -28,14 +28,14 @@ function findPrincipal(day: ServiceDay): Celebration | undefined {
   const { feast, saints, typikonCase } = day;
   if (typikonCase.principal === 'saint') return saints[0];
   if (day.isSunday && !typikonCase.principal) return undefined;
-  const yieldsToSaint =
+  const isOutrankedBySaint =
     feast?.rank === FEAST_SIGN.none &&
     saints.some((saint) => saint.rank > FEAST_SIGN.none && hasKontakion(saint));
-  return feast && !yieldsToSaint ? feast : (saints.find(hasKontakion) ?? saints[0]);
+  return feast && !isOutrankedBySaint ? feast : (saints.find(hasKontakion) ?? saints[0]);
 }
 
 export function listCanonKontakia(day: ServiceDay): { afterThirdOde: Hymn[]; afterSixthOde: Hymn } {
-  const convert = (celebration: Celebration): Hymn => {
+  const createCanonKontakion = (celebration: Celebration): Hymn => {
     const hasIkos =
       celebration.book.hasIkos ?? (celebration === day.feast || celebration.rank >= FEAST_SIGN.doxology);
     return { ...createKontakion(day, celebration), kind: hasIkos ? 'kontakionAndIkos' : 'kontakion' };
@@ -48,8 +48,8 @@ export function listCanonKontakia(day: ServiceDay): { afterThirdOde: Hymn[]; aft
   return {
     afterThirdOde: [
       ...(principal && hasResurrectionKontakion(day) ? [resurrection] : []),
-      ...others.map(convert),
+      ...others.map(createCanonKontakion),
     ],
-    afterSixthOde: principal ? convert(principal) : resurrection,
+    afterSixthOde: principal ? createCanonKontakion(principal) : resurrection,
   };
 }

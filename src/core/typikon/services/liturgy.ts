@@ -7,7 +7,7 @@ import { GREAT_FEASTS } from '../greatFeasts';
 import type { FeastTextId, Hymn, Source } from '../hymn';
 import { listAllCelebrations, listPolyeleosCelebrations } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, PlannedService, RubricId, Step } from '../servicePlan';
+import type { PlannedParagraph, PlannedService, RubricId, Step } from '../servicePlan';
 import { buildAntiphons } from './antiphons';
 import { buildEntranceHymns } from './entranceHymns';
 import {
@@ -73,7 +73,7 @@ function hasPropers(day: ServiceDay, celebration: Celebration): boolean {
   return celebration === day.feast || celebration.rank >= FEAST_SIGN.sixStichera;
 }
 
-/** Two at most. The weekday yields to a feast and to a polyeleos, and on Saturday follows the saint (chapter 12). */
+/** Two at most. A feast or a polyeleos displaces the weekday's, which on Saturday follow the saint's (chapter 12). */
 function listPropers(day: ServiceDay): Propers[] {
   const owners = listAllCelebrations(day).filter((celebration) => hasPropers(day, celebration));
   const menaionPropers = owners.map((owner): Propers => {
@@ -84,8 +84,9 @@ function listPropers(day: ServiceDay): Propers[] {
       communionHymn: festalText ?? { incipit: owner.book.communionHymn?.incipit },
     };
   });
-  const keepsSunday = day.isSunday && !day.facts.specialDays.includes('sundayAfterExaltation');
-  const isWeekdayOmitted = !keepsSunday && owners.some((owner) => owner === day.feast || day.hasPolyeleos);
+  const hasSundayPropers = day.isSunday && !day.facts.specialDays.includes('sundayAfterExaltation');
+  const isWeekdayOmitted =
+    !hasSundayPropers && owners.some((owner) => owner === day.feast || day.hasPolyeleos);
   const principal = menaionPropers.find(
     ({ source }) => day.typikonCase.principal === 'saint' && source === day.saints[0]?.source,
   );
@@ -138,7 +139,7 @@ function listMissingReadingSteps(day: ServiceDay, propers: Propers[]): Step[] {
 }
 
 /** From the Trisagion to the communion hymn. */
-export function listParagraphsAfterEntrance(day: ServiceDay, propers: Propers[]): Paragraph[] {
+export function listParagraphsAfterEntrance(day: ServiceDay, propers: Propers[]): PlannedParagraph[] {
   const createStep = (kind: 'prokeimenon' | 'communionHymn') =>
     createHymnStep(undefined, ...propers.map((proper) => ({ ...proper[kind], kind, source: proper.source })));
   return [

@@ -4,7 +4,7 @@ import { hasRole } from '../cases/findCase';
 import type { Source } from '../hymn';
 import { listAllCelebrations } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, PlannedService, RubricId, Step } from '../servicePlan';
+import type { PlannedParagraph, PlannedService, RubricId, Step } from '../servicePlan';
 import { buildCanon } from './canon';
 import { listMatinsGospelSteps, listPolyeleosSteps } from './matinsGospel';
 import { buildPraises, createGospelSticheron } from './praises';
@@ -34,7 +34,7 @@ function listSessionalHymnSources(day: ServiceDay): Source[] {
   return owners.length > 0 ? owners.map(({ source }) => source) : ['octoechos'];
 }
 
-function buildKathismata(day: ServiceDay): Paragraph {
+function buildKathismata(day: ServiceDay): PlannedParagraph {
   const hasLitanies = day.feast !== null || day.hasGreatDoxology || day.isSaturday;
   return {
     steps: [
@@ -57,7 +57,7 @@ function listSundayEndingSteps(day: ServiceDay): Step[] {
     : [troparion];
 }
 
-function buildFestiveEnding(day: ServiceDay): Paragraph[] {
+function listGreatDoxologyParagraphs(day: ServiceDay): PlannedParagraph[] {
   const troparia: Step[] = day.isSunday
     ? listSundayEndingSteps(day)
     : [{ type: 'hymns', slot: 'afterDoxology', ...buildDismissalTroparia(day, 'endOfMatins') }];
@@ -67,7 +67,7 @@ function buildFestiveEnding(day: ServiceDay): Paragraph[] {
   ];
 }
 
-function buildDailyEnding(day: ServiceDay): Paragraph[] {
+function listDailyDoxologyParagraphs(day: ServiceDay): PlannedParagraph[] {
   const slot = 'matinsAposticha';
   const glory = findSaintGlory(day, slot);
   const groups = day.feast ? [createMenaionGroup(day.feast, slot)] : listDailyApostichaGroups(day, slot);
@@ -91,7 +91,7 @@ export function buildMatins(day: ServiceDay): PlannedService {
       { steps: listMatinsGospelSteps(day) },
       ...buildCanon(day),
       { steps: buildPraises(day) },
-      ...(day.hasGreatDoxology ? buildFestiveEnding(day) : buildDailyEnding(day)),
+      ...(day.hasGreatDoxology ? listGreatDoxologyParagraphs(day) : listDailyDoxologyParagraphs(day)),
     ],
   };
 }

@@ -1,7 +1,7 @@
 import { SATURDAY } from '../../date/dayNumber';
 import type { Hymn, HymnSequence } from '../hymn';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, PlannedService, Step } from '../servicePlan';
+import type { PlannedParagraph, PlannedService, Step } from '../servicePlan';
 import { buildAfterThirdOde, listCanonParagraphs } from './canon';
 import { createDayPropers, listParagraphsAfterEntrance } from './liturgy';
 import type { Propers } from './liturgy';
@@ -28,7 +28,7 @@ const PROPERS_OF_THE_DEPARTED: Propers = {
   communionHymn: createFixedHymn('blessedAreTheChosen'),
 };
 
-function listClosingParagraphs(day: ServiceDay, slot: 'aposticha' | 'matinsAposticha'): Paragraph[] {
+function listClosingParagraphs(day: ServiceDay, slot: 'aposticha' | 'matinsAposticha'): PlannedParagraph[] {
   return [
     {
       steps: [
@@ -44,7 +44,7 @@ function listClosingParagraphs(day: ServiceDay, slot: 'aposticha' | 'matinsApost
   ];
 }
 
-function buildVespers(day: ServiceDay, previousDay: ServiceDay | null): PlannedService {
+function buildMemorialVespers(day: ServiceDay, previousDay: ServiceDay | null): PlannedService {
   return {
     id: 'vespers',
     paragraphs: [
@@ -61,7 +61,7 @@ function buildVespers(day: ServiceDay, previousDay: ServiceDay | null): PlannedS
   };
 }
 
-function buildMatins(day: ServiceDay): PlannedService {
+function buildMemorialMatins(day: ServiceDay): PlannedService {
   const praises: Step = {
     type: 'stichera',
     slot: 'praises',
@@ -111,7 +111,7 @@ function buildMatins(day: ServiceDay): PlannedService {
   };
 }
 
-function buildLiturgy(day: ServiceDay): PlannedService {
+function buildMemorialLiturgy(day: ServiceDay): PlannedService {
   const entranceHymns: Step = {
     type: 'hymns',
     slot: 'afterEntrance',
@@ -137,9 +137,9 @@ export function buildMemorialServices(day: ServiceDay, previousDay: ServiceDay |
     createHymnStep(undefined, KONTAKION),
   ];
   return [
-    buildVespers(day, previousDay),
-    buildMatins(day),
+    buildMemorialVespers(day, previousDay),
+    buildMemorialMatins(day),
     { id: 'hours', paragraphs: [{ steps: hoursSteps }] },
-    buildLiturgy(day),
+    buildMemorialLiturgy(day),
   ];
 }

@@ -18,10 +18,10 @@ export function createGospelSticheron({ facts }: ServiceDay): Hymn {
   return { kind: 'gospelSticheron', gospelNumber: facts.resurrectionGospel ?? undefined };
 }
 
-/** A day of a festal period has no Praises of its own and lends its Matins aposticha. */
+/** A day of a festal period has no Praises of its own and reuses its Matins aposticha. */
 function createPraisesGroup(day: ServiceDay, celebration: Celebration, count: number): SticheraGroup {
-  const lendsAposticha = celebration === day.feast && !hasOwnStichera(celebration, 'praises');
-  if (!lendsAposticha) return createMenaionGroup(celebration, 'praises', count);
+  const reusesAposticha = celebration === day.feast && !hasOwnStichera(celebration, 'praises');
+  if (!reusesAposticha) return createMenaionGroup(celebration, 'praises', count);
   return { ...createMenaionGroup(celebration, 'matinsAposticha', count), printedAt: 'matinsAposticha' };
 }
 

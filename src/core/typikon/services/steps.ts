@@ -7,7 +7,7 @@ import type { Celebration } from '../celebration';
 import type { FixedTextId, Hymn, HymnKind, HymnSequence, Source, ToneTextId } from '../hymn';
 import type { HymnFacts } from '../menaion';
 import type { ServiceDay } from '../serviceDay';
-import type { HymnSlot, Paragraph, RubricId, Step } from '../servicePlan';
+import type { HymnSlot, PlannedParagraph, RubricId, Step } from '../servicePlan';
 
 export function createRubrics(...ids: RubricId[]): Step[] {
   return ids.map((id) => ({ type: 'rubric', id }));
@@ -46,7 +46,7 @@ export function closeSequence(hymns: Hymn[], bothNow?: Hymn): HymnSequence {
 }
 
 /** One paragraph for each distinct result of `createStep`; a single one carries no dedications. */
-export function branchByDedication(createStep: (dedication: Dedication) => Step): Paragraph[] {
+export function branchByDedication(createStep: (dedication: Dedication) => Step): PlannedParagraph[] {
   const branches = new Map<string, { steps: Step[]; dedications: Dedication[] }>();
   for (const dedication of DEDICATIONS) {
     const step = createStep(dedication);

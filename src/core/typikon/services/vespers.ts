@@ -7,7 +7,7 @@ import { GREAT_FEASTS } from '../greatFeasts';
 import type { Ending, Hymn } from '../hymn';
 import { listAllCelebrations, listPolyeleosCelebrations, resolveShares } from '../serviceDay';
 import type { ServiceDay } from '../serviceDay';
-import type { Paragraph, PlannedService, Step, SticheraGroup } from '../servicePlan';
+import type { PlannedParagraph, PlannedService, Step, SticheraGroup } from '../servicePlan';
 import { buildVespersPsalter } from './psalter';
 import {
   createFixedHymn,
@@ -75,7 +75,7 @@ function buildLordIHaveCriedEnding(day: ServiceDay): Ending {
     : createDailyEnding(day, glory, 'menaion');
 }
 
-export function buildLordIHaveCried(day: ServiceDay): Paragraph {
+export function buildLordIHaveCried(day: ServiceDay): PlannedParagraph {
   const groups = resolveShares(day, day.typikonCase.stichera).map(
     ({ source, celebration, count }): SticheraGroup => {
       if (celebration) return createMenaionGroup(celebration, 'lordIHaveCried', count);
@@ -98,7 +98,11 @@ function listParemias(day: ServiceDay): Step[] {
   return [createParemiasStep(day, source, 3)];
 }
 
-function buildFestiveEnding(day: ServiceDay, slot: 'litia' | 'aposticha', glory: Hymn | undefined): Ending {
+function createFestiveSticheraEnding(
+  day: ServiceDay,
+  slot: 'litia' | 'aposticha',
+  glory: Hymn | undefined,
+): Ending {
   if (day.feast) return createFestalEnding(day.feast, slot, glory);
   const tone = glory ? glory.tone : getWeekTone(day);
   return {
@@ -116,7 +120,7 @@ export function buildLitia(day: ServiceDay): Step {
     'litia',
   );
   if (feast && feast.rank === FEAST_SIGN.none && !owners.includes(feast)) {
-    // A day of a festal period has no litia of its own and lends its aposticha.
+    // A day of a festal period has no litia of its own and reuses its aposticha.
     const borrowed: SticheraGroup = { ...createMenaionGroup(feast, 'aposticha'), printedAt: 'aposticha' };
     return {
       type: 'stichera',
@@ -129,7 +133,7 @@ export function buildLitia(day: ServiceDay): Step {
     feast && owners.includes(feast) ? [] : [{ source: 'dedication', isSingle: true }];
   const ending: Ending =
     feast || glory
-      ? buildFestiveEnding(day, 'litia', glory)
+      ? createFestiveSticheraEnding(day, 'litia', glory)
       : { bothNow: { kind: 'theotokion', tone: 'preceding' } };
   return { type: 'stichera', slot: 'litia', groups: [...opening, ...groups], ...ending };
 }
@@ -149,12 +153,12 @@ export function buildAposticha(day: ServiceDay): Step {
   const glory = findSaintGlory(day, 'aposticha');
   const ending =
     day.feast || day.hasGreatDoxology
-      ? buildFestiveEnding(day, 'aposticha', glory)
+      ? createFestiveSticheraEnding(day, 'aposticha', glory)
       : createDailyEnding(day, glory, 'octoechos');
   return { type: 'stichera', slot: 'aposticha', groups: listApostichaGroups(day), ...ending };
 }
 
-export function buildClosingTroparia(day: ServiceDay): Paragraph {
+export function buildClosingTroparia(day: ServiceDay): PlannedParagraph {
   const sequence = day.hasVigil ? buildVigilTroparia(day) : buildDismissalTroparia(day, 'vespers');
   const blessing = day.hasVigil ? createRubrics('blessingOfLoaves') : [];
   return { steps: [{ type: 'hymns', slot: 'afterTrisagion', ...sequence }, ...blessing] };

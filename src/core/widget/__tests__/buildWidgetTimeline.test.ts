@@ -130,7 +130,7 @@ describe('content', () => {
 });
 
 describe('feasts of the week', () => {
-  function listWeekLines(feastSigns: number[]): string[] {
+  function buildWeekLines(feastSigns: number[]): string[] {
     const cachedDays = listDates('2026-11-23', '2026-11-29').map((date, index) =>
       createDayFixture({ date, feastSign: feastSigns[index] ?? 0, shortTitle: `Память ${index + 1}` }),
     );
@@ -138,10 +138,14 @@ describe('feasts of the week', () => {
   }
 
   it('lists the three highest in date order', () => {
-    expect(listWeekLines([3, 0, 3, 3, 4, 0, 6])).toEqual(['Пн · Память 1', 'Пт · Память 5', 'Вс · Память 7']);
+    expect(buildWeekLines([3, 0, 3, 3, 4, 0, 6])).toEqual([
+      'Пн · Память 1',
+      'Пт · Память 5',
+      'Вс · Память 7',
+    ]);
   });
 
   it('says so when there is none', () => {
-    expect(listWeekLines([0, 1, 2])).toEqual(['Больших праздников нет']);
+    expect(buildWeekLines([0, 1, 2])).toEqual(['Больших праздников нет']);
   });
 });

@@ -23,7 +23,7 @@ import { TextSkeleton } from './TextSkeleton';
 function ProvisionalOrderButton({ day, variant }: { day: DayId; variant: 'primary' | 'secondary' }) {
   const dispatch = useAppDispatch();
   const messages = useMessages(dayMessages);
-  if (!hasServicePlan(day.edition, day.date)) return null;
+  if (!hasServicePlan(day.date)) return null;
   return (
     <Button
       variant={variant}

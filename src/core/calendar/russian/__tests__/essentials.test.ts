@@ -80,7 +80,7 @@ describe('fast', () => {
     );
   });
 
-  it("keeps the Apostles' Fast of 2024 from 1 to 11 July", () => {
+  it("has the Apostles' Fast of 2024 from 1 to 11 July", () => {
     const dates = ['2024-06-30', '2024-07-01', '2024-07-11', '2024-07-12'];
     expect(dates.filter((date) => computeDay('ru', date).fastNote?.includes('Петров пост'))).toEqual([
       '2024-07-01',

@@ -96,7 +96,7 @@ const HYMN_NOUNS: Record<HymnKind, [noun: string, article: Article] | string> = 
   dailyStavrotheotokion: 'Crucii și a Născătoarei din ziua de rând',
 };
 
-export function nameRomanianSource(source: Source): string {
+export function formatRomanianSource(source: Source): string {
   if (typeof source === 'string') return FIXED_SOURCES[source];
   if (source.label) return encode(source.label);
   return selectForm(
@@ -110,28 +110,28 @@ function isBook(source: Source): boolean {
 }
 
 /** For a genitive that does not directly follow its articled noun. */
-export function nameWithArticle(article: Article, source: Source): string {
-  return isBook(source) ? nameRomanianSource(source) : `${article} ${nameRomanianSource(source)}`;
+export function formatSourceWithArticle(article: Article, source: Source): string {
+  return isBook(source) ? formatRomanianSource(source) : `${article} ${formatRomanianSource(source)}`;
 }
 
-function nameTheotokion(name: string, source: Source | undefined, precedingKind?: HymnKind): string {
+function formatTheotokion(name: string, source: Source | undefined, precedingKind?: HymnKind): string {
   const article = precedingKind === 'troparion' ? 'al' : 'a';
   const origin =
-    source && (isBook(source) || source === 'resurrection') ? ` ${nameRomanianSource(source)}` : '';
+    source && (isBook(source) || source === 'resurrection') ? ` ${formatRomanianSource(source)}` : '';
   return `${article} ${name.replace(' și a ', ` și ${article} `)}${origin}`;
 }
 
-export function nameRomanianHymn(
+export function formatRomanianHymnName(
   { kind, source, gospelNumber }: Hymn & { kind: HymnKind },
   precedingKind?: HymnKind,
 ): string {
   const forms = HYMN_NOUNS[kind];
-  if (typeof forms === 'string') return nameTheotokion(forms, source, precedingKind);
+  if (typeof forms === 'string') return formatTheotokion(forms, source, precedingKind);
   const [noun, article] = forms;
   if (gospelNumber)
-    return `${noun} ${formatFeminineOrdinal(gospelNumber)}${source ? ` ${nameWithArticle(article, source)}` : ''}`;
+    return `${noun} ${formatFeminineOrdinal(gospelNumber)}${source ? ` ${formatSourceWithArticle(article, source)}` : ''}`;
   if (!source) return noun;
   return kind === precedingKind && !isBook(source)
-    ? nameWithArticle(article, source)
-    : `${noun} ${nameRomanianSource(source)}`;
+    ? formatSourceWithArticle(article, source)
+    : `${noun} ${formatRomanianSource(source)}`;
 }

@@ -7,7 +7,7 @@ import type { BeatitudesGroup, Canon, ServiceId, SourceListId } from '../../serv
 import { joinList } from '../phraseBook';
 import type { PhraseBook } from '../phraseBook';
 import { ROMANIAN_INCIPITS } from './romanianIncipits';
-import { nameRomanianHymn, nameRomanianSource, nameWithArticle } from './romanianNames';
+import { formatRomanianHymnName, formatRomanianSource, formatSourceWithArticle } from './romanianNames';
 import { ROMANIAN_RUBRICS } from './romanianRubrics';
 
 const STICHERA_SLOTS: Record<SticheraSlot, string> = {
@@ -72,7 +72,7 @@ const RANK_NAMES = [
 function joinOwners(article: 'a' | 'al' | 'ale', sources: Source[]): string {
   return joinList(
     sources.map((source, index) =>
-      index === 0 ? nameRomanianSource(source) : nameWithArticle(article, source),
+      index === 0 ? formatRomanianSource(source) : formatSourceWithArticle(article, source),
     ),
     ' și ',
   );
@@ -95,13 +95,13 @@ function formatTone(tone: number): string {
 
 function formatCanon({ source, number, tone, hasIrmos, count }: Canon): string {
   const ordinal = number === 1 ? 'cel dintâi ' : 'cel de-al doilea ';
-  return `${number ? ordinal : ''}${nameWithArticle('al', source)}${hasIrmos ? ', cu irmosul,' : ''} pe ${count}${tone ? ` (${formatTone(tone)})` : ''}`;
+  return `${number ? ordinal : ''}${formatSourceWithArticle('al', source)}${hasIrmos ? ', cu irmosul,' : ''} pe ${count}${tone ? ` (${formatTone(tone)})` : ''}`;
 }
 
 function formatBeatitudesGroup({ source, ode, count }: BeatitudesGroup): string {
-  if (ode === undefined) return `${count} ${nameWithArticle('ale', source)}`;
+  if (ode === undefined) return `${count} ${formatSourceWithArticle('ale', source)}`;
   const odeName = ode === 'unknown' ? 'de rând' : formatFeminineOrdinal(ode);
-  return `${count} din cântarea ${odeName} a canonului ${nameRomanianSource(source)}`;
+  return `${count} din cântarea ${odeName} a canonului ${formatRomanianSource(source)}`;
 }
 
 export const ROMANIAN_PHRASES: PhraseBook = {
@@ -113,19 +113,19 @@ export const ROMANIAN_PHRASES: PhraseBook = {
     if (tones === 'unknown') return ' (vezi glasul în Minei)';
     return tones === 'preceding' ? ', pe același glas' : `, ${joinList(tones.map(formatTone), ' și ')}`;
   },
-  nameHymn: nameRomanianHymn,
+  formatHymnName: formatRomanianHymnName,
   formatSticheraGroup({ source, count, printedAt, isSingle }, tones, isAlone) {
-    if (isSingle) return `stihira ${nameRomanianSource(source)}${tones}`;
-    if (count === undefined) return `stihirile ${nameRomanianSource(source)}${tones}`;
+    if (isSingle) return `stihira ${formatRomanianSource(source)}${tones}`;
+    if (count === undefined) return `stihirile ${formatRomanianSource(source)}${tones}`;
     const origin = printedAt ? ` (${BORROWED_STICHERA[printedAt]})` : '';
-    return `${count} ${isAlone ? 'stihiri ' : ''}${nameWithArticle('ale', source)}${origin}${tones}`;
+    return `${count} ${isAlone ? 'stihiri ' : ''}${formatSourceWithArticle('ale', source)}${origin}${tones}`;
   },
   formatStichera: (slot, groups, total) =>
     `${STICHERA_SLOTS[slot]} ${total ? `${total} stihiri: ${joinList(groups, ', și ')}` : groups.join(', apoi ')}`,
   formatKathismata: (numbers) =>
     `${numbers.length > 1 ? 'Catismele' : 'Catisma'} ${joinList(numbers.map(formatFeminineOrdinal), ' și ')}`,
   formatSources: (id, sources) => SOURCE_LISTS[id](sources),
-  formatParemias: (source, count) => `cele ${count} Paremii ${nameWithArticle('ale', source)}`,
+  formatParemias: (source, count) => `cele ${count} Paremii ${formatSourceWithArticle('ale', source)}`,
   formatResurrectionGospel: (number) => `Evanghelia ${formatFeminineOrdinal(number)} a Învierii`,
   // Romanian books cite readings by chapter and verse only.
   formatPericope: () => null,
@@ -137,8 +137,8 @@ export const ROMANIAN_PHRASES: PhraseBook = {
     `la Ceasul ${hour === 1 ? 'întâi' : `al ${hour}-lea`}, Psalmii ${joinList(psalms.map(String), ' și ')}. Paremia, Apostolul și Evanghelia`,
   formatVespersOnEve: (dateLink) =>
     `a praznicului se săvârșește în ajun (vezi ${dateLink}) și nu se repetă la priveghere`,
-  openService: (id, weekday) => SERVICE_OPENINGS[id](EVENINGS[weekday]),
-  openDedicationBranch: (dedications) =>
+  formatServiceOpening: (id, weekday) => SERVICE_OPENINGS[id](EVENINGS[weekday]),
+  formatDedicationOpening: (dedications) =>
     `În biserica cu hramul ${dedications.map((dedication) => DEDICATION_NAMES[dedication]).join(' sau al ')}:`,
   describeOrder({ rank, hasResurrectionService }, orderIndex) {
     const letter = orderIndex === null ? '' : `<b>${'AB'.charAt(orderIndex)}.</b> `;

@@ -92,7 +92,7 @@ const HYMN_AGREEMENTS: Partial<Record<HymnKind, Agreement>> = {
   kontakionAndIkos: 'plural',
 };
 
-export function nameRussianSource(source: Source, agreement: Agreement): string {
+export function formatRussianSource(source: Source, agreement: Agreement): string {
   if (typeof source === 'string') {
     const forms = FIXED_SOURCES[source];
     return typeof forms === 'string' ? forms : forms[agreement];
@@ -102,7 +102,7 @@ export function nameRussianSource(source: Source, agreement: Agreement): string 
   return source.position ? `${selectForm(POSITION_FORMS[source.position], source)} ${name}` : name;
 }
 
-export function nameRussianHymn(
+export function formatRussianHymnName(
   { kind, source, gospelNumber }: Hymn & { kind: HymnKind },
   precedingKind?: HymnKind,
 ): string {
@@ -114,6 +114,6 @@ export function nameRussianHymn(
   }
   if (!source) return HYMN_NOUNS[kind];
   if (kind === 'exapostilarion' && source === 'octoechos') return 'ексапостиларий Октоиха';
-  const owner = nameRussianSource(source, HYMN_AGREEMENTS[kind] ?? 'masculine');
+  const owner = formatRussianSource(source, HYMN_AGREEMENTS[kind] ?? 'masculine');
   return kind === 'sticheron' && precedingKind === kind ? owner : `${HYMN_NOUNS[kind]} ${owner}`;
 }

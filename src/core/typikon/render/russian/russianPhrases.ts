@@ -4,7 +4,7 @@ import type { BeatitudesGroup, Canon, ServiceId, SourceListId } from '../../serv
 import { joinList } from '../phraseBook';
 import type { PhraseBook } from '../phraseBook';
 import { RUSSIAN_INCIPITS } from './russianIncipits';
-import { nameRussianHymn, nameRussianSource } from './russianNames';
+import { formatRussianHymnName, formatRussianSource } from './russianNames';
 import { RUSSIAN_RUBRICS } from './russianRubrics';
 
 const STICHERA_SLOTS: Record<SticheraSlot, string> = {
@@ -73,7 +73,7 @@ function formatTones(tones: number[] | 'unknown' | 'preceding'): string {
 
 function formatCanon({ source, number, tone, hasIrmos, count }: Canon): string {
   const parts = [
-    nameRussianSource(source, 'masculine'),
+    formatRussianSource(source, 'masculine'),
     number && `${number}-й`,
     hasIrmos && 'со ирмосом',
     `на ${count}`,
@@ -83,7 +83,7 @@ function formatCanon({ source, number, tone, hasIrmos, count }: Canon): string {
 }
 
 function formatBeatitudesGroup({ source, ode, count }: BeatitudesGroup): string {
-  const owner = source === 'resurrection' ? 'гласа' : nameRussianSource(source, 'plural');
+  const owner = source === 'resurrection' ? 'гласа' : formatRussianSource(source, 'plural');
   if (ode === undefined) return `${owner} – ${count}`;
   return `${owner}, песнь ${ode === 'unknown' ? 'рядовая (см. в Минее)' : `${ode}-я`} – ${count}`;
 }
@@ -94,11 +94,11 @@ export const RUSSIAN_PHRASES: PhraseBook = {
   incipits: RUSSIAN_INCIPITS,
   quoteIncipit: (incipit, hasName) => `${hasName ? ': ' : ''}«${incipit}...»`,
   formatTones,
-  nameHymn: nameRussianHymn,
+  formatHymnName: formatRussianHymnName,
   formatSticheraGroup({ source, count, printedAt, isSingle }, tones, isAlone) {
-    if (isSingle) return `стихира ${nameRussianSource(source, 'feminine')}${tones}`;
+    if (isSingle) return `стихира ${formatRussianSource(source, 'feminine')}${tones}`;
     const owner =
-      nameRussianSource(source, 'plural') + (printedAt ? ` (${BORROWED_STICHERA[printedAt]})` : '') + tones;
+      formatRussianSource(source, 'plural') + (printedAt ? ` (${BORROWED_STICHERA[printedAt]})` : '') + tones;
     if (count === undefined) return `стихиры ${owner}`;
     return `${isAlone ? 'стихиры ' : ''}${owner} – ${count}`;
   },
@@ -113,12 +113,12 @@ export const RUSSIAN_PHRASES: PhraseBook = {
     const agreement = id === 'sessionalHymns' ? 'plural' : 'masculine';
     return SOURCE_LISTS[id](
       joinList(
-        sources.map((source) => nameRussianSource(source, agreement)),
+        sources.map((source) => formatRussianSource(source, agreement)),
         ' и ',
       ),
     );
   },
-  formatParemias: (source, count) => `паримии ${nameRussianSource(source, 'plural')} – ${count}`,
+  formatParemias: (source, count) => `паримии ${formatRussianSource(source, 'plural')} – ${count}`,
   formatResurrectionGospel: (number) => `Евангелие воскресное ${number}-е`,
   formatPericope: (pericopeNumber) => `зач. ${pericopeNumber}`,
   formatCanons: (canons, isDedicationBranch) =>
@@ -131,8 +131,8 @@ export const RUSSIAN_PHRASES: PhraseBook = {
     )}. Чтения`,
   formatVespersOnEve: (dateLink) =>
     `праздника совершена в навечерие (см. ${dateLink}) и на бдении не повторяется`,
-  openService: (id) => SERVICE_OPENINGS[id],
-  openDedicationBranch: (dedications) =>
+  formatServiceOpening: (id) => SERVICE_OPENINGS[id],
+  formatDedicationOpening: (dedications) =>
     `В храме ${dedications.map((dedication) => DEDICATION_NAMES[dedication]).join(' и ')} –`,
   describeOrder({ rank, hasResurrectionService }, orderIndex) {
     const letter = orderIndex === null ? '' : `<b>${'АБ'.charAt(orderIndex)}.</b> `;
