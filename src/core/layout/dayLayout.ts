@@ -38,6 +38,8 @@ export interface DayLayout {
   hasMarginFootnotes: boolean;
   /** The text column with its gutters, without the margin. */
   columnWidth: number;
+  /** The text column together with the margin. The essentials above the text span both. */
+  bodyWidth: number;
   /** The distance from the text pane's left edge to the text column. */
   columnLeft: number;
 }
@@ -69,7 +71,8 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
   const hasMarginFootnotes =
     isTextPaneWide &&
     textPaneWidth - MARGIN_COLUMN_WIDTH >= MIN_WIDTH_BESIDE_MARGIN * getInterfaceScale(textScale);
-  const widthBesideMargin = textPaneWidth - (hasMarginFootnotes ? MARGIN_COLUMN_WIDTH : 0);
+  const marginWidth = hasMarginFootnotes ? MARGIN_COLUMN_WIDTH : 0;
+  const widthBesideMargin = textPaneWidth - marginWidth;
   const columnWidth = Math.min(
     widthBesideMargin,
     getMaxColumnWidth((TEXT_STYLES.reading.fontSize * textScale) / 100),
@@ -86,6 +89,7 @@ export function getDayLayout(windowLayout: WindowLayout, textScale: number): Day
     isTextPaneWide,
     hasMarginFootnotes,
     columnWidth,
+    bodyWidth: columnWidth + marginWidth,
     columnLeft: (widthBesideMargin - columnWidth) / 2,
   };
 }

@@ -14,7 +14,7 @@ export function Chip({ title, isSelected = false, ...touchableProps }: ChipProps
       alignItems="center"
       justifyContent="center"
       borderRadius="$pill"
-      {...getSelectableSurface(isSelected, 14, 6)}
+      {...getSelectableSurface(isSelected, 12, 6)}
       {...touchableProps}
     >
       <AppText variant="control">{title}</AppText>

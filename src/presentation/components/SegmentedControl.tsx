@@ -62,7 +62,7 @@ export function SegmentedControl<Value>({
             <View
               flexGrow={1}
               justifyContent="center"
-              paddingHorizontal={3}
+              paddingHorizontal={5}
               paddingVertical={3}
               borderRadius="$segment"
               borderWidth={1}

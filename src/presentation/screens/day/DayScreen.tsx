@@ -51,7 +51,7 @@ export function DayScreen() {
   const essentials = (
     <DayEssentials
       day={day}
-      width={(isSideBySide ? leftPaneWidth : layout.columnWidth) - 2 * SPACE.gutter}
+      width={(isSideBySide ? leftPaneWidth : layout.bodyWidth) - 2 * SPACE.gutter}
       onPartPress={tracker.jumpToPart}
     />
   );

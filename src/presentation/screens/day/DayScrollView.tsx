@@ -36,7 +36,7 @@ export function DayScrollView({
   const { bottom } = useSafeAreaInsets();
   const { attachScrollView } = tracker;
   const hasText = hasInstructions(day);
-  const columnStyle = { width: layout.columnWidth, marginLeft: layout.columnLeft };
+  const columnStyle = { width: layout.bodyWidth, marginLeft: layout.columnLeft };
   return (
     <ScrollView
       ref={attachScrollView}

@@ -30,6 +30,7 @@ interface DayEssentialsProps {
 /** The essentials card and the order switch. */
 export const DayEssentials = memo(function DayEssentials({ day, width, onPartPress }: DayEssentialsProps) {
   const isNarrow = width < MIN_TWO_COLUMN_WIDTH * useInterfaceScale();
+  const innerWidth = width - 2 * SPACE.gutter;
   const messages = useMessages(dayMessages);
   const furtherCommemorations = useMemo(() => listFurtherCommemorations(day), [day]);
   return (
@@ -40,7 +41,7 @@ export const DayEssentials = memo(function DayEssentials({ day, width, onPartPre
             {day.weekTitle}
           </AppText>
         )}
-        <FeastTitle day={day} width={width - 2 * SPACE.gutter} />
+        <FeastTitle day={day} width={innerWidth} />
         {furtherCommemorations.length > 0 && (
           <Touchable
             role="link"
@@ -58,7 +59,7 @@ export const DayEssentials = memo(function DayEssentials({ day, width, onPartPre
           </Touchable>
         )}
         <DayBadges day={day} />
-        <ReadingLinks readings={day.readings} />
+        <ReadingLinks readings={day.readings} width={innerWidth} />
       </HeroCard>
       <OrderSwitch day={day} isNarrow={isNarrow} />
     </YStack>

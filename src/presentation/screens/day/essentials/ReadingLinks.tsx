@@ -16,8 +16,9 @@ import { useSetting } from '../../../hooks/useSetting';
 
 /** A larger group lists its first reading and the number of the others. */
 const MAX_LISTED_COUNT = 3;
-/** At 100% text. A longer reference wraps, so that three columns fit a phone. */
+/** At 100% text. A longer reference wraps where that lets three columns fit. */
 const NARROW_COLUMN_WIDTH = 107;
+const COLUMN_GAP = 10;
 
 function ReadingLink({ reading, title, detail }: { reading: Reading; title: string; detail: string | null }) {
   const navigation = useNavigation();
@@ -69,10 +70,10 @@ function GroupLinks({ readings }: { readings: readonly Reading[] }) {
   );
 }
 
-/** A column for each group of the Readings tab. */
-export function ReadingLinks({ readings }: { readings: readonly Reading[] }) {
+/** A column for each group of the Readings tab. More than three groups form rows of two. */
+export function ReadingLinks({ readings, width }: { readings: readonly Reading[]; width: number }) {
   const { services, readingKinds } = useMessages(liturgyMessages);
-  const narrowColumnWidth = NARROW_COLUMN_WIDTH * useInterfaceScale();
+  const narrowColumnWidth = Math.max(NARROW_COLUMN_WIDTH * useInterfaceScale(), width / 3 - COLUMN_GAP);
   const groups = groupReadings(readings, getReadingGroupId);
   const groupTitles = { ...services, ...readingKinds };
   if (readings.length === 0) return null;
@@ -82,12 +83,17 @@ export function ReadingLinks({ readings }: { readings: readonly Reading[] }) {
       <XStack
         flexWrap="wrap"
         justifyContent="space-between"
-        columnGap={10}
-        rowGap="$xs"
+        columnGap={COLUMN_GAP}
+        rowGap="$md"
         marginBottom={-SPACE.xs}
       >
         {groups.map((group) => (
-          <YStack key={group.id} flexGrow={1} maxWidth={groups.length > 2 ? narrowColumnWidth : '100%'}>
+          <YStack
+            key={group.id}
+            flexGrow={1}
+            flexBasis={groups.length > 3 ? '45%' : 'auto'}
+            maxWidth={groups.length === 3 ? narrowColumnWidth : '100%'}
+          >
             <AppText variant="label" baseSize={11} letterSpacing={0.4} color="$secondaryText">
               {groupTitles[group.id]}
             </AppText>
