@@ -11,7 +11,7 @@ export const README_IMAGE_DIRECTORY = path.join(__dirname, '../../docs/images');
 
 const README_IMAGES: { fileName: string; sceneName: string; theme: ThemeName; deviceName: DeviceName }[] = [
   { fileName: 'day.png', sceneName: 'day-great-feast', theme: 'light', deviceName: 'phone' },
-  { fileName: 'calendar.png', sceneName: 'calendar-month', theme: 'light', deviceName: 'phone' },
+  { fileName: 'calendar.png', sceneName: 'calendar-grid', theme: 'light', deviceName: 'phone' },
   { fileName: 'readings.png', sceneName: 'readings-slavonic', theme: 'dark', deviceName: 'phone' },
   { fileName: 'lectern.png', sceneName: 'lectern-read-aloud', theme: 'church', deviceName: 'phone' },
   { fileName: 'tablet.png', sceneName: 'day-great-feast', theme: 'light', deviceName: 'tablet' },

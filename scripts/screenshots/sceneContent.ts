@@ -12,6 +12,7 @@ export type SceneContent = Pick<LaunchOptions, 'days' | 'scriptureDirectory'>;
 /** The published days of the Russian edition. */
 export const SCENE_DATES = {
   greatFriday: '2026-04-10',
+  greatSaturday: '2026-04-11',
   pascha: '2026-04-12',
   longestTitle: '2026-09-17',
   fourOrders: '2026-11-18',

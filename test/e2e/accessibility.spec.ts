@@ -7,6 +7,7 @@ import { APP_SCENES } from '../../scripts/screenshots/scenes/allScenes';
 import { THEME_NAMES } from '../../src/core/settings/settings';
 import { TEXT_SCALE } from '../../src/core/settings/textScale';
 import { listAccessibilityFaults } from './support/accessibilityChecks';
+import { DayPage } from './support/DayPage';
 import { test } from './support/test';
 
 const content = createFixtureContent();
@@ -27,6 +28,17 @@ for (const [index, scene] of scenes.entries()) {
     page,
   }) => {
     await new SceneDriver(app, { theme, language, textScale: TEXT_SCALE.max }).openScene(scene, content);
+
+    expect(await listAccessibilityFaults(page)).toEqual([]);
+  });
+}
+
+// Targets are smallest at 100% text, and these windows add the calendar and the contents beside the text.
+for (const { width, height } of [DEVICES.foldable, DEVICES.tablet]) {
+  test(`Day is accessible at ${width} dp and 100% text`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await app.launch(content);
+    await new DayPage(page).frame.getByRole('heading').first().waitFor();
 
     expect(await listAccessibilityFaults(page)).toEqual([]);
   });

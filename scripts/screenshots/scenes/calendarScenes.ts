@@ -15,7 +15,7 @@ const openMonthPicker: Scene['open'] = async (driver, language) => {
 };
 
 export const CALENDAR_SCENES: Scene[] = [
-  { name: 'calendar-month', date: SCENE_DATES.greatFeast, open: openCalendar },
+  { name: 'calendar-grid', date: SCENE_DATES.greatFeast, open: openCalendar },
   {
     name: 'calendar-feasts',
     isVariant: true,

@@ -17,6 +17,7 @@ export const DAY_SCENES: Scene[] = [
   { name: 'day-great-feast', date: SCENE_DATES.greatFeast, isVariant: true, open: waitForDocument },
   { name: 'day-longest-title', date: SCENE_DATES.longestTitle, open: waitForDocument },
   { name: 'day-great-friday', date: SCENE_DATES.greatFriday, open: waitForDocument },
+  { name: 'day-great-saturday', date: SCENE_DATES.greatSaturday, isVariant: true, open: waitForDocument },
   { name: 'day-pascha', date: SCENE_DATES.pascha, isVariant: true, open: waitForDocument },
   { name: 'day-romanian', date: ROMANIAN_DATE, settings: { edition: 'ro' }, open: waitForDocument },
   { name: 'day-rotated', isVariant: true, transformDevice: rotateDevice, open: waitForDocument },

@@ -81,6 +81,10 @@ export const READING_SCENES: Scene[] = [
     async open(driver, language) {
       await openApostle(driver, language);
       await driver.pressControl(readingsMessages[language].readAloud);
+      // A day with several Apostle readings first asks which one to read.
+      const sheet = driver.findByRole('dialog');
+      await sheet.or(driver.findByRole('button', lecternMessages[language].close)).waitFor();
+      if (await sheet.isVisible()) await sheet.getByRole('button', { name: 'К Ефесянам' }).click();
       await waitForFirstPage(driver, language);
     },
   },
