@@ -32,14 +32,18 @@ function listSmallTargets(minSize: number): string[] {
   });
 }
 
-/** A chip bar scrolls sideways and an ellipsis truncates, so both may hold wider text. */
+/** A horizontal scroll view and a line with an ellipsis may hold wider text. */
 function listOverflowingTexts(): string[] {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowX === 'auto',
+  );
   const range = document.createRange();
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const texts: string[] = [];
   while (walker.nextNode()) {
     const { data, parentElement } = walker.currentNode as Text;
-    if (!parentElement?.checkVisibility() || parentElement.closest('[role=tablist]')) continue;
+    if (!parentElement?.checkVisibility() || scrollViews.some((view) => view.contains(parentElement)))
+      continue;
     if (getComputedStyle(parentElement).textOverflow === 'ellipsis') continue;
     range.selectNode(walker.currentNode);
     const { left, right } = range.getBoundingClientRect();
