@@ -1,7 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 
-const { REFERENCE_DATA_DIR }: Partial<Record<string, string>> = process.env;
+const { REFERENCE_DATA_DIR }: Partial<Record<string, string>> = env;
 
 /** Holds the third-party sources of docs/data-sources.md. It may be absent, and is never committed. */
 export const REFERENCE_DATA_DIRECTORY = path.resolve(

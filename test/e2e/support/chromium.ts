@@ -1,9 +1,11 @@
+import { env } from 'node:process';
+
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH }: Partial<Record<string, string>> = process.env;
+  const { CHROMIUM_PATH }: Partial<Record<string, string>> = env;
   const executablePath =
     CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)
