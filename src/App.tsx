@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import type { AppDependencies } from './core/dependencies/appDependencies';
 import { RootNavigator } from './navigation/RootNavigator';
 import { HomeScreenUpdater } from './presentation/components/HomeScreenUpdater';
 import { ScreenErrorBoundary } from './presentation/components/ScreenErrorBoundary';
+import { SheetHost } from './presentation/components/SheetHost';
 import { StorageProblemBanner } from './presentation/components/StorageProblemBanner';
 import { useAppLifecycle } from './presentation/hooks/useAppLifecycle';
 import { DependenciesContext, useDependencies } from './presentation/hooks/useDependencies';
@@ -30,9 +30,9 @@ function AppShell() {
   }, [hideSplashScreen]);
   return (
     <ScreenErrorBoundary>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <StorageProblemBanner />
       <HomeScreenUpdater />
     </ScreenErrorBoundary>

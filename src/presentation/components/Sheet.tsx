@@ -14,6 +14,7 @@ import { useMessages } from '../hooks/useMessages';
 import { AccentProvider, useAccentColour, usePalette } from '../theme/AccentProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useHiddenBackground } from './SheetHost';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 /** A larger title does not fit beside three buttons in a 320 dp window. */
@@ -129,6 +130,7 @@ function SheetModal({ isOpen, ...contentProps }: SheetProps) {
   const accentColour = useAccentColour();
   const { width, height } = useWindowDimensions();
   useHardwareBack(isOpen, contentProps.onClose);
+  useHiddenBackground(isOpen);
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.present();

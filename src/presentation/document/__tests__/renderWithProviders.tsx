@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { createFakeAppDependencies } from '../../../../test/fakes/createFakeAppDependencies';
 import type { AppDependencies } from '../../../core/dependencies/appDependencies';
+import { SheetHost } from '../../components/SheetHost';
 import { DependenciesContext } from '../../hooks/useDependencies';
 import { createAppStore } from '../../store/createAppStore';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -24,7 +24,7 @@ export async function renderWithProviders(element: ReactElement, overrides: Part
           <GestureHandlerRootView>
             <SafeAreaInsetsContext value={INSETS}>
               <ThemeProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetHost>{children}</SheetHost>
               </ThemeProvider>
             </SafeAreaInsetsContext>
           </GestureHandlerRootView>
