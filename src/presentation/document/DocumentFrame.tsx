@@ -5,6 +5,7 @@ import type { ViewStyle } from 'react-native';
 import { commonMessages } from '../../core/i18n/messages/commonMessages';
 import { documentMessages } from '../../core/i18n/messages/documentMessages';
 import { Button } from '../components/Button';
+import { CenteredScrollView } from '../components/CenteredScrollView';
 import { EmptyState } from '../components/EmptyState';
 import { useMessages } from '../hooks/useMessages';
 import { DocumentBridge } from './DocumentBridge';
@@ -38,7 +39,7 @@ export function DocumentFrame({ size, ...documentProps }: DocumentFrameProps) {
   }
 
   if (failureCount >= MAX_FAILURE_COUNT) {
-    return (
+    const errorState = (
       <EmptyState
         icon="exclamation-triangle"
         title={messages.renderErrorTitle}
@@ -47,6 +48,8 @@ export function DocumentFrame({ size, ...documentProps }: DocumentFrameProps) {
         <Button title={retry} onPress={() => setFailureCount(0)} />
       </EmptyState>
     );
+    // A flow document is already inside the screen's scroll view.
+    return documentProps.mode === 'flow' ? errorState : <CenteredScrollView>{errorState}</CenteredScrollView>;
   }
   return (
     <View style={size}>

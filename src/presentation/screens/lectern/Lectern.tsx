@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
@@ -10,6 +9,7 @@ import { LECTERN_FONT_SIZES } from '../../../core/document/documentMetrics';
 import type { DocumentInput } from '../../../core/document/protocol';
 import { commonMessages } from '../../../core/i18n/messages/commonMessages';
 import { lecternMessages } from '../../../core/i18n/messages/lecternMessages';
+import { CenteredScrollView } from '../../components/CenteredScrollView';
 import { Sheet } from '../../components/Sheet';
 import { TextSizeControl } from '../../components/TextSizeControl';
 import { DocumentFrame } from '../../document/DocumentFrame';
@@ -97,9 +97,7 @@ export function Lectern({ text, emptyState, hasOpenSheet = false, onLinkPress, o
             onInput={handleInput}
           />
         ) : (
-          <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
-            {emptyState}
-          </ScrollView>
+          <CenteredScrollView>{emptyState}</CenteredScrollView>
         )}
       </YStack>
       {split && header}
