@@ -102,7 +102,7 @@ test('leaving an edited form discards it only after a confirmation', async ({ ap
 test('a failed save is reported and loses neither the draft nor a stored entry', async ({ app, page }) => {
   await openMySaints(app, [storedEntry]);
   await fillNewEntry(page, 'Папа');
-  await page.evaluate(`Storage.prototype.setItem = () => { throw new Error('no space left'); }; undefined`);
+  await app.failWrites();
   await page.getByRole('button', { name: 'Сохранить' }).click();
 
   await expect(page.getByRole('alert')).toContainText('Не удалось сохранить изменения');

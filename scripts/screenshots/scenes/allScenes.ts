@@ -3,6 +3,7 @@ import { welcomeMessages } from '../../../src/core/i18n/messages/welcomeMessages
 import type { Scene } from '../scene';
 import { CALENDAR_SCENES } from './calendarScenes';
 import { DAY_SCENES } from './dayScenes';
+import { ERROR_SCENES } from './errorScenes';
 import { READING_SCENES } from './readingScenes';
 import { SAINT_SCENES } from './saintScenes';
 import { TOOL_SCENES } from './toolScenes';
@@ -28,11 +29,7 @@ export const APP_SCENES: Scene[] = [
   ...READING_SCENES,
   ...TOOL_SCENES,
   ...SAINT_SCENES,
-  {
-    name: 'storage-banner',
-    files: { 'mySaints.json': '{' },
-    open: (driver) => driver.findByRole('alert').waitFor(),
-  },
+  ...ERROR_SCENES,
 ];
 
 const WIDGET_GALLERY_SCENE: Scene = {

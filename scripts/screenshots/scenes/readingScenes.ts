@@ -1,9 +1,10 @@
 import { commonMessages } from '../../../src/core/i18n/messages/commonMessages';
+import { dayMessages } from '../../../src/core/i18n/messages/dayMessages';
 import { lecternMessages } from '../../../src/core/i18n/messages/lecternMessages';
 import { liturgyMessages } from '../../../src/core/i18n/messages/liturgyMessages';
 import { readingsMessages } from '../../../src/core/i18n/messages/readingsMessages';
 import type { Scene } from '../scene';
-import { ROMANIAN_DATE, SCENE_DATES } from '../sceneContent';
+import { ROMANIAN_DATE, SCENE_DATES, UNPUBLISHED_DATE } from '../sceneContent';
 
 const openApostle: Scene['open'] = async (driver, language) => {
   await driver.openTab('Readings');
@@ -15,7 +16,7 @@ const waitForFirstPage: Scene['open'] = async (driver, language) => {
   await driver.waitForDocument();
 };
 
-const openLectern: Scene['open'] = async (driver, language) => {
+export const openLectern: Scene['open'] = async (driver, language) => {
   await driver.waitForDocument();
   await driver.pressControl(lecternMessages[language].lectern);
   await waitForFirstPage(driver, language);
@@ -67,6 +68,15 @@ export const READING_SCENES: Scene[] = [
       await openLectern(driver, language);
       await driver.pressControl(commonMessages[language].textSize);
       await driver.findByRole('button', commonMessages[language].decreaseTextSize).waitFor();
+    },
+  },
+  {
+    name: 'lectern-provisional',
+    isVariant: true,
+    date: UNPUBLISHED_DATE,
+    async open(driver, language) {
+      await driver.pressControl(dayMessages[language].showProvisionalOrder);
+      await openLectern(driver, language);
     },
   },
   {

@@ -6,7 +6,7 @@ import { createMySaintFixture, createMySaintsFiles } from '../../../test/fixture
 import { subtractKeyboard } from '../devices';
 import type { Scene } from '../scene';
 
-const MY_SAINTS_FILES = createMySaintsFiles([
+export const MY_SAINTS_FILES = createMySaintsFiles([
   createMySaintFixture(1, { personLabel: 'Дядя Коля' }),
   createMySaintFixture(2, { personLabel: 'Серёжа', saintId: 'sergiy-radonezhskiy', relation: 'godchild' }),
 ]);
@@ -18,12 +18,12 @@ function createSearchSteps(query: string): Scene['open'] {
   };
 }
 
-const openMySaints: Scene['open'] = async (driver, language) => {
+export const openMySaints: Scene['open'] = async (driver, language) => {
   await driver.openTool(toolsMessages[language].mySaints.title);
   await driver.findByRole('button', mySaintsMessages[language].addSaint).waitFor();
 };
 
-const openMySaintForm: Scene['open'] = async (driver, language) => {
+export const openMySaintForm: Scene['open'] = async (driver, language) => {
   await openMySaints(driver, language);
   await driver.pressControl('Николай Чудотворец');
   await driver.findByRole('textbox').waitFor();
@@ -78,6 +78,16 @@ export const SAINT_SCENES: Scene[] = [
     },
   },
   {
+    name: 'name-days-unknown',
+    isVariant: true,
+    transformDevice: subtractKeyboard,
+    async open(driver, language) {
+      await driver.openTool(toolsMessages[language].nameDays.title);
+      await driver.fillField(saintsMessages[language].name, 'Эдуард');
+      await driver.waitForText(saintsMessages[language].unknownName.title);
+    },
+  },
+  {
     name: 'baptismal-name-empty',
     isVariant: true,
     open: (driver, language) => driver.openTool(toolsMessages[language].baptismalName.title),
@@ -92,6 +102,15 @@ export const SAINT_SCENES: Scene[] = [
   },
   { name: 'my-saints-empty', open: openMySaints },
   { name: 'my-saints-list', files: MY_SAINTS_FILES, open: openMySaints },
+  {
+    name: 'my-saints-choose',
+    isVariant: true,
+    async open(driver, language) {
+      await openMySaints(driver, language);
+      await driver.pressControl(mySaintsMessages[language].addSaint);
+      await driver.fillField(saintsMessages[language].saintName, 'Маша');
+    },
+  },
   { name: 'my-saints-form', files: MY_SAINTS_FILES, isVariant: true, open: openMySaintForm },
   {
     name: 'my-saints-form-error',
@@ -102,6 +121,16 @@ export const SAINT_SCENES: Scene[] = [
       await driver.fillField(mySaintsMessages[language].label, '');
       await driver.pressControl(mySaintsMessages[language].save);
       await driver.findByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'my-saints-delete-dialog',
+    isVariant: true,
+    files: MY_SAINTS_FILES,
+    async open(driver, language) {
+      await openMySaintForm(driver, language);
+      await driver.pressControl(mySaintsMessages[language].deleteEntry);
+      await driver.findByRole('dialog').waitFor();
     },
   },
   {

@@ -87,6 +87,13 @@ export class PreviewApp {
     return this.page.evaluate((file) => localStorage.setItem(file.filePath, file.text), { filePath, text });
   }
 
+  /** Every later write fails, as on a full disk. */
+  async failWrites(): Promise<void> {
+    await this.page.evaluate(
+      `Storage.prototype.setItem = () => { throw new Error('no space left'); }; undefined`,
+    );
+  }
+
   /** Sends the app to the background for `duration` (`hh:mm:ss`). Needs `page.clock`. */
   async suspend(duration: string): Promise<void> {
     const setVisibility = (value: DocumentVisibilityState) => {
