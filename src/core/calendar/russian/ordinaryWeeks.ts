@@ -4,6 +4,7 @@ import { computePascha } from '../../paschalion/computePascha';
 import { OLD_STYLE, resolveMenaionDay } from '../calendarStyle';
 import type { MenaionDay } from '../calendarStyle';
 import { findWeekdayOnOrAfter } from '../dateRule';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
 import { LAST_ORDINARY_WEEK } from '../lectionary/ordinaryLectionary';
 import { getWeekAfterPentecost } from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
@@ -70,10 +71,13 @@ export function getOrdinaryWeeks(date: LiturgicalDate): OrdinaryWeeks {
   }
 
   const weeksToForefathers = (findFirstWeekday(SUNDAY, paschaYear, '12-11') - dayNumber) / 7;
-  const weeksToPublican = (publicanSunday - dayNumber) / 7;
+  // A Sunday after the Nativity reads its own week unless that is repeated (Typikon, 26 December), and Theophany
+  // admits no Sunday readings (24 December).
+  const repetitionDay = publicanSunday - 7 * (LAST_ORDINARY_WEEK - gospelWeek);
+  const theophany = resolveMenaionDay(OLD_STYLE, paschaYear + 1, GREAT_FEAST_DAY.theophany);
   return {
     epistleWeek: exchangeWithForefathers(epistleWeek, FOREFATHERS_EPISTLE_WEEK, weeksToForefathers),
     gospelWeek: exchangeWithForefathers(gospelWeek, FOREFATHERS_GOSPEL_WEEK, weeksToForefathers),
-    isRepeatedLater: gospelWeek + weeksToPublican > LAST_ORDINARY_WEEK,
+    isRepeatedLater: repetitionDay > dayNumber && repetitionDay !== theophany,
   };
 }

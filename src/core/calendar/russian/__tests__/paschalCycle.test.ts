@@ -42,11 +42,16 @@ describe.each(sampledYears)('Pascha on $yearType, $year', ({ year }) => {
     ]);
   });
 
-  it('reads Zacchaeus only on the Sunday before the Publican, unless that is Theophany', () => {
+  it('reads Zacchaeus once, on the last Sunday before the Publican that is not Theophany', () => {
     const sunday = computePascha(year) - 77;
-    const expectedDates = getMenaionDay(OLD_STYLE, sunday) === '01-06' ? [] : [formatIsoDate(sunday)];
-    expect(listDatesWhere((day) => listLiturgyReferences(day, 'gospel').includes('Лк. 19:1–10'))).toEqual(
-      expectedDates,
-    );
+    const expectedSunday = getMenaionDay(OLD_STYLE, sunday) === '01-06' ? sunday - 7 : sunday;
+    const precedingDecember = listDates(
+      formatIsoDate(convertJulianToDayNumber(year - 1, 12, 1)),
+      formatIsoDate(convertJulianToDayNumber(year - 1, 12, 31)),
+    ).map((date) => computeDay('ru', date));
+    const zacchaeusDates = [...precedingDecember, ...days.slice(0, -precedingDecember.length)]
+      .filter((day) => listLiturgyReferences(day, 'gospel').includes('Лк. 19:1–10'))
+      .map(({ date }) => date);
+    expect(zacchaeusDates).toEqual([formatIsoDate(expectedSunday)]);
   });
 });
