@@ -35,6 +35,31 @@ const MEETING_LEAVETAKINGS = [
 ];
 const MEETING_AFTERFEAST_LENGTH = 7;
 
+/**
+ * Where the forefeast of the Annunciation is sung when 24 March has the Great Canon or is Lazarus Saturday
+ * (Typikon, 24 March). By days from Pascha.
+ */
+const ANTICIPATED_FOREFEASTS: Partial<Record<number, MenaionDay>> = {
+  [MOVABLE_DAY.greatCanonThursday - 3]: '03-23',
+  [MOVABLE_DAY.greatCanonThursday - 1]: '03-23',
+  [MOVABLE_DAY.lazarusSaturday - 2]: '03-22',
+};
+
+/** The dates whose Markov chapters omit the forefeast or afterfeast of a movable day. By days from Pascha. */
+const DAYS_WITHOUT_FESTAL_SERVICE: Partial<Record<number, MenaionDay[]>> = {
+  [MOVABLE_DAY.meatfareSaturday]: ['02-01', '02-03', '02-04', '02-05'],
+  [MOVABLE_DAY.greatCanonThursday - 2]: ['03-24'],
+  [MOVABLE_DAY.greatCanonThursday]: ['03-24'],
+  [MOVABLE_DAY.samaritanSunday]: ['04-23', '05-08'],
+  [MOVABLE_DAY.leavetakingOfPascha]: ['05-08'],
+  [MOVABLE_DAY.firstCouncilSunday]: ['05-08', '05-25'],
+};
+
+/** Whether the forefeast or afterfeast of `date` is listed but not sung. */
+export function isFestalServiceOmitted({ paschaOffset, menaionDay }: LiturgicalDate): boolean {
+  return DAYS_WITHOUT_FESTAL_SERVICE[paschaOffset]?.includes(menaionDay) ?? false;
+}
+
 function getPhase<Day>(day: Day, dates: FestalDates<Day>): FestalPeriod['phase'] | null {
   if (day < dates.forefeastStart || day > dates.leavetaking) return null;
   if (day === dates.feastDay) return 'feast';
@@ -68,6 +93,9 @@ export function getFestalPeriod(date: LiturgicalDate): FestalPeriod | null {
   if (date.menaionDay >= '01-31' && date.menaionDay <= '02-09') {
     const phase = getPhase(date.paschaOffset, getMeetingDates(date));
     return phase && { feast: 'meeting', phase };
+  }
+  if (ANTICIPATED_FOREFEASTS[date.paschaOffset] === date.menaionDay) {
+    return { feast: 'annunciation', phase: 'forefeast' };
   }
   for (const dates of FIXED_PERIODS) {
     const phase = getPhase(date.menaionDay, dates);

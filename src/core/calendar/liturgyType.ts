@@ -6,10 +6,11 @@ import { isInMenaionRange, isInMovableRange, isLentenWeekday, isWeekend } from '
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
 
-/** The Great Canon moves to Tuesday when the Annunciation falls on its Thursday. */
-export function isGreatCanonDay({ paschaOffset, menaionDay }: LiturgicalDate): boolean {
-  if (paschaOffset === MOVABLE_DAY.greatCanonThursday) return menaionDay !== GREAT_FEAST_DAY.annunciation;
-  return paschaOffset === MOVABLE_DAY.greatCanonThursday - 2 && menaionDay === '03-23';
+/** The Great Canon moves to Tuesday when its Thursday is the Annunciation or the leavetaking (Typikon, 25 March). */
+export function isGreatCanonDay(date: LiturgicalDate): boolean {
+  const { paschaOffset } = date;
+  if (paschaOffset === MOVABLE_DAY.greatCanonThursday) return !isInMenaionRange(date, '03-25', '03-26');
+  return paschaOffset === MOVABLE_DAY.greatCanonThursday - 2 && isInMenaionRange(date, '03-23', '03-24');
 }
 
 function hasLiturgyOfBasil(date: LiturgicalDate): boolean {

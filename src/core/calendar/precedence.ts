@@ -2,7 +2,7 @@ import { SATURDAY, SUNDAY } from '../date/dayNumber';
 import { FEAST_SIGN } from '../day/dayEntry';
 import type { Commemoration } from './commemoration';
 import { isForefeastOrAfterfeast } from './commemoration';
-import { isInMovableRange } from './liturgicalDate';
+import { isInMenaionRange, isInMovableRange } from './liturgicalDate';
 import type { LiturgicalDate } from './liturgicalDate';
 import { MOVABLE_DAY } from './movableDays';
 import type { CommemorationRecord } from './commemorationRecord';
@@ -28,6 +28,9 @@ export interface RankedCommemorations {
 const MOVABLE_FEAST_PRECEDENCE = FEAST_SIGN.twelveGreat + 0.5;
 const NAMED_DAY_PRECEDENCE = FEAST_SIGN.vigil + 0.5;
 const FESTAL_PERIOD_PRECEDENCE = FEAST_SIGN.sixStichera + 0.5;
+
+const ANNUNCIATION_FOREFEAST = '03-24';
+const SYNAXIS_OF_GABRIEL = '03-26';
 
 function getPrecedence(commemoration: TemporalCommemoration | CommemorationRecord): number {
   const { feastSign } = commemoration;
@@ -62,9 +65,10 @@ function listAdmittedRecords(
   transferred: CommemorationRecord[],
 ): CommemorationRecord[] {
   const movableSaint = remaining.find(isRegularMovableRecord);
+  const displacesMinorSaints = movableSaint && date.menaionDay !== SYNAXIS_OF_GABRIEL;
   const minFeastSign = Math.max(
     transferred.some(hasPolyeleos) ? FEAST_SIGN.polyeleos : FEAST_SIGN.none,
-    movableSaint ? Math.max(movableSaint.feastSign, FEAST_SIGN.doxology) : FEAST_SIGN.none,
+    displacesMinorSaints ? Math.max(movableSaint.feastSign, FEAST_SIGN.doxology) : FEAST_SIGN.none,
     ...temporal.map(({ minMenaionSign }) => minMenaionSign),
   );
   const admitted = [...remaining, ...transferred].filter(
@@ -72,11 +76,13 @@ function listAdmittedRecords(
   );
   if (!movableSaint) return admitted;
 
-  // A feast of the Menaion displaces the saint of a Lenten Sunday.
+  // A feast of the Menaion displaces the saint of a Lenten Sunday. So do the forefeast and the leavetaking of the
+  // Annunciation (Typikon, 24 and 26 March).
   const isDisplaced =
     date.weekday === SUNDAY &&
     !hasPolyeleos(movableSaint) &&
-    admitted.some((record) => record.isRegular && hasPolyeleos(record));
+    (isInMenaionRange(date, ANNUNCIATION_FOREFEAST, SYNAXIS_OF_GABRIEL) ||
+      admitted.some((record) => record.isRegular && hasPolyeleos(record)));
   return isDisplaced ? admitted : [...admitted, movableSaint];
 }
 

@@ -1,9 +1,10 @@
 import { FEAST_SIGN } from '../day/dayEntry';
 import { groupByKey, listGroupItems } from '../utils/groupByKey';
+import { isForefeastOrAfterfeast } from './commemoration';
 import type { Commemoration, Subject } from './commemoration';
 import { listExactDateRules } from './dateRule';
 import type { FestalPeriod, FixedFeastId, SpecialDayId } from './dayFacts';
-import { getFestalPeriod } from './festalPeriod';
+import { getFestalPeriod, isFestalServiceOmitted } from './festalPeriod';
 import { isInMovableRange } from './liturgicalDate';
 import type { LiturgicalDate } from './liturgicalDate';
 import { isGreatCanonDay } from './liturgyType';
@@ -11,7 +12,7 @@ import { MOVABLE_DAY } from './movableDays';
 
 /** A commemoration from the Triodion, the Pentecostarion or the days around a great feast. */
 export interface TemporalCommemoration extends Commemoration {
-  /** False when it only adds readings to the day. */
+  /** False when it is not sung; it can still add readings to the day. */
   hasService: boolean;
   /** The lowest sign with which a saint of the Menaion is sung together with it. */
   minMenaionSign: number;
@@ -95,6 +96,10 @@ function getMovableAfterfeast(date: LiturgicalDate): FeastId | null {
   return null;
 }
 
+function omitFestalService(commemoration: TemporalCommemoration): TemporalCommemoration {
+  return isForefeastOrAfterfeast(commemoration) ? { ...commemoration, hasService: false } : commemoration;
+}
+
 export function createTemporalCycle(
   definition: TemporalCycleDefinition,
 ): (date: LiturgicalDate) => TemporalDay {
@@ -119,6 +124,10 @@ export function createTemporalCycle(
     const movableAfterfeast = getMovableAfterfeast(date);
     if (movableAfterfeast)
       commemorations.push(createFestalCommemoration(definition, movableAfterfeast, 'afterfeast'));
-    return { festalPeriod, specialDays, commemorations };
+    return {
+      festalPeriod,
+      specialDays,
+      commemorations: isFestalServiceOmitted(date) ? commemorations.map(omitFestalService) : commemorations,
+    };
   };
 }

@@ -9,6 +9,8 @@ import { isMovableRecord } from './menaionRecords';
 import type { RecordLister } from './menaionRecords';
 
 const SAINT_TRYPHON_DAY = '02-01';
+/** By the published calendar of 2010, this feast stays on Trinity Saturday and the memorial moves instead. */
+export const SAINT_NICHOLAS_RELICS_DAY = '05-09';
 
 /** The service of commemoration `id` moves by `shift` days, to `targetDay`: always, or from `weekday` only. */
 interface MenaionTransfer {
@@ -25,34 +27,55 @@ export interface EditionMenaion {
   movableTransfers: MovableTransfer[];
 }
 
-/** A polyeleos service, or one up to `maxFeastSign`, moves from any of `sourceDays` to `targetDay`. */
+/** A polyeleos or vigil service moves from any of `sourceDays` to `targetDay`. Both are in days from Pascha. */
 interface MovableTransfer {
   sourceDays: number[];
   targetDay: number;
-  maxFeastSign: number;
+  /** The dates whose Markov chapters in the Typikon, or whose published transfers, state the rule. */
+  menaionDays: MenaionDay[];
+  /** A service of another date moves by analogy when its sign is at most this. */
+  maxAnalogySign: number;
 }
 
-export function createTransfer(
+function createTransfer(
   sourceDays: number[],
   targetDay: number,
-  maxFeastSign: number = FEAST_SIGN.vigil,
+  menaionDays: MenaionDay[],
+  maxAnalogySign: number = FEAST_SIGN.vigil,
 ): MovableTransfer {
-  return { sourceDays, targetDay, maxFeastSign };
+  return { sourceDays, targetDay, menaionDays, maxAnalogySign };
 }
 
-const { cleanMonday } = MOVABLE_DAY;
+const { meatfareSaturday, cheesefareWednesday, cheesefareFriday, cleanMonday, crossSunday } = MOVABLE_DAY;
+const { greatCanonThursday, akathistSaturday, trinitySaturday, holySpiritMonday, allSaintsSunday } =
+  MOVABLE_DAY;
 
-/** Both editions move a service out of the first week of Lent and out of the last days before Pascha. */
-export const COMMON_MOVABLE_TRANSFERS = [
-  createTransfer([cleanMonday], MOVABLE_DAY.cheesefareSunday),
+/** Out of the first week of Lent and out of the last days before Pascha. */
+export const FIRST_AND_HOLY_WEEK_TRANSFERS = [
+  createTransfer([cleanMonday], MOVABLE_DAY.cheesefareSunday, ['02-24']),
   createTransfer(
     [cleanMonday + 1, cleanMonday + 2, cleanMonday + 3, cleanMonday + 4],
     MOVABLE_DAY.theodoreSaturday,
+    ['02-24', '03-09'],
   ),
   createTransfer(
     [MOVABLE_DAY.greatFriday, MOVABLE_DAY.greatSaturday, MOVABLE_DAY.pascha],
     MOVABLE_DAY.pascha + 1,
+    ['04-23'],
   ),
+];
+
+/** Out of the other days of the Triodion and the Pentecostarion. */
+export const SINGLE_DAY_TRANSFERS = [
+  createTransfer([meatfareSaturday], meatfareSaturday - 1, ['01-30', '02-24']),
+  createTransfer([cheesefareWednesday], cheesefareWednesday - 1, ['01-30', '02-24']),
+  createTransfer([cheesefareFriday], cheesefareFriday - 1, ['01-30', '02-24']),
+  createTransfer([crossSunday + 3], crossSunday + 2, ['03-09']),
+  createTransfer([greatCanonThursday], greatCanonThursday - 2, ['03-09']),
+  createTransfer([akathistSaturday], akathistSaturday + 1, ['03-09']),
+  createTransfer([trinitySaturday, MOVABLE_DAY.pentecost], trinitySaturday - 2, ['05-25']),
+  createTransfer([holySpiritMonday], holySpiritMonday + 1, ['05-25'], FEAST_SIGN.polyeleos),
+  createTransfer([allSaintsSunday], allSaintsSunday - 2, ['05-25'], FEAST_SIGN.polyeleos),
 ];
 
 /** By how many days the regular service of `record`, which is listed on `date`, moves; 0 when it stays. */
@@ -67,11 +90,14 @@ export function getServiceShift(
   );
   if (menaionTransfer) return menaionTransfer.shift;
   // St Tryphon is sung with the forefeast of the Meeting, which Meatfare Saturday moves to Friday.
-  if (record.date === SAINT_TRYPHON_DAY && date.paschaOffset === MOVABLE_DAY.meatfareSaturday) return -1;
+  if (record.date === SAINT_TRYPHON_DAY && date.paschaOffset === meatfareSaturday) return -1;
+  if (record.date === SAINT_NICHOLAS_RELICS_DAY && date.paschaOffset === trinitySaturday) return 0;
   if (record.feastSign < FEAST_SIGN.polyeleos || isMovableRecord(record)) return 0;
 
   const transfer = menaion.movableTransfers.find(({ sourceDays }) => sourceDays.includes(date.paschaOffset));
-  return transfer && record.feastSign <= transfer.maxFeastSign ? transfer.targetDay - date.paschaOffset : 0;
+  if (!transfer) return 0;
+  const isMoved = transfer.menaionDays.includes(record.date) || record.feastSign <= transfer.maxAnalogySign;
+  return isMoved ? transfer.targetDay - date.paschaOffset : 0;
 }
 
 /** The commemorations of other days whose service is sung on `date`. */

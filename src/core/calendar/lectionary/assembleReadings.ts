@@ -2,9 +2,11 @@ import { FEAST_SIGN } from '../../day/dayEntry';
 import type { Edition } from '../../day/dayEntry';
 import type { Commemoration } from '../commemoration';
 import type { AppointedReading, DayFacts } from '../dayFacts';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
 import { isInMovableRange } from '../liturgicalDate';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
+import { arrangeAnnunciationReadings } from './annunciationReadings';
 import { getResurrectionGospelReadings } from './ordinaryLectionary';
 import { mergeReadings } from './readingSet';
 import type { ReadingSlot, ReadingSource } from './readingSet';
@@ -27,6 +29,14 @@ function omitSlot(source: ReadingSource, slot: ReadingSlot): ReadingSource {
   return source.readings[slot] ? { ...source, readings: { ...source.readings, [slot]: undefined } } : source;
 }
 
+/** Of several served saints, the first who has a Matins Gospel retains it. */
+function selectSaintGospel(sources: ReadingSource[], served: Commemoration[]): ReadingSource[] {
+  const [, ...displaced] = served.flatMap(({ id }) =>
+    sources.filter(({ commemorationId, readings }) => commemorationId === id && readings.matins),
+  );
+  return sources.map((source) => (displaced.includes(source) ? omitSlot(source, 'matins') : source));
+}
+
 /** Matins has one Gospel: on a Sunday or one of the Twelve Feasts, the saints' Gospels are not read. */
 function selectMatinsGospel(
   sources: ReadingSource[],
@@ -43,9 +53,11 @@ function selectMatinsGospel(
     return [sundaySource, ...sources.map((source) => omitSlot(source, 'matins'))];
   }
   const feast = served.find(({ feastSign }) => feastSign === FEAST_SIGN.twelveGreat);
-  if (!feast) return sources;
-  // Early in Holy Week the Gospel of the Annunciation also replaces that of the day.
-  const retainsDayGospel = !isInMovableRange(date, MOVABLE_DAY.greatMonday, MOVABLE_DAY.greatWednesday);
+  if (!feast) return selectSaintGospel(sources, served);
+  // Paschal Matins has no Gospel but that of the Annunciation, which from Great Monday to Great Thursday also
+  // replaces the Gospel of the day (Typikon, 25 March, Markov chapters).
+  if (date.paschaOffset === MOVABLE_DAY.pascha) return sources;
+  const retainsDayGospel = !isInMovableRange(date, MOVABLE_DAY.greatMonday, MOVABLE_DAY.greatThursday);
   return sources.map((source) =>
     source.commemorationId === feast.id || (source.commemorationId === null && retainsDayGospel)
       ? source
@@ -72,5 +84,7 @@ export function assembleReadings(
         reading.label = labels.formatPassionGospel(index + 1);
       });
   }
-  return readings;
+  return day.date.menaionDay === GREAT_FEAST_DAY.annunciation
+    ? arrangeAnnunciationReadings(readings, day.date.paschaOffset)
+    : readings;
 }

@@ -3,7 +3,7 @@ import { getHighestFeastSign } from '../commemoration';
 import type { CommemorationRecord } from '../commemorationRecord';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { createRecordLister, isMovableRecord } from '../menaionRecords';
-import { COMMON_MOVABLE_TRANSFERS } from '../transfers';
+import { FIRST_AND_HOLY_WEEK_TRANSFERS, SINGLE_DAY_TRANSFERS } from '../transfers';
 import type { EditionMenaion } from '../transfers';
 import movableRecords from './data/commemorations/movable.json';
 import { loadMonthCommemorations } from './loadCommemorations';
@@ -44,5 +44,9 @@ function listRecords(date: LiturgicalDate): CommemorationRecord[] {
 export const romanianMenaion: EditionMenaion = {
   listRecords,
   transfers: [],
-  movableTransfers: COMMON_MOVABLE_TRANSFERS,
+  movableTransfers: [
+    ...FIRST_AND_HOLY_WEEK_TRANSFERS,
+    // No Romanian source extends these beyond the dates for which the Typikon states them.
+    ...SINGLE_DAY_TRANSFERS.map((transfer) => ({ ...transfer, maxAnalogySign: FEAST_SIGN.none })),
+  ],
 };

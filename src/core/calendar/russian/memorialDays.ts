@@ -5,6 +5,7 @@ import { OLD_STYLE } from '../calendarStyle';
 import { resolveDateRule } from '../dateRule';
 import type { LiturgicalDate } from '../liturgicalDate';
 import { MOVABLE_DAY } from '../movableDays';
+import { SAINT_NICHOLAS_RELICS_DAY } from '../transfers';
 import { avoidFeast, listTriodionMemorials } from '../triodionMemorials';
 import type { TriodionMemorialId } from '../triodionMemorials';
 
@@ -20,7 +21,10 @@ export function listMemorialDays(year: number): { id: MemorialDayId; day: DayNum
   return [
     ...listTriodionMemorials(OLD_STYLE, year),
     { id: 'radonitsa', day: pascha + MOVABLE_DAY.radonitsa },
-    { id: 'trinitySaturday', day: pascha + MOVABLE_DAY.trinitySaturday },
+    {
+      id: 'trinitySaturday',
+      day: avoidFeast(OLD_STYLE, pascha + MOVABLE_DAY.trinitySaturday, SAINT_NICHOLAS_RELICS_DAY),
+    },
     { id: 'demetriusSaturday', day: avoidFeast(OLD_STYLE, saturdayBeforeDemetrius, KAZAN_ICON) },
   ];
 }

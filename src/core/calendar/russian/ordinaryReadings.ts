@@ -1,5 +1,6 @@
-import { SATURDAY, SUNDAY } from '../../date/dayNumber';
+import { MONDAY, SATURDAY, SUNDAY, THURSDAY, TUESDAY } from '../../date/dayNumber';
 import type { MenaionDay } from '../calendarStyle';
+import { GREAT_FEAST_DAY } from '../greatFeastDays';
 import { findMovableDayReadings, getWeekReadings } from '../lectionary/ordinaryLectionary';
 import type { ReadingSet, ReadingSource } from '../lectionary/readingSet';
 import { isInMenaionRange, isInMovableRange, isWeekend, shiftLiturgicalDate } from '../liturgicalDate';
@@ -50,6 +51,19 @@ const ORDINARY_READING_SHIFTS: Partial<Record<MenaionDay, Shifts>> = {
   '12-20': [0, 0, 0, 0, 0, 0, -1],
 };
 
+/**
+ * The Meeting also displaces the readings of Meatfare Saturday and Cheesefare Week (Typikon, 2 February, Markov
+ * chapters). They move to the nearest Liturgy of the same week, an earlier one if there is any. By days from Pascha.
+ */
+const MEETING_READING_SHIFTS: Partial<Record<number, number>> = {
+  [MOVABLE_DAY.meatfareSaturday]: -1,
+  [MOVABLE_DAY.meatfareSunday + MONDAY]: 1,
+  [MOVABLE_DAY.meatfareSunday + TUESDAY]: -1,
+  [MOVABLE_DAY.meatfareSunday + THURSDAY]: -2,
+};
+/** The distances in days from which readings can move to a day, in the order of reading. */
+const SOURCE_DAY_OFFSETS = [-1, 0, 1, 2];
+
 const DAYS_WITHOUT_ORDINARY_READINGS: MenaionDay[] = ['12-24', '12-25', '12-26', '01-01', '01-06'];
 /** Feasts of the Lord replace the Sunday service entirely. */
 const SUNDAYS_WITHOUT_ORDINARY_READINGS: MenaionDay[] = ['08-06', '09-14'];
@@ -63,6 +77,10 @@ const SHIFTED_LABELS = [
   'За пятницу',
   'За субботу',
 ] as const;
+
+function isMeeting({ menaionDay }: LiturgicalDate): boolean {
+  return menaionDay === GREAT_FEAST_DAY.meeting;
+}
 
 function isOmitted(date: LiturgicalDate, isRepeatedLater: boolean): boolean {
   const { menaionDay, weekday } = date;
@@ -82,6 +100,8 @@ function isOmitted(date: LiturgicalDate, isRepeatedLater: boolean): boolean {
 }
 
 function getOrdinaryReadings(date: LiturgicalDate): ReadingSet {
+  // Only the feast and the ascetics are read (Typikon, 2 February, Markov chapters).
+  if (date.paschaOffset === MOVABLE_DAY.cheesefareSaturday && isMeeting(date)) return {};
   const movableDayReadings = findMovableDayReadings(date.paschaOffset);
   if (movableDayReadings) return movableDayReadings;
 
@@ -97,13 +117,15 @@ function getOrdinaryReadings(date: LiturgicalDate): ReadingSet {
 
 function getReadingShift(date: LiturgicalDate): number {
   // From Meatfare Saturday on, the readings belong to their day.
-  if (isInMovableRange(date, MOVABLE_DAY.meatfareSaturday, MOVABLE_DAY.pentecost)) return 0;
+  if (isInMovableRange(date, MOVABLE_DAY.meatfareSaturday, MOVABLE_DAY.pentecost)) {
+    return isMeeting(date) ? (MEETING_READING_SHIFTS[date.paschaOffset] ?? 0) : 0;
+  }
   return ORDINARY_READING_SHIFTS[date.menaionDay]?.[date.weekday] ?? 0;
 }
 
 /** The ordinary readings of `date`, labelled `label`, and those that a neighbouring feast moves to it. */
 export function listOrdinarySources(date: LiturgicalDate, label: string | null): ReadingSource[] {
-  return [shiftLiturgicalDate(date, -1), date, shiftLiturgicalDate(date, 1)]
+  return SOURCE_DAY_OFFSETS.map((offset) => (offset === 0 ? date : shiftLiturgicalDate(date, offset)))
     .filter((sourceDate) => sourceDate.dayNumber + getReadingShift(sourceDate) === date.dayNumber)
     .map((sourceDate) => ({
       commemorationId: null,

@@ -4,6 +4,7 @@ import type { MenaionDay } from '../calendarStyle';
 import type { Commemoration } from '../commemoration';
 import type { ReadingSet, ReadingSource } from '../lectionary/readingSet';
 import type { LiturgicalDate } from '../liturgicalDate';
+import { MOVABLE_DAY } from '../movableDays';
 import fixedReadings from './data/readings/fixed.json';
 import movableReadings from './data/readings/movable.json';
 
@@ -43,6 +44,8 @@ export function listProperSources(
   note: string | null = null,
 ): ReadingSource[] {
   if (DISPLACED_SATURDAYS[date.menaionDay] === id) return [];
+  // Akathist Saturday has its own readings of the Theotokos (Typikon, 26 March).
+  if (id === 'annunciation-leavetaking' && date.paschaOffset === MOVABLE_DAY.akathistSaturday) return [];
   return (recordsById.get(id) ?? [])
     .filter(
       ({ weekdays, firstYear = 0 }) => date.year >= firstYear && (weekdays?.includes(date.weekday) ?? true),

@@ -36,6 +36,12 @@ const MOVABLE_FEAST_DAYS: number[] = [
   MOVABLE_DAY.ascension,
   MOVABLE_DAY.pentecost,
 ];
+/** By the published calendars, their readings follow the ordinary ones directly, before those of a higher rank. */
+const IDS_JOINED_TO_ORDINARY = ['feodor-tiron', 'all-russian-saints-sunday'];
+/** It is read even before the Saturday before Theophany (Typikon, 26 December, the Nativity on a Saturday). */
+const CIRCUMCISION_ID = '01-01-circumcision';
+/** It is read first on Cheesefare Saturday (Typikon, 24 February, Markov chapters). */
+const FINDING_OF_FORERUNNER_ID = '02-24-first-and-second-finding-of-forerunner';
 
 function getOrdinaryLabel(date: LiturgicalDate, { liturgyType }: ServiceFacts): string {
   if (MOVABLE_FEAST_DAYS.includes(date.paschaOffset)) return 'Праздника';
@@ -55,7 +61,7 @@ function isAnnunciationReadFirst(date: LiturgicalDate): boolean {
 
 /** One of the Twelve Feasts is read first, except on a Sunday; so is a saint on an ordinary Saturday. */
 function precedesOrdinaryReadings(
-  { feastSign, kind }: Commemoration,
+  { id, feastSign, kind }: Commemoration,
   date: LiturgicalDate,
   { readOnly }: RankedCommemorations,
 ): boolean {
@@ -64,6 +70,7 @@ function precedesOrdinaryReadings(
       ? isAnnunciationReadFirst(date)
       : date.weekday !== SUNDAY;
   }
+  if (date.paschaOffset === MOVABLE_DAY.cheesefareSaturday) return id === FINDING_OF_FORERUNNER_ID;
   return (
     date.weekday === SATURDAY &&
     kind !== 'memorial' &&
@@ -83,10 +90,11 @@ function listSources(
   for (const commemoration of readOnly) leadingSources.push(...listProperSources(commemoration, date));
   for (const commemoration of facts.liturgyType === 'none' ? read : read.concat(optional)) {
     const note = optional.includes(commemoration) ? OPTIONAL_SERVICE_NOTE : null;
-    const sources = precedesOrdinaryReadings(commemoration, date, commemorations)
-      ? leadingSources
-      : trailingSources;
-    sources.push(...listProperSources(commemoration, date, note));
+    const sources = listProperSources(commemoration, date, note);
+    if (commemoration.id === CIRCUMCISION_ID && date.weekday === SATURDAY) leadingSources.unshift(...sources);
+    else if (precedesOrdinaryReadings(commemoration, date, commemorations)) leadingSources.push(...sources);
+    else if (IDS_JOINED_TO_ORDINARY.includes(commemoration.id)) trailingSources.unshift(...sources);
+    else trailingSources.push(...sources);
   }
   return leadingSources.concat(listOrdinarySources(date, getOrdinaryLabel(date, facts)), trailingSources);
 }

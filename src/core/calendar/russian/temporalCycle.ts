@@ -1,8 +1,11 @@
 import { SUNDAY } from '../../date/dayNumber';
+import { FEAST_SIGN } from '../../day/dayEntry';
+import type { LiturgicalDate } from '../liturgicalDate';
+import { MOVABLE_DAY } from '../movableDays';
 import { COMMON_SPECIAL_DAY_RULES, listSpecialDays } from '../specialDays';
 import type { SpecialDayRule } from '../specialDays';
 import { createTemporalCycle } from '../temporalCycle';
-import type { TemporalRecord } from '../temporalCycle';
+import type { TemporalCommemoration, TemporalDay, TemporalRecord } from '../temporalCycle';
 import temporalRecords from './data/temporal.json';
 import { findMemorialDay } from './memorialDays';
 
@@ -11,7 +14,22 @@ const SPECIAL_DAY_RULES: SpecialDayRule[] = [
   { id: 'sundayOfSeventhCouncil', weekdays: [SUNDAY], firstDay: '10-08', lastDay: '10-14' },
 ];
 
-export const getTemporalDay = createTemporalCycle({
+/** The calendar retains the name of the day when its memorial service is moved. */
+const TRINITY_SATURDAY_WITHOUT_MEMORIAL: TemporalCommemoration = {
+  id: 'trinity-saturday-without-memorial',
+  title: 'Троицкая родительская суббота',
+  shortTitle: null,
+  kind: 'saturday',
+  subject: 'other',
+  feastSign: FEAST_SIGN.none,
+  gender: null,
+  isPlural: false,
+  personIds: [],
+  hasService: false,
+  minMenaionSign: FEAST_SIGN.none,
+};
+
+const getCycleDay = createTemporalCycle({
   records: temporalRecords as TemporalRecord[],
   phaseNames: {
     forefeast: { name: 'Предпразднство', shortName: 'Предпразднство' },
@@ -40,3 +58,11 @@ export const getTemporalDay = createTemporalCycle({
   },
   findMemorialDay,
 });
+
+export function getTemporalDay(date: LiturgicalDate): TemporalDay {
+  const day = getCycleDay(date);
+  const isMemorialMoved = date.paschaOffset === MOVABLE_DAY.trinitySaturday && findMemorialDay(date) === null;
+  return isMemorialMoved
+    ? { ...day, commemorations: [...day.commemorations, TRINITY_SATURDAY_WITHOUT_MEMORIAL] }
+    : day;
+}
