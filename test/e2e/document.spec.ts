@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import type { FrameLocator, Page } from '@playwright/test';
 
-import { createDayFixture } from '../fixtures/createDayFixture';
+import { createDayFixture, createDaySaintFixture } from '../fixtures/createDayFixture';
 import { createLongDayFixture, LONG_DAY_FOOTNOTE_COUNT } from '../fixtures/createLongDayFixture';
+import { DayPage } from './support/DayPage';
 import { test } from './support/test';
 
 let frame: FrameLocator;
@@ -81,17 +82,25 @@ test('changes of day, theme and text size do not reload the document', async ({ 
   expect(await frame.locator('html').evaluate(() => document.title)).toBe('first load');
 });
 
-test('a renderer that is killed three times gives an error, and Retry restores the text', async ({
-  app,
-  page,
-}) => {
-  await app.launch({ days: [createDayFixture()] });
-  for (let failureIndex = 0; failureIndex < 3; failureIndex += 1) await killRenderer(page);
-  await expect(page.getByText('Не удалось показать текст')).toBeVisible();
+test.describe('a renderer that is killed three times', () => {
+  const paragraphPrefix = '18.1 ';
+  const saints = Array.from({ length: 30 }, (_, index) => createDaySaintFixture(`Святой ${index + 1}`));
 
-  await page.getByRole('button', { name: 'Повторить' }).click();
+  test.beforeEach(async ({ app, page }) => {
+    await app.launch({ days: [createLongDayFixture({ saints })] });
+    await new DayPage(page).scrollToParagraph(paragraphPrefix);
+    for (let failureIndex = 0; failureIndex < 3; failureIndex += 1) await killRenderer(page);
+  });
 
-  await expect(frame.getByText('Образец вечерни, абзац 1.')).toBeVisible();
+  test('gives an error in the viewport', async ({ page }) => {
+    await expect(page.getByText('Не удалось показать текст')).toBeInViewport();
+  });
+
+  test('returns at the same paragraph after Retry', async ({ page }) => {
+    await page.getByRole('button', { name: 'Повторить' }).click();
+
+    await new DayPage(page).expectTopParagraph(paragraphPrefix);
+  });
 });
 
 test("My church highlights the user's branch and mutes only the recognised others", async ({ app }) => {

@@ -18,10 +18,12 @@ const FAILURE_RESET_DELAY_MS = 60_000;
 interface DocumentFrameProps extends DocumentProps {
   /** No opacity or transform: on Android they give a tall WebView a hardware layer, which crashes it. */
   size: Pick<ViewStyle, 'flex' | 'height'>;
+  /** Called when an error message replaces the document. */
+  onRenderError?: () => void;
 }
 
 /** A document that is mounted again, at the same size, when the system kills its renderer. */
-export function DocumentFrame({ size, ...documentProps }: DocumentFrameProps) {
+export function DocumentFrame({ size, onRenderError, ...documentProps }: DocumentFrameProps) {
   const messages = useMessages(documentMessages);
   const { retry } = useMessages(commonMessages);
   const [failureCount, setFailureCount] = useState(0);
@@ -36,6 +38,7 @@ export function DocumentFrame({ size, ...documentProps }: DocumentFrameProps) {
   function remountDocument() {
     setFailureCount(failureCount + 1);
     setMountCount(mountCount + 1);
+    if (failureCount + 1 === MAX_FAILURE_COUNT) onRenderError?.();
   }
 
   if (failureCount >= MAX_FAILURE_COUNT) {

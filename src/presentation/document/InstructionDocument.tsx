@@ -18,6 +18,7 @@ interface InstructionDocumentProps extends LinkHandlers {
   hasMarginFootnotes: boolean;
   /** Called after each reflow of the current `day`, together with the change of this view's height. */
   onLayoutChange: (layout: DocumentLayout) => void;
+  onRenderError?: () => void;
 }
 
 /** A day's instructions at their full height, for use inside a scroll view. */
@@ -25,6 +26,7 @@ export const InstructionDocument = memo(function InstructionDocument({
   day,
   hasMarginFootnotes,
   onLayoutChange,
+  onRenderError,
   ...linkHandlers
 }: InstructionDocumentProps) {
   const language = useSetting('language');
@@ -45,6 +47,7 @@ export const InstructionDocument = memo(function InstructionDocument({
         setHeight(layout.height);
         onLayoutChange(layout);
       }}
+      onRenderError={onRenderError}
       onInput={(input) => {
         if (input.type === 'link') openLink(input.link, linkHandlers);
       }}

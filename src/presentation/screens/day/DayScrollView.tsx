@@ -64,6 +64,7 @@ export function DayScrollView({
           day={day}
           hasMarginFootnotes={layout.hasMarginFootnotes}
           onLayoutChange={tracker.setLayout}
+          onRenderError={tracker.handleRenderError}
           onFootnotePress={onFootnotePress}
           onDayLinkPress={onDayLinkPress}
         />

@@ -92,6 +92,14 @@ export class PositionTracker {
     this.restoreOffset();
   };
 
+  /** Scrolls to the error that replaces the document. The target is retained until the next layout. */
+  readonly handleRenderError = (): void => {
+    if (!hasInstructions(this.day)) return;
+    this.flush();
+    this.geometry.layout = null;
+    this.driver.scrollTo(this.geometry.documentTop);
+  };
+
   setDocumentTop(documentTop: number): void {
     this.geometry.documentTop = documentTop;
     this.restoreOffset();
