@@ -61,8 +61,6 @@ const MEETING_READING_SHIFTS: Partial<Record<number, number>> = {
   [MOVABLE_DAY.meatfareSunday + TUESDAY]: -1,
   [MOVABLE_DAY.meatfareSunday + THURSDAY]: -2,
 };
-/** The distances in days from which readings can move to a day, in the order of reading. */
-const SOURCE_DAY_OFFSETS = [-1, 0, 1, 2];
 
 const DAYS_WITHOUT_ORDINARY_READINGS: MenaionDay[] = ['12-24', '12-25', '12-26', '01-01', '01-06'];
 /** Feasts of the Lord replace the Sunday service entirely. */
@@ -125,7 +123,11 @@ function getReadingShift(date: LiturgicalDate): number {
 
 /** The ordinary readings of `date`, labelled `label`, and those that a neighbouring feast moves to it. */
 export function listOrdinarySources(date: LiturgicalDate, label: string | null): ReadingSource[] {
-  return SOURCE_DAY_OFFSETS.map((offset) => (offset === 0 ? date : shiftLiturgicalDate(date, offset)))
+  const sourceDates = [shiftLiturgicalDate(date, -1), date, shiftLiturgicalDate(date, 1)];
+  // Cheesefare Wednesday has no Liturgy, so readings move across it.
+  if (date.paschaOffset === MOVABLE_DAY.cheesefareWednesday - 1)
+    sourceDates.push(shiftLiturgicalDate(date, 2));
+  return sourceDates
     .filter((sourceDate) => sourceDate.dayNumber + getReadingShift(sourceDate) === date.dayNumber)
     .map((sourceDate) => ({
       commemorationId: null,
