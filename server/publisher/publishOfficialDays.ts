@@ -2,6 +2,7 @@ import type { DateRange } from '../../src/core/date/dateRange';
 import { addDays, getLocalDate, listDates } from '../../src/core/date/isoDate';
 import type { IsoDate } from '../../src/core/date/isoDate';
 import { FIRST_ARCHIVE_DATE } from '../../src/core/day/manifest';
+import { SourceUnavailableError } from '../official/circuitBreaker';
 import { DateJournal } from '../storage/dateJournal';
 import type { ReplyPublisher } from './replyPublisher';
 
@@ -65,10 +66,14 @@ export function backfillDates(
   deadline?: number,
 ): Promise<void> {
   const absentJournal = openAbsentJournal(publisher);
+  const unrecordedDates: IsoDate[] = [];
   async function backfillDate(date: IsoDate) {
     pendingDates.delete(date);
     const outcome = await publisher.publishDate(date);
-    if (outcome === 'absent') await absentJournal.appendDate(date);
+    if (outcome === 'absent') unrecordedDates.push(date);
+    if (publisher.hasReceivedReply) {
+      for (const absentDate of unrecordedDates.splice(0)) await absentJournal.appendDate(absentDate);
+    }
     return outcome;
   }
   return publisher.run.publishBatch('backfill', [...pendingDates], backfillDate, deadline);
@@ -79,6 +84,8 @@ export async function publishArchive(publisher: ReplyPublisher): Promise<void> {
   await publisher.republishStoredReplies(FULL_ARCHIVE_RANGE);
   await pollCurrentDays(publisher, FULL_ARCHIVE_RANGE);
   await backfillDates(publisher, new Set(await listBackfillDates(publisher, FULL_ARCHIVE_RANGE)));
+  if (!publisher.hasReceivedReply)
+    throw new SourceUnavailableError('every requested date is absent; check --source-url');
 }
 
 /** Requests every date of `range`, stored or not. After an interrupted run, the same range resumes. */

@@ -23,6 +23,8 @@ function buildReplyDay(date: IsoDate, reply: OfficialReply): DayEntry | DayError
 
 /** Turns official replies into published days, and stores the replies for later parser versions. */
 export class ReplyPublisher {
+  /** Until the source has returned a day, an absent date can also mean a wrong source URL. */
+  hasReceivedReply = false;
   private readonly acceptedReplies: ReplyStore;
   /** Replies that the parser rejected. Each is newer than the accepted reply of its date, if there is one. */
   private readonly rejectedReplies: ReplyStore;
@@ -45,6 +47,7 @@ export class ReplyPublisher {
       throw error instanceof SourceUnavailableError ? error : new DayError(error);
     });
     if (!reply) return 'absent';
+    this.hasReceivedReply = true;
 
     const completeReply = await this.restoreCalendarText(date, reply);
     const day = buildReplyDay(date, completeReply);

@@ -54,6 +54,20 @@ it('fails a page that is named by its old-style date', async () => {
   await expect(importPages()).rejects.toThrow('1 of the dates failed');
 });
 
+it('publishes a page whose title has its date', async () => {
+  savePage(`${DATE}.html`, `<h1>Указания за 20 июня 2012 года</h1>${createPage(DATE)}`);
+  await importPages();
+  expect(output.listDates()).toEqual([DATE]);
+});
+
+it('fails a page whose title has another year', async () => {
+  savePage(`${DATE}.html`, `<h1>Указания за 20 июня 2018 года</h1>${createPage(DATE)}`);
+  await expect(importPages()).rejects.toThrow();
+  expect(output.errorMessages).toEqual([
+    '2012-06-20: wrong date: the page title has "20 июня 2018", expected "20 июня 2012"',
+  ]);
+});
+
 it('fails an oversized page', async () => {
   savePage(`${DATE}.html`, createPage(DATE) + ' '.repeat(3_000_000));
   await expect(importPages()).rejects.toThrow();

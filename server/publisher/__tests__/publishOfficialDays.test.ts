@@ -58,6 +58,24 @@ describe('publishArchive', () => {
   });
 });
 
+describe('a source that has no day at all, as with a wrong URL', () => {
+  function publishFromEmptySource(): Promise<void> {
+    return new FakeReplySource(output).runPublisher(publishArchive);
+  }
+
+  it('fails the run', async () => {
+    await expect(publishFromEmptySource()).rejects.toThrow(
+      'every requested date is absent; check --source-url',
+    );
+  });
+
+  it('does not prevent a later backfill', async () => {
+    await expect(publishFromEmptySource()).rejects.toThrow();
+    await source.runPublisher(publishArchive);
+    expect(output.listDates()).toEqual(['2009-01-01', '2009-01-02', '2009-01-03', '2009-01-05']);
+  });
+});
+
 describe('publishRange', () => {
   it('requests every date again after a complete run', async () => {
     await source.publishRange('2009-01-01', '2009-01-02');
