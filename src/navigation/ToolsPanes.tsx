@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NavigationAction, NavigationState } from '@react-navigation/native';
-import { createElement } from 'react';
+import { createElement, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View, XStack } from 'tamagui';
 
@@ -24,8 +24,21 @@ export function ToolsHomeScreen() {
   const navigation = useNavigation();
   const { hasDetailPane } = useWindowLayout();
   const defaultDetail = DEFAULT_DETAILS[useSetting('edition')];
-  if (hasDetailPane) return createElement(defaultDetail.loadScreen());
-  return <ToolList selectedTool={null} onOpen={(toolName) => navigation.navigate(toolName)} />;
+  // Once shown, the detail stays mounted, so that a rotation does not discard its input.
+  const [isDetailMounted, setIsDetailMounted] = useState(hasDetailPane);
+  if (hasDetailPane && !isDetailMounted) setIsDetailMounted(true);
+  return (
+    <>
+      {isDetailMounted && (
+        <View flex={1} display={hasDetailPane ? 'flex' : 'none'}>
+          {createElement(defaultDetail.loadScreen())}
+        </View>
+      )}
+      {!hasDetailPane && (
+        <ToolList selectedTool={null} onOpen={(toolName) => navigation.navigate(toolName)} />
+      )}
+    </>
+  );
 }
 
 interface ToolsPanesProps {

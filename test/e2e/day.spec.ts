@@ -217,37 +217,4 @@ test.describe('the clock', () => {
     await expect(day.dateButton).toHaveAccessibleName(/^22 ноября 2026/);
     await day.expectTopParagraph('18.1 ');
   });
-
-  test("from 15:00 today links to the eve of tomorrow's services", async ({ app, page }) => {
-    const link = page.getByRole('link', { name: 'Сегодня вечером: Вечерня' });
-    await page.clock.install({ time: '2026-11-22T14:50+03:00' });
-    await app.launch({ now: null, days: [createDayFixture(), TOMORROW] });
-    await app.waitUntilCached('2026-11-23');
-    await expect(link).toBeHidden();
-
-    await page.clock.fastForward('11:00');
-    await link.click();
-
-    await day.expectTopParagraph('Вечерня · в воскресенье вечером');
-  });
-
-  test("tonight's link opens a tomorrow that is not downloaded", async ({ app, page }) => {
-    await app.launch({ now: '2026-11-22T16:00', days: [createDayFixture()] });
-
-    await page.getByRole('link', { name: 'Сегодня вечером' }).click();
-
-    await expect(day.dateButton).toHaveAccessibleName(/^23 ноября 2026/);
-  });
-
-  test("on the morning after tonight's link, no control leads back to yesterday", async ({ app, page }) => {
-    const returnLink = page.getByRole('link', { name: 'Вернуться к 22 ноября' });
-    await page.clock.install({ time: '2026-11-22T17:00+03:00' });
-    await app.launch({ now: null, days: [createDayFixture(), TOMORROW] });
-    await page.getByRole('link', { name: 'Сегодня вечером: Вечерня' }).click();
-    await expect(returnLink).toBeVisible();
-
-    await app.suspend('14:00:00');
-
-    await expect(returnLink).toBeHidden();
-  });
 });

@@ -146,6 +146,15 @@ test.describe('half-folded', () => {
     await day.expectTopParagraph(PARAGRAPH_PREFIX);
   });
 
+  test('after a link at the lectern and unfolding, Back returns to the paragraph', async ({ page }) => {
+    await lectern.frame.getByRole('link', { name: '26 мая' }).click();
+
+    await page.getByRole('button', { name: 'Назад' }).press('F8');
+    await page.getByRole('link', { name: 'Вернуться к 22 ноября' }).click();
+
+    await day.expectTopParagraph(PARAGRAPH_PREFIX);
+  });
+
   test('a lectern that was closed by hand stays closed', async () => {
     await lectern.close();
 

@@ -4,6 +4,7 @@ import type { Locator } from '@playwright/test';
 import type { DayEntry } from '../../src/core/day/dayEntry';
 import { createDayFixture, createOrderFixture } from '../fixtures/createDayFixture';
 import { createReadingFixture } from '../fixtures/createReadingFixture';
+import { LecternPage } from './support/LecternPage';
 import type { LaunchOptions, PreviewApp } from './support/PreviewApp';
 import { test } from './support/test';
 
@@ -128,6 +129,19 @@ test('"Read aloud" opens the chosen Epistle with its announcement and rubric', a
   await expect(page.locator('iframe').last().contentFrame().locator('body')).toContainText(
     /сверьте начало с книгой.*Ко є҆фесе́ємъ посла́нїѧ.*чте́нїе\.\s*2\s*вторы́й/s,
   );
+});
+
+test('"Read aloud" closes when a night in the background changes the day', async ({ app, page }) => {
+  const lectern = new LecternPage(page);
+  await page.clock.install({ time: '2026-11-22T10:00+03:00' });
+  await openReadings(app, {}, { now: null });
+  await page.getByRole('button', { name: 'Читать вслух' }).click();
+  await lectern.waitUntilReady();
+
+  await app.suspend('23:00:00');
+
+  await expect(lectern.frameElement).toBeHidden();
+  await expect(page.getByText('Понедельник, 23 ноября')).toBeVisible();
 });
 
 test('a Lenten weekday lists its Old Testament references when the build has no texts', async ({

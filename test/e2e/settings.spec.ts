@@ -95,3 +95,16 @@ test('an open tool stays open beside the list when the window widens', async ({ 
     'Оформление',
   ]);
 });
+
+test('the default tool of a wide window retains its input through a rotation', async ({ app, page }) => {
+  await page.setViewportSize({ width: 841, height: 673 });
+  await app.launch();
+  await app.openTab('Инструменты');
+  await page.getByRole('textbox').fill('2031');
+
+  await page.setViewportSize({ width: 673, height: 841 });
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await page.setViewportSize({ width: 841, height: 673 });
+
+  await expect(page.getByRole('textbox')).toHaveValue('2031');
+});

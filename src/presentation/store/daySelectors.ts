@@ -7,6 +7,7 @@ import { applyOrder } from '../../core/day/orders';
 import type { OrderedDay } from '../../core/day/orders';
 import { selectDisplayedDate } from './dateSlice';
 import { selectDayRecord } from './daysSlice';
+import { selectOrderChoice } from './orderChoicesSlice';
 import { selectEdition } from './settingsSlice';
 import type { RootState } from './storeTypes';
 
@@ -23,10 +24,9 @@ export function getDisplayedDayId(state: RootState): DayId {
 /** The published day, else the provisional one if requested, else the computed essentials. */
 export function selectDisplayedDay(state: RootState): OrderedDay {
   const dayId = getDisplayedDayId(state);
-  const key = getDayKey(dayId);
-  const { publishedDay, provisionalDay } = selectDayRecord(state, key);
+  const { publishedDay, provisionalDay } = selectDayRecord(state, getDayKey(dayId));
   const day = publishedDay ?? provisionalDay ?? computeDayMemoized(dayId.edition, dayId.date);
-  return applyOrderMemoized(day, state.orderChoices[key] ?? null);
+  return applyOrderMemoized(day, selectOrderChoice(state, day));
 }
 
 export function selectDisplayedDayStatus(state: RootState): DayStatus {

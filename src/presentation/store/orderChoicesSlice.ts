@@ -1,9 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import type { OrderId } from '../../core/day/dayEntry';
-import { getDayKey } from '../../core/day/dayKey';
-import type { DayId } from '../../core/day/dayKey';
+import type { DayEntry, OrderId } from '../../core/day/dayEntry';
+import { getOrderChoiceKey } from '../../data/local/orderChoiceRepository';
 import type { OrderChoices } from '../../data/local/orderChoiceRepository';
 import type { AppThunk } from './storeTypes';
 
@@ -17,8 +16,12 @@ export const orderChoicesSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  selectors: {
+    selectOrderChoice: (state, day: DayEntry) => state[getOrderChoiceKey(day)] ?? null,
+  },
 });
 
+export const { selectOrderChoice } = orderChoicesSlice.selectors;
 const { orderChoicesChanged } = orderChoicesSlice.actions;
 
 export function loadOrderChoices(): AppThunk {
@@ -27,9 +30,9 @@ export function loadOrderChoices(): AppThunk {
   };
 }
 
-export function chooseOrder(dayId: DayId, orderId: OrderId): AppThunk {
+export function chooseOrder(day: DayEntry, orderId: OrderId): AppThunk {
   return (dispatch, _getState, { services }) => {
-    const changes = { [getDayKey(dayId)]: orderId };
+    const changes = { [getOrderChoiceKey(day)]: orderId };
     dispatch(orderChoicesChanged(changes));
     return services.orderChoices.saveChanges(changes);
   };

@@ -1,4 +1,5 @@
 import type { ServerId, Settings } from '../../core/settings/settings';
+import { linkOriginsChanged } from './dateSlice';
 import { serverStatusChanged } from './serverSlice';
 import { selectSettings, settingsChanged } from './settingsSlice';
 import type { AppThunk } from './storeTypes';
@@ -29,7 +30,10 @@ export function updateSettings(changes: Partial<Settings>): AppThunk {
       dispatch(serverStatusChanged('unknown'));
       if (welcomeDone) void dispatch(checkServers());
     }
-    if (edition !== previous.edition) dispatch(resetDownloads());
+    if (edition !== previous.edition) {
+      dispatch(resetDownloads());
+      dispatch(linkOriginsChanged([]));
+    }
     if (edition !== previous.edition || server !== previous.server || welcomeDone !== previous.welcomeDone) {
       void dispatch(syncDays());
     }

@@ -4,7 +4,6 @@ import { XStack } from 'tamagui';
 
 import type { IsoDate } from '../../../core/date/isoDate';
 import type { DayId } from '../../../core/day/dayKey';
-import { getPartTarget } from '../../../core/document/scrollTarget';
 import { formatSectionTitle } from '../../../core/document/sectionHeading';
 import { formatDayAndMonth } from '../../../core/i18n/formatDate';
 import { dayMessages } from '../../../core/i18n/messages/dayMessages';
@@ -87,7 +86,7 @@ export function DayLinkBar({ day, links }: { day: DayId; links: ReturnType<typeo
     <DismissibleLink
       icon="moon"
       title={`${messages.tonight}: ${serviceTitle}`}
-      onPress={() => links.followLink(tonight.date, getPartTarget(tonight.sectionIndex))}
+      onPress={() => links.followLink(tonight.date, tonight.getTarget())}
       onDismiss={() => setDismissedDate(tonight.date)}
     />
   );

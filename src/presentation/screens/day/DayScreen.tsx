@@ -33,7 +33,7 @@ export function DayScreen() {
   const layout = getDayLayout(useWindowLayout(), useSetting('textScale'));
   const { day } = useDisplayedDay();
   const { tracker, currentPart, isHeaderCompact, toggleHeader } = useReadingPosition(day);
-  const links = useDayLinks(day, tracker);
+  const links = useDayLinks(tracker);
   const [footnoteId, setFootnoteId] = useFootnoteSelection(day);
 
   const openLectern = useCallback(() => {

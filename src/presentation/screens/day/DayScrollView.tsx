@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IsoDate } from '../../../core/date/isoDate';
@@ -8,10 +8,10 @@ import type { OrderedDay } from '../../../core/day/orders';
 import type { DayLayout } from '../../../core/layout/dayLayout';
 import { SPACE } from '../../../core/theme/metrics';
 import { InstructionDocument } from '../../document/InstructionDocument';
+import { TrackedScrollView } from '../../scroll/TrackedScrollView';
 import { DayFooter } from './DayFooter';
 import type { PositionTracker } from './position/PositionTracker';
 
-const SCROLL_EVENT_INTERVAL_MS = 16;
 /** The WebView stays mounted on a day without a text, so that it loads its fonts only once. */
 const COLLAPSED_STYLE = { height: 0, overflow: 'hidden' } as const;
 
@@ -34,22 +34,13 @@ export function DayScrollView({
   children,
 }: DayScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
-  const { attachScrollView } = tracker;
   const hasText = hasInstructions(day);
   const columnStyle = { width: layout.bodyWidth, marginLeft: layout.columnLeft };
   return (
-    <ScrollView
-      ref={attachScrollView}
+    <TrackedScrollView
+      tracker={tracker}
       testID="day-scroll-view"
-      // By default a tap on the iOS status bar, or Android's focusing of the WebView, would move the position.
-      scrollsToTop={false}
-      scrollsChildToFocus={false}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
-      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
-        tracker.handleScroll(contentOffset.y, contentSize.height - layoutMeasurement.height)
-      }
-      onScrollBeginDrag={tracker.handleDragStart}
       onLayout={tracker.restoreOffset}
       onContentSizeChange={tracker.restoreOffset}
     >
@@ -72,6 +63,6 @@ export function DayScrollView({
       <View style={columnStyle}>
         <DayFooter day={day} />
       </View>
-    </ScrollView>
+    </TrackedScrollView>
   );
 }

@@ -11,8 +11,9 @@ import { openLink } from '../../document/openLink';
 import { useDisplayedDay } from '../../hooks/useDisplayedDay';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSetting } from '../../hooks/useSetting';
-import { showDate } from '../../store/dayThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { selectLinkOrigins } from '../../store/dateSlice';
+import { followDayLink, returnFromDayLink } from '../../store/dayLinkThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { MissingInstructions } from '../day/MissingInstructions';
 import { useFootnoteSelection } from '../day/useFootnoteSelection';
 import { Lectern } from './Lectern';
@@ -41,21 +42,15 @@ export function InstructionLectern() {
   const { day } = useDisplayedDay();
   const text = useInstructionText();
   const [footnoteId, setFootnoteId] = useFootnoteSelection(day);
-  const [originDates, setOriginDates] = useState<IsoDate[]>([]);
-  const originDate = originDates.at(-1);
+  const linkCount = useAppSelector((state) => selectLinkOrigins(state).length);
+  // Back closes the lectern rather than undo a link that was followed before it opened.
+  const [earlierLinkCount, setEarlierLinkCount] = useState(linkCount);
+  if (linkCount < earlierLinkCount) setEarlierLinkCount(linkCount);
+  const canReturn = linkCount > earlierLinkCount;
 
-  function followDayLink(date: IsoDate) {
-    if (date === day.date) return;
-    setOriginDates([...originDates, day.date]);
-    void dispatch(showDate(date));
-  }
-
-  function returnToOrigin() {
-    setOriginDates(originDates.slice(0, -1));
-    if (originDate) void dispatch(showDate(originDate));
-  }
-
-  useHardwareBack(originDate !== undefined, returnToOrigin);
+  const followLink = (date: IsoDate) => dispatch(followDayLink(date));
+  const returnToOrigin = () => dispatch(returnFromDayLink());
+  useHardwareBack(canReturn, returnToOrigin);
 
   return (
     <>
@@ -64,16 +59,14 @@ export function InstructionLectern() {
         text={text}
         emptyState={<MissingInstructions />}
         hasOpenSheet={footnoteId !== null}
-        onLinkPress={(link) =>
-          openLink(link, { onFootnotePress: setFootnoteId, onDayLinkPress: followDayLink })
-        }
-        onBack={originDate ? returnToOrigin : undefined}
+        onLinkPress={(link) => openLink(link, { onFootnotePress: setFootnoteId, onDayLinkPress: followLink })}
+        onBack={canReturn ? returnToOrigin : undefined}
       />
       <FootnoteSheet
         day={day}
         footnoteId={footnoteId}
         onFootnoteChange={setFootnoteId}
-        onDayLinkPress={followDayLink}
+        onDayLinkPress={followLink}
       />
     </>
   );

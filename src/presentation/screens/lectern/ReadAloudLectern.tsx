@@ -1,5 +1,7 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 
+import type { IsoDate } from '../../../core/date/isoDate';
 import type { Reading } from '../../../core/day/dayEntry';
 import { getReadingPositionKey } from '../../../core/day/readingPosition';
 import { getReadAloudPositionId } from '../../../core/document/positionId';
@@ -12,10 +14,20 @@ import { useReadAloudText } from '../../hooks/useReadAloudText';
 import { Lectern } from './Lectern';
 import type { LecternText } from './lecternText';
 
+/** The reading belongs to the first `date`, which a night in the background replaces with the new today. */
+function useCloseOnDateChange(date: IsoDate): void {
+  const navigation = useNavigation();
+  const [initialDate] = useState(date);
+  useEffect(() => {
+    if (date !== initialDate) navigation.navigate('Tabs', undefined, { pop: true });
+  }, [date, initialDate, navigation]);
+}
+
 export function ReadAloudLectern({ reading }: { reading: Reading }) {
   const { day } = useDisplayedDay();
   const messages = useMessages(lecternMessages);
   const { readingKinds } = useMessages(liturgyMessages);
+  useCloseOnDateChange(day.date);
   const result = useReadAloudText(reading);
   const readAloudText = result.status === 'ready' ? result.text : null;
   const content = useMemo(

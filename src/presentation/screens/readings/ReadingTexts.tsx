@@ -1,6 +1,4 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
-import type { ScrollViewInstance } from 'react-native';
+import { useEffect, useState } from 'react';
 import { View, YStack } from 'tamagui';
 
 import type { OrderedDay } from '../../../core/day/orders';
@@ -14,15 +12,18 @@ import { useMessages } from '../../hooks/useMessages';
 import type { LoadedPassages } from '../../hooks/usePassages';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { TrackedScrollView } from '../../scroll/TrackedScrollView';
 import { ComputedNotice } from './ComputedNotice';
 import { ReadAloudButton } from './ReadAloudButton';
 import { ReadingCard } from './ReadingCard';
 import { ScriptureTextControl } from './ScriptureTextControl';
 import { TextOptionsButton } from './TextOptionsButton';
+import { TrackedView, VerseTrackerContext } from './TrackedView';
 import { useParallelTexts } from './useParallelTexts';
 import { useReadingSelection } from './useReadingSelection';
 import type { ReadingRequest } from './useReadingSelection';
 import { useReadingsHeader } from './useReadingsHeader';
+import { VerseTracker } from './VerseTracker';
 
 /** Keeps each of two columns under 75 characters a line. */
 const MAX_PARALLEL_WIDTH = 1200;
@@ -46,12 +47,10 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
     useReadingSelection(day.readings, request);
   const hasStepperInHeader =
     useWindowLayout().contentWidth >= MIN_SINGLE_ROW_HEADER_WIDTH * useInterfaceScale();
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [tracker] = useState(() => new VerseTracker());
   useWakeLock();
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [contentKey, request]);
+  useEffect(() => tracker.scrollToTop(), [tracker, contentKey, request]);
 
   const groupTitles = { ...services, ...readingKinds };
   const readAloudReadings = readings.filter((reading, index) => {
@@ -78,7 +77,11 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
       }
       footer={hasParallelTexts ? undefined : readAloudButton}
     >
-      <ScrollView ref={scrollViewRef} stickyHeaderIndices={[CHIP_BAR_CHILD_INDEX]}>
+      <TrackedScrollView
+        tracker={tracker}
+        onContentSizeChange={tracker.handleContentSizeChange}
+        stickyHeaderIndices={[CHIP_BAR_CHILD_INDEX]}
+      >
         <YStack gap="$sm" paddingHorizontal="$gutter">
           {!hasStepperInHeader && <DayStepper />}
           {!hasParallelTexts && <ScriptureTextControl />}
@@ -93,17 +96,20 @@ export function ReadingTexts({ day, passages, request }: ReadingTextsProps) {
         </View>
         <YStack gap="$md" paddingHorizontal="$gutter" paddingTop="$xxs" paddingBottom="$gutter">
           <ComputedNotice />
-          {readings.map((reading, index) => (
-            <ReadingCard
-              key={`${index} ${reading.ref}`}
-              reading={reading}
-              passages={passages}
-              isExpanded={expandedIndexes.includes(index)}
-              onToggle={() => toggleReading(index)}
-            />
-          ))}
+          <VerseTrackerContext value={tracker}>
+            {readings.map((reading, index) => (
+              <TrackedView key={`${index} ${reading.ref}`}>
+                <ReadingCard
+                  reading={reading}
+                  passages={passages}
+                  isExpanded={expandedIndexes.includes(index)}
+                  onToggle={() => toggleReading(index)}
+                />
+              </TrackedView>
+            ))}
+          </VerseTrackerContext>
         </YStack>
-      </ScrollView>
+      </TrackedScrollView>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { useMessages } from '../../hooks/useMessages';
 import { useSetting } from '../../hooks/useSetting';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { TrackedView } from './TrackedView';
 import { useParallelTexts } from './useParallelTexts';
 
 /** Fills a screen. The other verses, over a hundred in the longest reading, render without blocking a tap. */
@@ -55,17 +56,19 @@ export const VerseList = memo(function VerseList({ verses, script }: VerseListPr
   return (
     <YStack gap="$sm">
       {labelVerses(verses.slice(0, verseCount)).map((verse, index) => (
-        <XStack key={index} gap="$xl">
-          {columns.map((column) => (
-            <Verse
-              key={column}
-              label={verse.label}
-              columnWidth={columnWidth}
-              text={verse[column]}
-              variant={column === 'slavonic' && script === 'church' ? 'slavonic' : 'reading'}
-            />
-          ))}
-        </XStack>
+        <TrackedView key={index}>
+          <XStack gap="$xl">
+            {columns.map((column) => (
+              <Verse
+                key={column}
+                label={verse.label}
+                columnWidth={columnWidth}
+                text={verse[column]}
+                variant={column === 'slavonic' && script === 'church' ? 'slavonic' : 'reading'}
+              />
+            ))}
+          </XStack>
+        </TrackedView>
       ))}
       <XStack gap="$xl" marginTop="$xs">
         {columns.map((column) => (

@@ -77,6 +77,20 @@ it('follows today again once a selected date has been shown as today', async () 
   expect(getDates().displayedDate).toBe('2026-10-26');
 });
 
+it('follows today again when a selected date has passed in the background', async () => {
+  const { store, resumeAt, getDates } = await launchAt('2026-10-24T18:00');
+  await store.dispatch(showDate('2026-10-25'));
+  await resumeAt('2026-10-31T17:00');
+  expect(getDates().displayedDate).toBe('2026-10-31');
+});
+
+it('retains a selected past date after a night in the background', async () => {
+  const { store, resumeAt, getDates } = await launchAt('2026-10-24T22:30');
+  await store.dispatch(showDate('2026-10-23'));
+  await resumeAt('2026-10-25T07:00');
+  expect(getDates().displayedDate).toBe('2026-10-23');
+});
+
 it('ignores a date that does not exist', async () => {
   const { store, getDates } = await launchAt('2026-10-24T18:00');
   await store.dispatch(showDate('2026-02-30'));

@@ -190,6 +190,17 @@ describe('a provisional order', () => {
     await store.dispatch(startDownload());
     expect(getDisplayedDay(store)).toMatchObject({ status: 'ready', sourceType: 'official' });
   });
+
+  it('does not pass its selected letter on to the published day', async () => {
+    const { device, store } = await launchWithProvisionalOrder();
+    await store.dispatch(chooseOrder(getDisplayedDay(store), 'B'));
+    const orders = { A: createOrderFixture(), B: createOrderFixture() };
+    device.publishDays([
+      createDayFixture({ date: '2026-12-01', hasOrders: true, defaultOrder: 'A', orders, sections: [] }),
+    ]);
+    await store.dispatch(startDownload());
+    expect(getDisplayedDay(store)).toMatchObject({ status: 'ready', orderId: 'A' });
+  });
 });
 
 it('holds 12 days in memory, among them today and tomorrow', async () => {

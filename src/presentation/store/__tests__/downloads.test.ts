@@ -1,3 +1,4 @@
+import { createDayFixture } from '../../../../test/fixtures/createDayFixture';
 import { createAppStore } from '../createAppStore';
 import { selectDisplayedDay, selectDisplayedDayStatus } from '../daySelectors';
 import { selectDownload } from '../downloadsSlice';
@@ -124,7 +125,7 @@ describe('clearing the cache', () => {
   it('leaves exactly the user files', async () => {
     const device = createDevice();
     const store = await launchStore(device);
-    await store.dispatch(chooseOrder({ edition: 'ru', date: '2026-11-22' }, 'B'));
+    await store.dispatch(chooseOrder(createDayFixture(), 'B'));
     await store.dispatch(clearCache());
     expect([...device.fileStore.files.keys()].sort()).toEqual(['orderChoices.json', 'settings.json']);
   });

@@ -19,8 +19,8 @@ import {
 } from '../../../../core/document/scrollTarget';
 import type { DayPart, ScrollGeometry, ScrollTarget } from '../../../../core/document/scrollTarget';
 import { SIZE } from '../../../../core/theme/metrics';
-import { ScrollDriver } from './ScrollDriver';
-import type { Scrollable } from './ScrollDriver';
+import { ScrollDriver } from '../../../scroll/ScrollDriver';
+import type { Scrollable } from '../../../scroll/ScrollDriver';
 
 const SAVE_DELAY_MS = 500;
 const EMPTY_LAYOUT: DocumentLayout = { height: 0, sections: [], paragraphs: [] };
