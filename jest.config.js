@@ -29,4 +29,5 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   ],
 }));
 
-module.exports = { testTimeout: 60_000, projects: [nodeProject, ...phoneProjects] };
+// By default Jest leaves one core idle, which halves the speed of a two-core machine.
+module.exports = { maxWorkers: '100%', testTimeout: 60_000, projects: [nodeProject, ...phoneProjects] };

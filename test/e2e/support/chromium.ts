@@ -2,7 +2,8 @@ import { env } from 'node:process';
 
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: the full browser builds a window, with its own renderer, for every test. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const { CHROMIUM_PATH }: Partial<Record<string, string>> = env;
@@ -17,5 +18,6 @@ function findChromium(): string {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  // With hinting, the headless shell rounds the width of each glyph, which a phone does not.
+  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
 };
