@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './test/e2e/support/chromium';
@@ -9,7 +11,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/startPreview.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },
